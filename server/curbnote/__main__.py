@@ -1,0 +1,3 @@
+from curbnote.cli import app
+
+app()

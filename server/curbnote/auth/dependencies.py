@@ -1,0 +1,31 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from curbnote.auth.tokens import authenticate_token
+from curbnote.database import DatabaseSession
+from curbnote.errors import ForbiddenError, UnauthorizedError
+from curbnote.users.models import User
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def get_current_user(session: DatabaseSession, credentials: BearerCredentials) -> User:
+    if credentials is None:
+        raise UnauthorizedError("token_missing", "Authorization header has no Bearer token")
+    return authenticate_token(session, credentials.credentials)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def require_admin(user: CurrentUser) -> User:
+    if user.role != "admin":
+        raise ForbiddenError("admin_required", f"role={user.role} is not admin")
+    return user
+
+
+OrgAdmin = Annotated[User, Depends(require_admin)]

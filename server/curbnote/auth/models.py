@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from curbnote.database import Base
+
+
+class SignInCode(Base):
+    """The latest code for an address. `code_hash` is null until the mail task creates the code."""
+
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(unique=True)
+    code_hash: Mapped[str | None]
+    expires_at: Mapped[datetime]
+
+
+class DeviceSession(Base):
+    __tablename__ = "device_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]

@@ -1,0 +1,30 @@
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from curbnote.errors import ApiError, build_validation_error
+from curbnote.schemas import ErrorResponse
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    return JSONResponse(error.body.model_dump(), error.status_code, error.headers)
+
+
+def install_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        return build_error_response(build_validation_error(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+        return JSONResponse(body.model_dump(), error.status_code, error.headers)
