@@ -1,0 +1,56 @@
+"""The words around a number that show what kind of number it is."""
+
+from curbnote.drafting.text.tokens import split_words
+
+# Units, micrograms and liters follow the ISMP advice: "units" is never "U", and "mcg" never "µg".
+UNIT_SYMBOLS = {
+    singular + plural: symbol
+    for singular, symbol in {
+        "milligram": "mg",
+        "microgram": "mcg",
+        "kilogram": "kg",
+        "milliliter": "mL",
+        "centimeter": "cm",
+        "millimeter": "mm",
+        "decibel": "dB",
+    }.items()
+    for plural in ("", "s")
+}
+SINGULAR_UNITS = split_words(
+    "milligram microgram gram kilogram kilo milliliter liter litre ounce pound unit centimeter "
+    "millimeter meter inch foot yard mile degree second minute hour day week month year decibel "
+    "dollar milliequivalent calorie tablet tab capsule puff cup teaspoon tablespoon rep repetition"
+)
+TIME_UNITS = split_words("second minute hour day week month year")
+UNITS = (
+    SINGULAR_UNITS
+    | {f"{unit}s" for unit in SINGULAR_UNITS}
+    | split_words("feet inches percent mg mcg ml cc cm mm kg lb lbs meq beats breaths")
+)
+COUNTED_NOUNS = split_words("times sets steps stairs trials visits laps points words")
+# A word followed by a number that names something: "stage two", "PHQ nine".
+NAMED_NUMBERS = {
+    "phq": ("two", "nine"),
+    "gad": ("two", "seven"),
+    "o": ("two",),
+    "spo": ("two",),
+    "b": ("one", "six", "twelve"),
+    "covid": ("nineteen",),
+    "eat": ("ten",),
+    "type": ("one", "two"),
+    "stage": ("one", "two", "three", "four", "five"),
+    "grade": ("one", "two", "three", "four", "five"),
+    "class": ("one", "two", "three", "four"),
+}
+MEASUREMENT_NAMES = split_words(
+    "pressure bp systolic diastolic pulse rate hr weight weighed weighs weights sugar sugars "
+    "glucose fingerstick fasting reading readings temp temperature fever score scored inr "
+    "respirations flexion extension abduction range meter glucometer stick"
+)
+SCORE_NAMES = split_words("score scored level pain inr of was is")
+CLOCK_PREPOSITIONS = split_words("at by until till around about since before after from for")
+ORDINALS = split_words("first third fourth fifth sixth seventh eighth ninth")
+MONTHS = split_words(
+    "january february march april may june july august september october november december"
+)
+WEEKDAYS = split_words("monday tuesday wednesday thursday friday saturday sunday")

@@ -1,0 +1,67 @@
+"""Groups of words that can replace one another in a self-correction."""
+
+import re
+
+from curbnote.drafting.text.number_words import NUMBER_WORDS
+from curbnote.drafting.text.tokens import split_words
+from curbnote.drafting.text.units import MONTHS, UNIT_SYMBOLS, UNITS, WEEKDAYS
+
+SIDES = split_words("left right bilateral both")
+NEGATIONS = split_words(
+    "no not never none neither nor without denies denied deny denying negative cannot unable nil"
+)
+WORD_CLASSES = {
+    "number": NUMBER_WORDS | {"once", "twice", "half"},
+    "side": SIDES,
+    "unit": UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()},
+    "day": WEEKDAYS | {f"{day}s" for day in WEEKDAYS} | split_words("today tomorrow yesterday"),
+    "month": MONTHS - {"may"},
+    "ordinal": split_words(
+        "first third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth "
+        "fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth"
+    ),
+    "time_of_day": split_words("morning afternoon evening night noon bedtime breakfast lunch dinner"),
+    "frequency": split_words("daily weekly monthly nightly hourly bid tid qid prn"),
+    "level": split_words(
+        "min minimal minimum mod moderate max maximal maximum mild severe standby contact "
+        "supervision independent dependent setup total scant small large copious good fair poor "
+        "low high mildly moderately severely"
+    ),
+    "person": split_words(
+        "wife husband son daughter sister brother mother father mom dad niece nephew grandson "
+        "granddaughter aunt uncle cousin neighbor friend aide caregiver partner spouse"
+    ),
+    "clinician": split_words(
+        "doctor nurse surgeon cardiologist neurologist oncologist podiatrist urologist pcp "
+        "pulmonologist cardiology neurology oncology podiatry urology pharmacist pt ot speech"
+    ),
+    "body_part": split_words(
+        "hip knee ankle foot heel toe calf shin thigh leg shoulder elbow wrist hand thumb finger "
+        "arm forearm neck back sacrum coccyx buttock cheek eye ear femur tibia humerus radius"
+    ),
+    "direction": split_words(
+        "upper lower medial lateral anterior posterior proximal distal internal external "
+        "flexion extension abduction adduction"
+    ),
+    "position": split_words("sitting standing seated supine prone lying"),
+    "device": split_words("walker cane rollator wheelchair crutches"),
+    "room": split_words("kitchen bathroom bedroom hallway garage basement porch"),
+    "texture": split_words("thin nectar honey pudding puree pureed minced"),
+    "drainage": split_words("serous serosanguineous sanguineous purulent"),
+}
+CLASS_BY_WORD = {word: name for name, words in WORD_CLASSES.items() for word in words}
+DRUG_NAME = re.compile(
+    r"\w{2,}(olol|ilol|pril|sartan|statin|ipine|semide|azide|formin|izide|xaban|farin|cillin|mycin"
+    r"|oxacin|cycline|azole|pentin|gabalin|codone|adol|azepam|oxetine|aline|isone|alexin)"
+    r"|tylenol|lasix|eliquis|xarelto|coumadin|keflex|bactrim|lantus|humalog|aspirin|ibuprofen"
+)
+
+
+def is_negation(word: str) -> bool:
+    return word in NEGATIONS or word.endswith("n't")
+
+
+def get_word_class(word: str) -> str | None:
+    if word[0].isdigit():
+        return "number"
+    return "drug" if DRUG_NAME.fullmatch(word) else CLASS_BY_WORD.get(word)
