@@ -58,7 +58,9 @@ ARTICLES = split_words("a an the his her their")
 def match_marker(tokens: Sequence[Token], index: int) -> tuple[str, ...]:
     word = tokens[index].word
     for marker in EXPLICIT_MARKERS + WEAK_MARKERS:
-        if marker[0] == word and marker == tuple(t.word for t in tokens[index : index + len(marker)]):
+        if marker[0] == word and marker == tuple(
+            t.word for t in tokens[index : index + len(marker)]
+        ):
             return marker
     return ()
 

@@ -47,7 +47,9 @@ def remove_hesitations(tokens: Sequence[Token]) -> list[Token]:
                 result[-1] = replace(result[-1], suffix=token.suffix, separator=token.separator)
         elif removed:
             prefix = removed[0].prefix + token.prefix
-            result.append(replace(token, start=removed[0].start, prefix=prefix, follows_filler=True))
+            result.append(
+                replace(token, start=removed[0].start, prefix=prefix, follows_filler=True)
+            )
             removed = []
         else:
             result.append(token)

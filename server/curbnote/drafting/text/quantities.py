@@ -38,7 +38,11 @@ def get_item(words: Sequence[str], index: int) -> str:
 
 
 def continues_run(words: Sequence[str], index: int) -> bool:
-    word, preceding, following = words[index], get_item(words, index - 1), get_item(words, index + 1)
+    word, preceding, following = (
+        words[index],
+        get_item(words, index - 1),
+        get_item(words, index + 1),
+    )
     if word == "a":
         return index == 0 and following in SCALES
     if word == "oh":
@@ -51,7 +55,9 @@ def continues_run(words: Sequence[str], index: int) -> bool:
 
 def count_run_words(words: Sequence[str]) -> int:
     """Return how many leading words are number words."""
-    return next((index for index in range(len(words)) if not continues_run(words, index)), len(words))
+    return next(
+        (index for index in range(len(words)) if not continues_run(words, index)), len(words)
+    )
 
 
 def read_fraction(words: Sequence[str], *, max_length: int) -> tuple[str, int]:
@@ -103,5 +109,7 @@ def read_denominator(words: Sequence[str]) -> Quantity | None:
     """Read the longest number that begins `words`: "ten" in "(out of) ten two days ago"."""
     lengths = range(max(count_run_words(words), 1), 0, -1)
     quantities = (read_quantity(words, run_length=length) for length in lengths)
-    plausible = (item for item in quantities if item and not (item.is_shorthand and item.value > 299))
+    plausible = (
+        item for item in quantities if item and not (item.is_shorthand and item.value > 299)
+    )
     return next(plausible, None)

@@ -42,13 +42,14 @@ NOUN_MODIFIERS = {
     "period": split_words(
         "cert certification recert recertification benefit grace waiting trial menstrual "
         "lookback payment enrollment postoperative postpartum adjustment reporting transition "
-        "brief short long extended prolonged same last next first second penalty honeymoon"
+        "penalty honeymoon"
     ),
     "colon": split_words(
         "her of for with and had has sigmoid ascending descending transverse left right "
         "proximal distal metastatic spastic"
     ),
 }
+PERIOD_ADJECTIVES = split_words("brief short long extended prolonged same last next first second")
 COLON_NOUNS = split_words(
     "cancer ca resection surgery polyp polyps mass tumor screening removed cleanse perforation"
 )
@@ -62,6 +63,13 @@ def is_period_noun(tokens: Sequence[Token], index: int) -> bool:
     preceding = get_preceding_word(tokens, index)
     if get_following_words(tokens, index, 1) == ["of"] and get_word(tokens, index + 2) != "note":
         return True
+    if preceding in PERIOD_ADJECTIVES:
+        return get_word(tokens, index - 2) in DETERMINERS - {"per"} | {
+            "this",
+            "that",
+            "her",
+            "very",
+        }
     if preceding == "rest":
         return get_word(tokens, index - 2) not in ("at", "with", "to", "and", "after", "the", "of")
     if preceding in AMBIGUOUS_MODIFIERS:
@@ -75,7 +83,11 @@ def is_ordinary_word(tokens: Sequence[Token], index: int, *, is_dictating_marks:
     word, preceding = tokens[index].word, get_preceding_word(tokens, index)
     if word == "colon" and preceding in COLON_LABELS:
         return False
-    is_article = preceding in DETERMINERS and get_word(tokens, index - 2) not in ("min", "mod", "max")
+    is_article = preceding in DETERMINERS and get_word(tokens, index - 2) not in (
+        "min",
+        "mod",
+        "max",
+    )
     if is_article or preceding in NOUN_MODIFIERS.get(word, ()):
         return True
     if word == "colon":

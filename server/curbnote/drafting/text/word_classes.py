@@ -20,7 +20,9 @@ WORD_CLASSES = {
         "first third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth "
         "fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth"
     ),
-    "time_of_day": split_words("morning afternoon evening night noon bedtime breakfast lunch dinner"),
+    "time_of_day": split_words(
+        "morning afternoon evening night noon bedtime breakfast lunch dinner"
+    ),
     "frequency": split_words("daily weekly monthly nightly hourly bid tid qid prn"),
     "level": split_words(
         "min minimal minimum mod moderate max maximal maximum mild severe standby contact "

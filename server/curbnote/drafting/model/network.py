@@ -1,0 +1,99 @@
+"""A bidirectional LSTM that scores each token's section, statement start and comma."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from curbnote.drafting.model.arrays import (
+    FloatArray,
+    IndexArray,
+    compute_log_softmax,
+    compute_sigmoid,
+)
+from curbnote.drafting.model.features import TOKEN_FEATURE_COUNT, extract_token_features
+from curbnote.drafting.text.tokens import Token
+
+SECTION_COLUMNS = slice(0, 4)
+START_COLUMN = 4
+COMMA_COLUMN = 5
+OUTPUT_SIZE = 6
+UNKNOWN_FEATURE_INDEX = 0
+
+
+@dataclass
+class NetworkWeights:
+    """E is the embedding size and H the hidden size. An axis of 2 is forward, then backward."""
+
+    embeddings: FloatArray  # (feature count, E)
+    input_weights: FloatArray  # (2, E, 4H)
+    recurrent_weights: FloatArray  # (2, H, 4H)
+    gate_biases: FloatArray  # (2, 1, 4H)
+    output_weights: FloatArray  # (2H, OUTPUT_SIZE)
+    output_biases: FloatArray  # (OUTPUT_SIZE,)
+
+
+@dataclass(frozen=True)
+class LstmStates:
+    """Each array has the axes (direction, time, batch, unit)."""
+
+    gates: FloatArray
+    cells: FloatArray
+    hidden: FloatArray
+
+
+@dataclass(frozen=True)
+class TokenScores:
+    section_log_probabilities: FloatArray
+    start_logits: FloatArray
+    comma_logits: FloatArray
+
+
+def index_features(tokens: Sequence[Token], vocabulary: Mapping[str, int]) -> IndexArray:
+    indexes = [
+        [vocabulary.get(feature, UNKNOWN_FEATURE_INDEX) for feature in features]
+        for features in extract_token_features(tokens)
+    ]
+    return np.array(indexes, dtype=np.intp).reshape(-1, TOKEN_FEATURE_COUNT)
+
+
+def run_lstm(weights: NetworkWeights, inputs: FloatArray) -> LstmStates:
+    """`inputs` has the axes (direction, time, batch, E). Gates are input, forget, output, cell."""
+    _, step_count, batch_size, embedding_size = inputs.shape
+    size = weights.recurrent_weights.shape[1]
+    projected = inputs.reshape(2, -1, embedding_size) @ weights.input_weights + weights.gate_biases
+    gates = projected.reshape(2, step_count, batch_size, 4 * size)
+    cells = np.empty((2, step_count, batch_size, size), gates.dtype)
+    hidden = np.empty_like(cells)
+    cell = state = np.zeros_like(cells[:, 0])
+    for step in range(step_count):
+        gate = gates[:, step]
+        gate += state @ weights.recurrent_weights
+        gate[..., : 3 * size] = compute_sigmoid(gate[..., : 3 * size])
+        gate[..., 3 * size :] = np.tanh(gate[..., 3 * size :])
+        cell = gate[..., size : 2 * size] * cell + gate[..., :size] * gate[..., 3 * size :]
+        state = gate[..., 2 * size : 3 * size] * np.tanh(cell)
+        cells[:, step], hidden[:, step] = cell, state
+    return LstmStates(gates, cells, hidden)
+
+
+def compute_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
+    embedded = weights.embeddings[feature_indexes].sum(axis=1)[:, np.newaxis]
+    forward, backward = run_lstm(weights, np.stack([embedded, embedded[::-1]])).hidden[:, :, 0]
+    hidden: FloatArray = np.hstack([forward, backward[::-1]])
+    return hidden @ weights.output_weights + weights.output_biases
+
+
+@dataclass(frozen=True)
+class NetworkEnsemble:
+    vocabulary: Mapping[str, int]
+    members: Sequence[NetworkWeights]
+
+    def score_tokens(self, tokens: Sequence[Token]) -> TokenScores:
+        feature_indexes = index_features(tokens, self.vocabulary)
+        outputs = np.mean([compute_outputs(item, feature_indexes) for item in self.members], axis=0)
+        return TokenScores(
+            compute_log_softmax(outputs[:, SECTION_COLUMNS]),
+            outputs[:, START_COLUMN],
+            outputs[:, COMMA_COLUMN],
+        )

@@ -1,0 +1,71 @@
+"""Recognizes spoken and typed section headings, and leaves "plan of care" alone."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from curbnote.drafting.schemas import Section
+from curbnote.drafting.text.tokens import Token, get_word, split_words
+
+SECTION_BY_WORD: dict[str, Section] = {
+    "subjective": "subjective",
+    "objective": "objective",
+    "assessment": "assessment",
+    "plan": "plan",
+}
+SECTION_BY_INITIAL: dict[str, Section] = {word[0]: item for word, item in SECTION_BY_WORD.items()}
+HEADING = re.compile(
+    r"(?:(?:and|now|then|next|finally) )*"
+    r"(?P<introduction>(?:for|under|as for|as far as|in terms of|moving on to|moving to|on to|onto"
+    r"|back to|add to|going to) )?"
+    r"(?P<article>the |my )?"
+    r"(?P<name>subjective|objective|assessment|plan)"
+    r"(?P<ending> goes| section| part| portion| wise)? "
+)
+MAX_HEADING_LENGTH = 8
+# A following word that makes the name part of a sentence: "plan is to", "objective measures".
+SENTENCE_CONTINUATIONS = split_words(
+    "of is was are were to for will would remains stays has had and with from in on at shows "
+    "showed reveals revealed completed done measures findings data complaints report reports "
+    "reviewed discussed updated includes visit testing"
+)
+
+
+@dataclass(frozen=True)
+class Heading:
+    section: Section
+    token_count: int
+
+
+def match_heading(statement: Sequence[Token]) -> Heading | None:
+    """Return the heading that opens `statement`."""
+    if not statement:
+        return None
+    if statement[0].suffix == ":" and statement[0].word in SECTION_BY_INITIAL:
+        is_pulse = statement[0].word == "p" and get_word(statement, 1).isdigit()
+        return None if is_pulse else Heading(SECTION_BY_INITIAL[statement[0].word], 1)
+    match = HEADING.match("".join(f"{token.word} " for token in statement[:MAX_HEADING_LENGTH]))
+    if match is None:
+        return None
+    token_count = len(match[0].split())
+    heading = Heading(SECTION_BY_WORD[match["name"]], token_count)
+    if statement[token_count - 1].has_pause or token_count == len(statement):
+        return heading
+    following = get_word(statement, token_count)
+    if following == "of" or statement[token_count - 1].suffix == "-":
+        return None
+    if match["introduction"] or match["ending"]:
+        return heading
+    return None if match["article"] or following in SENTENCE_CONTINUATIONS else heading
+
+
+def find_written_headings(tokens: Sequence[Token]) -> set[int]:
+    """Return the index of each heading that follows a full stop and ends with a colon."""
+    return {
+        index
+        for index, token in enumerate(tokens)
+        if token.word in SECTION_BY_WORD
+        and token.suffix == ":"
+        and (token.text[0].isupper() or token.word in ("subjective", "objective"))
+        and get_word(tokens, index - 1) not in ("and", "the", "my", "for", "care", "treatment")
+    }
