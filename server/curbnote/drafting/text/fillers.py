@@ -4,10 +4,24 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbnote.drafting.text.tokens import Token, get_word, split_words
+from curbnote.drafting.text.number_words import NUMBER_WORDS
+from curbnote.drafting.text.tokens import (
+    Token,
+    get_following_words,
+    get_preceding_word,
+    get_word,
+    split_words,
+)
+from curbnote.drafting.text.word_classes import FUNCTION_WORDS, get_word_class
 
 HESITATION = re.compile(r"u+m+|u+h+m*|erm+|hm+")
 # "er" is also the emergency room, extended release and external rotation.
+ER_PREDECESSORS = FUNCTION_WORDS | split_words("no any ir active passive resisted recent last")
+ER_SUCCESSORS = split_words("visit visits trip trips doctor if for is was to and or at in with")
+ER_PRECEDING_CLASSES = ("drug", "side", "body_part", "direction")
+# Words around "you know" that make it part of the sentence.
+YOU_KNOW_PREDECESSORS = split_words("do did don't if as let how what that when would")
+YOU_KNOW_SUCCESSORS = split_words("what how who where why when if me that")
 OPENERS = (
     ("okay",),
     ("ok",),
@@ -17,6 +31,7 @@ OPENERS = (
     ("so",),
     ("oh",),
     ("anyway",),
+    ("i", "mean"),
     ("let's", "see"),
     ("let", "me", "see"),
     ("let", "me", "think"),
@@ -28,31 +43,54 @@ MEANINGFUL_CONTINUATIONS = split_words(
 )
 
 
-def is_hesitation(tokens: Sequence[Token], index: int) -> bool:
-    token = tokens[index]
-    if token.text.isupper() or token.suffix == "-" or get_word(tokens, index + 1) in ("huh", "oh"):
+def is_er_filler(preceding: str, following: str) -> bool:
+    if preceding in ER_PREDECESSORS or get_word_class(preceding) in ER_PRECEDING_CLASSES:
         return False
+    is_measured = following in NUMBER_WORDS or following[:1].isdigit()
+    return following not in ER_SUCCESSORS and not is_measured
+
+
+def count_filler_tokens(tokens: Sequence[Token], index: int) -> int:
+    """Return the length of the filler at `index`, or 0."""
+    token, preceding = tokens[index], get_preceding_word(tokens, index)
+    following, after_following, *_ = *get_following_words(tokens, index, 2), "", ""
+    if token.text.isupper() or token.suffix == "-" or following in ("huh", "oh"):
+        return 0
     if token.word == "er":
-        return token.suffix == "," and (index == 0 or tokens[index - 1].has_pause)
-    return HESITATION.fullmatch(token.word) is not None
+        return int(is_er_filler(preceding, following))
+    if (token.word, following) == ("you", "know"):
+        is_verb = preceding in YOU_KNOW_PREDECESSORS or after_following in YOU_KNOW_SUCCESSORS
+        return 0 if is_verb else 2
+    return int(HESITATION.fullmatch(token.word) is not None)
+
+
+def transfer_punctuation(token: Token, filler: Token) -> Token:
+    """Return the token before a removed filler, with the punctuation that should remain."""
+    if filler.ends_sentence and not token.ends_sentence:
+        return replace(token, suffix=filler.suffix or token.suffix, separator=filler.separator)
+    if token.suffix == "," and token.word in FUNCTION_WORDS:
+        return replace(token, suffix="")
+    return token
 
 
 def remove_hesitations(tokens: Sequence[Token]) -> list[Token]:
     result: list[Token] = []
     removed: list[Token] = []
-    for index, token in enumerate(tokens):
-        if is_hesitation(tokens, index):
-            removed.append(token)
-            if result and token.ends_sentence and not result[-1].ends_sentence:
-                result[-1] = replace(result[-1], suffix=token.suffix, separator=token.separator)
+    index = 0
+    while index < len(tokens):
+        token, length = tokens[index], count_filler_tokens(tokens, index)
+        if length:
+            removed += tokens[index : index + length]
+            if result:
+                result[-1] = transfer_punctuation(result[-1], removed[-1])
         elif removed:
-            prefix = removed[0].prefix + token.prefix
             result.append(
-                replace(token, start=removed[0].start, prefix=prefix, follows_filler=True)
+                replace(token, prefix=removed[0].prefix + token.prefix, follows_filler=True)
             )
             removed = []
         else:
             result.append(token)
+        index += length or 1
     return result
 
 

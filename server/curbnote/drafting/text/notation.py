@@ -4,7 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from curbnote.drafting.text import units
-from curbnote.drafting.text.number_words import DIGITS, NUMBER_WORDS, SCALES, VALUES
+from curbnote.drafting.text.number_words import (
+    DIGITS,
+    NUMBER_WORDS,
+    SCALES,
+    VALUES,
+    parse_below_hundred,
+)
 from curbnote.drafting.text.quantities import (
     NUMERAL,
     Quantity,
@@ -30,6 +36,13 @@ RANGE_WORDS = split_words("to or")
 FIRST_WORDS = NUMBER_WORDS | {"a", "point"}
 # Words that make "point" or "one" a noun: "at this point", "the one day that".
 DETERMINERS = split_words("this that the which some any what no each every one other")
+POINT_MODIFIERS = split_words("a single trigger pressure")
+HOTLINES: dict[tuple[str, ...], str] = {
+    ("nine", "one", "one"): "911",
+    ("nine", "eight", "eight"): "988",
+}
+YEARS = range(1920, 2040)
+YEAR_PREPOSITIONS = split_words("in since") | units.MONTHS
 FRACTION_NOUNS = split_words("half third thirds quarter quarters fourth fourths")
 
 
@@ -78,98 +91,116 @@ def read_dimensions(words: Sequence[str], first: Quantity) -> Expression | None:
 
 
 def read_clock_time(words: Sequence[str]) -> Expression | None:
-    """Read "two thirty" before "pm" or "this morning" only with "am" or "pm"."""
+    """Read "two thirty" as a time only before "am" or "pm"."""
     length = count_run_words(words)
     hour = VALUES.get(words[0], 0)
-    marker = "".join(words[length : length + 2]).replace(".", "")
-    following = get_item(words, length).replace(".", "")
-    if not 1 <= hour <= 12 or {marker, following}.isdisjoint(("am", "pm")):
+    markers = {"".join(words[length : length + count]).replace(".", "") for count in (1, 2)}
+    if not 1 <= hour <= 12 or markers.isdisjoint(("am", "pm")):
         return None
     if length == 1:
         return Expression(str(hour), 1)
-    minutes = read_quantity(words[1 + (words[1] == "oh") : length])
-    if minutes is None or minutes.value >= 60 or length > 3:
+    minutes = parse_below_hundred(words[1 + (words[1] == "oh") : length])
+    if minutes is None or minutes >= 60 or (minutes < 10) != (words[1] == "oh"):
         return None
-    return Expression(f"{hour}:{minutes.text:0>2}", length)
+    return Expression(f"{hour}:{minutes:02}", length)
 
 
-def is_ambiguous(quantity: Quantity, following: str, context: Sequence[str]) -> bool:
-    preceding = get_item(context, len(context) - 1)
-    if following in FRACTION_NOUNS or following == "point" and quantity.value >= 10:
-        return following != "point"
+def read_name(words: Sequence[str], preceding: str) -> Expression | None:
+    """Read a number that is a name: "(stage) two", "nine one one", "(since) nineteen ninety"."""
+    run = tuple(words[: count_run_words(words)])
+    if words[0] in units.NAMED_NUMBERS.get(preceding, ()) and get_item(words, 1) not in SCALES:
+        return Expression(str(VALUES[words[0]]), 1)
+    if run in HOTLINES:
+        return Expression(HOTLINES[run], len(run))
+    century, year = VALUES.get(words[0], 0), parse_below_hundred(run[1:]) or 0
+    is_year = century * 100 + year in YEARS and year >= 10 and century in (19, 20)
+    if is_year and preceding in YEAR_PREPOSITIONS and get_item(words, len(run)) not in units.UNITS:
+        return Expression(f"{century}{year}", len(run))
+    return None
+
+
+def may_be_clock_time(quantity: Quantity, following: str, context: Sequence[str]) -> bool:
+    """Whether "at two thirty" could be 2:30, as nothing around it names a measurement."""
+    if following in units.UNITS or not units.MEASUREMENT_NAMES.isdisjoint(context):
+        return False
+    # Number words in the context were kept as spoken: "at seven thirty, sorry, seven forty".
+    follows_time = any(VALUES.get(word, 0) >= 10 for word in context[-3:])
+    is_introduced = context[-1] in units.CLOCK_PREPOSITIONS | units.WEEKDAYS
+    return quantity.value % 100 < 60 and (follows_time or is_introduced)
+
+
+def is_ambiguous(quantity: Quantity, rest: Sequence[str], context: Sequence[str]) -> bool:
+    """`rest` is the words after the quantity."""
+    following = get_item(rest, 0)
+    if following in FRACTION_NOUNS or list(rest[:3]) == ["and", "a", "half"]:
+        return True
+    if following in DIGITS and quantity.text.isdigit():
+        # "temp ninety nine seven" omits "point", unlike "pulse seventy two two liters".
+        return get_item(rest, 1) not in units.UNITS | NUMBER_WORDS | {"plus", "out", "point"}
     if quantity.is_shorthand:
-        # "two twenty milligram tablets" is a count and a strength; "at two thirty" may be a time.
-        if following in units.SINGULAR_UNITS:
-            return True
-        may_be_time = preceding in units.CLOCK_PREPOSITIONS | units.WEEKDAYS
-        is_measured = following in units.UNITS or not units.MEASUREMENT_NAMES.isdisjoint(context)
-        return may_be_time and quantity.value % 100 < 60 and not is_measured
-    if quantity.value >= 20 and quantity.value % 10 == 0:
-        is_date = following == "second" and preceding in units.MONTHS | {"the"}
+        # "two twenty milligram tablets" may be a count and a strength.
+        return following in units.SINGULAR_UNITS or may_be_clock_time(quantity, following, context)
+    if quantity.value in (20, 30):
+        is_date = following == "second" and context[-1] in units.MONTHS | {"the"}
         return following in units.ORDINALS or (is_date and quantity.value == 20)
     # "pulse seventy two plus edema" is 70 and 2+, or 72.
-    return quantity.value > 20 and quantity.word_count > 1 and following in ("plus", "out")
+    is_compound = quantity.value > 20 and quantity.word_count > 1 and quantity.text.isdigit()
+    return is_compound and (following == "plus" or list(rest[:2]) == ["out", "of"])
 
 
-def is_measured_digit(words: Sequence[str], preceding: str) -> bool:
-    """Whether the number below ten that begins `words` is a measurement, not part of prose."""
-    following = get_item(words, 1)
-    if following in RANGE_WORDS | {"of"} and (upper := read_quantity(words[2:])):
-        is_idiom = words[0] == "one" and upper.value == 1
+def is_prose_digit(words: Sequence[str], context: Sequence[str]) -> bool:
+    """Whether the number below ten that begins `words` reads better as a word."""
+    following, preceding = get_item(words, 1), context[-1]
+    upper = read_quantity(words[2:]) if following in RANGE_WORDS | {"of"} else None
+    if preceding in RANGE_WORDS | {"of"} and NUMERAL.fullmatch(get_item(context, len(context) - 2)):
+        return False
+    if words[0] == "one" and upper:
         unit = get_item(words, 2 + upper.word_count)
-        is_measured = unit in units.UNITS | units.COUNTED_NOUNS | {"out"} or upper.value >= 10
-        return not is_idiom and (following == "of" or is_measured)
+        return upper.value == 1 or (following == "or" and unit not in units.UNITS)
     if words[0] == "one":
         is_idiom = following in ("day", "second", "foot") or preceding in DETERMINERS
-        return following in units.UNITS and not is_idiom
-    return following in units.UNITS | units.COUNTED_NOUNS
+        return is_idiom or following not in units.UNITS
+    if upper or following in units.UNITS:
+        return False
+    is_pronoun = following == "of" or preceding in ("or", "those", "these", "other")
+    return is_pronoun or following in NUMBER_WORDS | units.COMPOUND_WORDS
 
 
 def read_expression(words: Sequence[str], context: Sequence[str]) -> Expression | None:
     """Read the measurement that begins `words`. `context` is the words before it."""
-    preceding = get_item(context, len(context) - 1)
-    if words[0] in units.NAMED_NUMBERS.get(preceding, ()) and get_item(words, 1) not in SCALES:
-        return Expression(str(VALUES[words[0]]), 1)
-    if words[0] == "point" and preceding in DETERMINERS | {"a", "single", "trigger", "pressure"}:
+    preceding = context[-1]
+    is_noun = words[0] == "point" and preceding in DETERMINERS | POINT_MODIFIERS
+    is_vague = words[0] in SCALES and preceding in ("few", "couple", "several", "of")
+    if is_noun or is_vague or list(words[:3]) == ["one", "by", "one"] and "by" not in words[3:4]:
         return None
-    if words[0] in SCALES and preceding in ("few", "couple", "several", "of"):
-        return None
-    if clock_time := read_clock_time(words):
-        return clock_time
+    if name := read_name(words, preceding) or read_clock_time(words):
+        return name
     quantity = read_quantity(words)
-    if quantity is None or (preceding == "at" and list(words[:2]) == ["one", "point"]):
+    if quantity is None:
         return None
     if compound := read_ratio(words, quantity) or read_dimensions(words, quantity):
         return compound
-    following = get_item(words, quantity.word_count)
+    rest = words[quantity.word_count :]
     if NUMERAL.fullmatch(words[0]):
         return Expression(quantity.text, 1)
-    if is_ambiguous(quantity, following, context):
+    if is_ambiguous(quantity, rest, context):
         return None
-    if following == "plus" and quantity.value < MAX_STRENGTH_GRADE:
-        is_sum = get_item(words, quantity.word_count + 1) in NUMBER_WORDS
-        return None if is_sum else Expression(f"{quantity.text}+", quantity.word_count + 1)
-    if quantity.word_count > 1 or words[0] not in DIGITS:
-        return Expression(quantity.text, quantity.word_count)
-    is_paired = preceding in RANGE_WORDS | {"of"} and NUMERAL.fullmatch(
-        get_item(context, len(context) - 2)
-    )
-    if is_paired or is_measured_digit(words, preceding):
-        return Expression(quantity.text, 1)
-    return None
+    is_sum = get_item(rest, 1) in NUMBER_WORDS
+    if get_item(rest, 0) == "plus" and quantity.value < MAX_STRENGTH_GRADE and not is_sum:
+        return Expression(f"{quantity.text}+", quantity.word_count + 1)
+    if quantity.word_count == 1 and words[0] in DIGITS and is_prose_digit(words, context):
+        return None
+    return Expression(quantity.text, quantity.word_count)
 
 
-def count_spoken_words(words: Sequence[str], context: Sequence[str]) -> int:
+def count_spoken_words(words: Sequence[str]) -> int:
     """Return how many words stay as spoken, so that no part of an ambiguous number is converted."""
     count = max(count_run_words(words), 1)
-    if words[0] in DIGITS and count > 1 and read_quantity(words):
-        quantity = read_quantity(words)
-        if quantity and quantity.word_count == 1 and VALUES.get(words[1], 0) not in range(1, 10):
-            return 1
+    quantity = read_quantity(words)
+    if quantity and quantity.word_count == 1 and words[0] in DIGITS and count > 2:
+        return 1
     if get_item(words, count) == "point" and words[0] in NUMBER_WORDS:
         return count + 1 + count_run_words(words[count + 1 :])
-    if words[0] == "point":
-        return 1 + count_run_words(words[1:]) if get_item(context, len(context) - 1) == "" else 1
     return count
 
 
@@ -202,7 +233,7 @@ def convert_numbers(tokens: Sequence[Token]) -> list[Token]:
             context.append("")
         expression = read_expression(words, context)
         if expression is None:
-            result.extend(tokens[index : index + count_spoken_words(words, context)])
+            result.extend(tokens[index : index + count_spoken_words(words)])
         else:
             result.extend(write_expression(tokens, index, expression))
         while index < len(tokens) and tokens[index].end <= result[-1].end:

@@ -75,6 +75,9 @@ def find_first_number_length(words: Sequence[str]) -> int | None:
         return None
     if parse_integer(words) is not None:
         return len(words)
+    # "ten forty" and "nineteen ninety" are a time, a year or an amount, not two numbers.
+    if 10 <= VALUES.get(words[0], 0) <= 20 and parse_below_hundred(words[1:]):
+        return None
     lengths = [
         length
         for length in range(1, len(words))

@@ -2,7 +2,7 @@
 
 from curbnote.drafting.text.tokens import split_words
 
-# Units, micrograms and liters follow the ISMP advice: "units" is never "U", and "mcg" never "µg".
+# "units" and "liters" stay spelled out, since "U" and "l" are easily misread as digits.
 UNIT_SYMBOLS = {
     singular + plural: symbol
     for singular, symbol in {
@@ -27,7 +27,6 @@ UNITS = (
     | {f"{unit}s" for unit in SINGULAR_UNITS}
     | split_words("feet inches percent mg mcg ml cc cm mm kg lb lbs meq beats breaths")
 )
-COUNTED_NOUNS = split_words("times sets steps stairs trials visits laps points words")
 # A word followed by a number that names something: "stage two", "PHQ nine".
 NAMED_NUMBERS = {
     "phq": ("two", "nine"),
@@ -45,9 +44,10 @@ NAMED_NUMBERS = {
 MEASUREMENT_NAMES = split_words(
     "pressure bp systolic diastolic pulse rate hr weight weighed weighs weights sugar sugars "
     "glucose fingerstick fasting reading readings temp temperature fever score scored inr "
-    "respirations flexion extension abduction range meter glucometer stick"
+    "respirations flexion extension abduction range meter glucometer stick seal vac suction"
 )
-SCORE_NAMES = split_words("score scored level pain inr of was is")
+# Words that form a name with the number before them: "four wheeled walker", "nine hole peg test".
+COMPOUND_WORDS = split_words("wheeled wheel hole point way handed sided prong pronged step")
 CLOCK_PREPOSITIONS = split_words("at by until till around about since before after from for")
 ORDINALS = split_words("first third fourth fifth sixth seventh eighth ninth")
 MONTHS = split_words(

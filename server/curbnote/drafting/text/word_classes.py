@@ -10,6 +10,10 @@ SIDES = split_words("left right bilateral both")
 NEGATIONS = split_words(
     "no not never none neither nor without denies denied deny denying negative cannot unable nil"
 )
+FUNCTION_WORDS = split_words(
+    "a an the his her their my of to in on at for with from by about and or but so then "
+    "is was are were he she they we i it"
+)
 WORD_CLASSES = {
     "number": NUMBER_WORDS | {"once", "twice", "half"},
     "side": SIDES,
@@ -54,7 +58,7 @@ WORD_CLASSES = {
 CLASS_BY_WORD = {word: name for name, words in WORD_CLASSES.items() for word in words}
 DRUG_NAME = re.compile(
     r"\w{2,}(olol|ilol|pril|sartan|statin|ipine|semide|azide|formin|izide|xaban|farin|cillin|mycin"
-    r"|oxacin|cycline|azole|pentin|gabalin|codone|adol|azepam|oxetine|aline|isone|alexin)"
+    r"|oxacin|cycline|azole|pentin|gabalin|codone|adol|azepam|oxetine|aline|isone|alexin|idine|ofen)"
     r"|tylenol|lasix|eliquis|xarelto|coumadin|keflex|bactrim|lantus|humalog|aspirin|ibuprofen"
 )
 
@@ -64,6 +68,6 @@ def is_negation(word: str) -> bool:
 
 
 def get_word_class(word: str) -> str | None:
-    if word[0].isdigit():
+    if word.removeprefix("$")[:1].isdigit():
         return "number"
     return "drug" if DRUG_NAME.fullmatch(word) else CLASS_BY_WORD.get(word)
