@@ -6,14 +6,11 @@ from curbnote.database import get_database_url
 from curbnote.features import list_feature_packages
 from curbnote.settings import get_settings
 
-POLLING_INTERVAL_SECONDS = 0.25
-
 
 def build_configuration() -> dict[str, object]:
     database_broker_url = f"sqla+{get_database_url().render_as_string(hide_password=False)}"
     return {
         "broker_url": get_settings().redis_url or database_broker_url,
-        "broker_transport_options": {"polling_interval": POLLING_INTERVAL_SECONDS},
         "broker_connection_retry_on_startup": True,
         "task_ignore_result": True,
         "task_acks_late": True,
