@@ -1,0 +1,195 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+export const LIMITS = {
+  "Addendum": {
+    "body": {
+      "maxLength": 500000
+    }
+  },
+  "Appointment": {
+    "durationMin": {
+      "maximum": 240,
+      "minimum": 15
+    },
+    "sortIndex": {
+      "maximum": 1000000,
+      "minimum": 0
+    },
+    "notes": {
+      "maxLength": 1000
+    }
+  },
+  "Document": {
+    "fileName": {
+      "maxLength": 255
+    },
+    "mime": {
+      "maxLength": 255
+    },
+    "sizeBytes": {
+      "maximum": 26214400,
+      "minimum": 0
+    }
+  },
+  "DraftRequest": {
+    "transcript": {
+      "maxLength": 100000
+    }
+  },
+  "Message": {
+    "body": {
+      "maxLength": 4000
+    }
+  },
+  "MileageRate": {
+    "year": {
+      "maximum": 2200,
+      "minimum": 2000
+    },
+    "centsPerMile": {
+      "exclusiveMinimum": 0,
+      "maximum": 500
+    }
+  },
+  "Note": {
+    "transcript": {
+      "maxLength": 100000
+    },
+    "subjective": {
+      "maxLength": 100000
+    },
+    "objective": {
+      "maxLength": 100000
+    },
+    "assessment": {
+      "maxLength": 100000
+    },
+    "plan": {
+      "maxLength": 100000
+    },
+    "cptCodes": {
+      "maxItems": 25
+    },
+    "icdCodes": {
+      "maxItems": 25
+    }
+  },
+  "OrganizationCreate": {
+    "name": {
+      "maxLength": 100
+    }
+  },
+  "Patient": {
+    "firstName": {
+      "maxLength": 100
+    },
+    "lastName": {
+      "maxLength": 100
+    },
+    "mrn": {
+      "maxLength": 40
+    },
+    "diagnosis": {
+      "maxLength": 300
+    },
+    "precautions": {
+      "maxLength": 500
+    },
+    "address": {
+      "maxLength": 300
+    },
+    "city": {
+      "maxLength": 100
+    },
+    "zip": {
+      "maxLength": 10
+    },
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "phone": {
+      "maxLength": 40
+    },
+    "payer": {
+      "maxLength": 100
+    }
+  },
+  "PushItem": {
+    "entity": {
+      "maxLength": 40
+    }
+  },
+  "PushRequest": {
+    "items": {
+      "maxItems": 500
+    }
+  },
+  "Thread": {
+    "title": {
+      "maxLength": 100
+    }
+  },
+  "Trip": {
+    "miles": {
+      "maximum": 2000,
+      "minimum": 0
+    },
+    "reason": {
+      "maxLength": 500
+    },
+    "purpose": {
+      "maxLength": 200
+    },
+    "measuredMiles": {
+      "maximum": 100000,
+      "minimum": 0
+    },
+    "destinationCity": {
+      "maxLength": 100
+    },
+    "destinationZip": {
+      "maxLength": 10
+    }
+  },
+  "UserUpdate": {
+    "displayName": {
+      "maxLength": 100
+    },
+    "credentials": {
+      "maxLength": 40
+    }
+  },
+  "VerifyRequest": {
+    "code": {
+      "maxLength": 32
+    }
+  },
+  "Visit": {
+    "travelSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "onSiteSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "docSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "distanceMeters": {
+      "maximum": 100000000,
+      "minimum": 0
+    },
+    "timeZone": {
+      "maxLength": 64
+    },
+    "notSeenReason": {
+      "maxLength": 300
+    }
+  }
+} as const;

@@ -1,0 +1,1411 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+export interface paths {
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request Code */
+        post: operations["request_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Code */
+        post: operations["verify_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notes/draft": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Draft Note */
+        post: operations["draft_note"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Health */
+        get: operations["get_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/organizations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Organization */
+        post: operations["create_organization"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/push": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Push Outbox */
+        post: operations["push_outbox"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/pull": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Pull Records */
+        get: operations["pull_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Profile */
+        get: operations["get_profile"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Profile */
+        patch: operations["update_profile"];
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** Addendum */
+        Addendum: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Noteid
+             * Format: uuid
+             */
+            noteId: string;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /** Body */
+            body: string;
+            /**
+             * Source
+             * @default author
+             * @enum {string}
+             */
+            source: "author" | "conflict";
+            /**
+             * Status
+             * @default draft
+             * @enum {string}
+             */
+            status: "draft" | "signed";
+            /**
+             * Signedat
+             * @default null
+             */
+            signedAt: string | null;
+            /**
+             * Signername
+             * @default null
+             */
+            signerName: string | null;
+            /**
+             * Signercredentials
+             * @default null
+             */
+            signerCredentials: string | null;
+        };
+        /** Appointment */
+        Appointment: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /**
+             * Clinicianid
+             * Format: uuid
+             */
+            clinicianId: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /** Durationmin */
+            durationMin: number;
+            /**
+             * Fixedtime
+             * @default false
+             */
+            fixedTime: boolean;
+            /**
+             * Sortindex
+             * @default 0
+             */
+            sortIndex: number;
+            /**
+             * Type
+             * @default routine
+             * @enum {string}
+             */
+            type: "eval" | "routine" | "discharge" | "other";
+            /**
+             * Status
+             * @default scheduled
+             * @enum {string}
+             */
+            status: "scheduled" | "in_progress" | "completed" | "cancelled" | "missed";
+            /**
+             * Notes
+             * @default
+             */
+            notes: string;
+            /**
+             * Seriesid
+             * @default null
+             */
+            seriesId: string | null;
+        };
+        /** Change */
+        Change: {
+            /**
+             * Entity
+             * @enum {string}
+             */
+            entity: "organization" | "member" | "patient" | "appointment" | "visit" | "note" | "addendum" | "document" | "trip" | "mileageRate" | "thread" | "message" | "threadRead" | "replacedEdit";
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Op
+             * @enum {string}
+             */
+            op: "upsert" | "delete";
+            /** Version */
+            version: number;
+            /** Payload */
+            payload: {
+                [key: string]: unknown;
+            } | null;
+        };
+        /** CodeRequest */
+        CodeRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+        };
+        /** Document */
+        Document: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Filename */
+            fileName: string;
+            /** Mime */
+            mime: string;
+            /** Sizebytes */
+            sizeBytes: number;
+            /**
+             * Storageid
+             * @default null
+             */
+            storageId: string | null;
+            /**
+             * Uploadedat
+             * Format: date-time
+             */
+            uploadedAt: string;
+        };
+        /** DraftPendingResponse */
+        DraftPendingResponse: {
+            /** Retryafterseconds */
+            retryAfterSeconds: number;
+        };
+        /** DraftRequest */
+        DraftRequest: {
+            /** Transcript */
+            transcript: string;
+            /**
+             * Discipline
+             * @enum {string}
+             */
+            discipline: "PT" | "OT" | "SLP" | "RN" | "SW" | "other";
+        };
+        /** DraftResponse */
+        DraftResponse: {
+            /** Subjective */
+            subjective: string;
+            /** Objective */
+            objective: string;
+            /** Assessment */
+            assessment: string;
+            /** Plan */
+            plan: string;
+            /**
+             * Sentences
+             * @default []
+             */
+            sentences: components["schemas"]["DraftSentence"][];
+            /**
+             * Reviewflags
+             * @default []
+             */
+            reviewFlags: components["schemas"]["ReviewFlag"][];
+        };
+        /**
+         * DraftSentence
+         * @description A sentence of the draft, with the verbatim transcript text that it came from.
+         */
+        DraftSentence: {
+            /**
+             * Section
+             * @enum {string}
+             */
+            section: "subjective" | "objective" | "assessment" | "plan";
+            /** Text */
+            text: string;
+            /** Sourcetext */
+            sourceText: string;
+        };
+        /** EntityPayloads */
+        EntityPayloads: {
+            organization: components["schemas"]["OrganizationRecord"];
+            member: components["schemas"]["Member"];
+            patient: components["schemas"]["Patient"];
+            appointment: components["schemas"]["Appointment"];
+            visit: components["schemas"]["Visit"];
+            note: components["schemas"]["Note"];
+            addendum: components["schemas"]["Addendum"];
+            document: components["schemas"]["Document"];
+            trip: components["schemas"]["Trip"];
+            mileageRate: components["schemas"]["MileageRate"];
+            thread: components["schemas"]["Thread"];
+            message: components["schemas"]["Message"];
+            threadRead: components["schemas"]["ThreadRead"];
+            replacedEdit: components["schemas"]["ReplacedEdit"];
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /**
+             * Fields
+             * @default []
+             */
+            fields: components["schemas"]["FieldError"][];
+        };
+        /** FieldError */
+        FieldError: {
+            /** Field */
+            field: string;
+            /** Code */
+            code: string;
+        };
+        /** HealthResponse */
+        HealthResponse: {
+            /** Status */
+            status: string;
+        };
+        /**
+         * Member
+         * @description What colleagues see of a user. It outlives the membership, so past work keeps its name.
+         */
+        Member: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            /**
+             * Discipline
+             * @enum {string}
+             */
+            discipline: "PT" | "OT" | "SLP" | "RN" | "SW" | "other";
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "admin" | "member" | "solo";
+            /** Isactive */
+            isActive: boolean;
+        };
+        /** Message */
+        Message: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /**
+             * Senderid
+             * Format: uuid
+             */
+            senderId: string;
+            /** Body */
+            body: string;
+            /**
+             * Sentat
+             * Format: date-time
+             */
+            sentAt: string;
+        };
+        /** MileageRate */
+        MileageRate: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Year */
+            year: number;
+            /** Centspermile */
+            centsPerMile: number;
+            /**
+             * Effectivedate
+             * @default null
+             */
+            effectiveDate: string | null;
+        };
+        /** Note */
+        Note: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Visitid
+             * Format: uuid
+             */
+            visitId: string;
+            /**
+             * Authorid
+             * Format: uuid
+             */
+            authorId: string;
+            /**
+             * Transcript
+             * @default
+             */
+            transcript: string;
+            /**
+             * Subjective
+             * @default
+             */
+            subjective: string;
+            /**
+             * Objective
+             * @default
+             */
+            objective: string;
+            /**
+             * Assessment
+             * @default
+             */
+            assessment: string;
+            /**
+             * Plan
+             * @default
+             */
+            plan: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "recording" | "awaiting_ai" | "draft" | "signed";
+            /**
+             * Signedat
+             * @default null
+             */
+            signedAt: string | null;
+            /**
+             * Signername
+             * @default null
+             */
+            signerName: string | null;
+            /**
+             * Signercredentials
+             * @default null
+             */
+            signerCredentials: string | null;
+            /**
+             * Cptcodes
+             * @default null
+             */
+            cptCodes: string[] | null;
+            /**
+             * Icdcodes
+             * @default null
+             */
+            icdCodes: string[] | null;
+        };
+        /** OrganizationCreate */
+        OrganizationCreate: {
+            /** Name */
+            name: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "agency" | "clinic" | "staffing" | "practice";
+        };
+        /** OrganizationRecord */
+        OrganizationRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Name */
+            name: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "agency" | "clinic" | "staffing" | "practice";
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Billingdefault */
+            billingDefault: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** Patient */
+        Patient: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * @default null
+             */
+            orgId: string | null;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            /**
+             * Mrn
+             * @default null
+             */
+            mrn: string | null;
+            /**
+             * Dob
+             * Format: date
+             */
+            dob: string;
+            /**
+             * Diagnosis
+             * @default
+             */
+            diagnosis: string;
+            /**
+             * Precautions
+             * @default
+             */
+            precautions: string;
+            /**
+             * Address
+             * @default
+             */
+            address: string;
+            /**
+             * City
+             * @default
+             */
+            city: string;
+            /**
+             * Zip
+             * @default
+             */
+            zip: string;
+            /**
+             * Lat
+             * @default null
+             */
+            lat: number | null;
+            /**
+             * Lng
+             * @default null
+             */
+            lng: number | null;
+            /**
+             * Pinprecision
+             * @default null
+             */
+            pinPrecision: ("manual" | "house" | "street" | "zip" | "city" | "not_found") | null;
+            /**
+             * Phone
+             * @default null
+             */
+            phone: string | null;
+            /**
+             * Payer
+             * @default null
+             */
+            payer: string | null;
+            /**
+             * Deletedat
+             * @default null
+             */
+            deletedAt: string | null;
+        };
+        /** PullResponse */
+        PullResponse: {
+            /** Changes */
+            changes: components["schemas"]["Change"][];
+            /** Cursor */
+            cursor: string;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** PushItem */
+        PushItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Entity */
+            entity: string;
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /**
+             * Op
+             * @enum {string}
+             */
+            op: "upsert" | "delete";
+            /** Payload */
+            payload?: {
+                [key: string]: unknown;
+            } | null;
+            /** Baseversion */
+            baseVersion?: number | null;
+        };
+        /** PushRequest */
+        PushRequest: {
+            /** Items */
+            items: components["schemas"]["PushItem"][];
+        };
+        /** PushResponse */
+        PushResponse: {
+            /** Results */
+            results: components["schemas"]["PushResult"][];
+        };
+        /** PushResult */
+        PushResult: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Status */
+            status: number;
+            /** Version */
+            version: number | null;
+            /** Payload */
+            payload: {
+                [key: string]: unknown;
+            } | null;
+            error: components["schemas"]["ErrorResponse"] | null;
+        };
+        /**
+         * ReplacedEdit
+         * @description An edit that lost to a concurrent one, kept in its author's scope.
+         */
+        ReplacedEdit: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Entity
+             * @enum {string}
+             */
+            entity: "organization" | "member" | "patient" | "appointment" | "visit" | "note" | "addendum" | "document" | "trip" | "mileageRate" | "thread" | "message" | "threadRead" | "replacedEdit";
+            /**
+             * Recordid
+             * Format: uuid
+             */
+            recordId: string;
+            /** Payload */
+            payload: {
+                [key: string]: unknown;
+            };
+        };
+        /**
+         * ReviewFlag
+         * @description `text` is a verbatim substring of `sentence`, which is a verbatim substring of `section`.
+         *
+         *     For value_missing_from_draft, `section` is null and both strings are from the transcript.
+         */
+        ReviewFlag: {
+            /**
+             * Reason
+             * @enum {string}
+             */
+            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "implausible_vital" | "do_not_use_abbreviation";
+            /** Section */
+            section: ("subjective" | "objective" | "assessment" | "plan") | null;
+            /** Sentence */
+            sentence: string;
+            /** Text */
+            text: string;
+        };
+        /** SignInResponse */
+        SignInResponse: {
+            /** Token */
+            token: string;
+            user: components["schemas"]["UserProfile"];
+        };
+        /** Thread */
+        Thread: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Memberids */
+            memberIds: string[];
+            /** Title */
+            title: string;
+            /**
+             * Lastmessageat
+             * @default null
+             */
+            lastMessageAt: string | null;
+        };
+        /** ThreadRead */
+        ThreadRead: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Threadid
+             * Format: uuid
+             */
+            threadId: string;
+            /**
+             * Lastreadat
+             * Format: date-time
+             */
+            lastReadAt: string;
+        };
+        /** Trip */
+        Trip: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /**
+             * Visitid
+             * @default null
+             */
+            visitId: string | null;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Miles */
+            miles: number;
+            /**
+             * Manual
+             * @default false
+             */
+            manual: boolean;
+            /**
+             * Reason
+             * @default null
+             */
+            reason: string | null;
+            /**
+             * Purpose
+             * @default
+             */
+            purpose: string;
+            /**
+             * Category
+             * @default business
+             * @enum {string}
+             */
+            category: "business" | "commute" | "personal";
+            /**
+             * Measuredmiles
+             * @default null
+             */
+            measuredMiles: number | null;
+            /**
+             * Destinationcity
+             * @default
+             */
+            destinationCity: string;
+            /**
+             * Destinationzip
+             * @default
+             */
+            destinationZip: string;
+        };
+        /** UserProfile */
+        UserProfile: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            /** Credentials */
+            credentials: string;
+            /**
+             * Discipline
+             * @enum {string}
+             */
+            discipline: "PT" | "OT" | "SLP" | "RN" | "SW" | "other";
+            /** Orgid */
+            orgId: string | null;
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "admin" | "member" | "solo";
+            /** Billingenabled */
+            billingEnabled: boolean;
+            /**
+             * Theme
+             * @enum {string}
+             */
+            theme: "system" | "light" | "dark";
+            /**
+             * Units
+             * @enum {string}
+             */
+            units: "mi" | "km";
+            /** Isonboarded */
+            isOnboarded: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * UserUpdate
+         * @description An omitted or null field keeps its value.
+         */
+        UserUpdate: {
+            /** Displayname */
+            displayName?: string | null;
+            /** Credentials */
+            credentials?: string | null;
+            /** Discipline */
+            discipline?: ("PT" | "OT" | "SLP" | "RN" | "SW" | "other") | null;
+            /** Billingenabled */
+            billingEnabled?: boolean | null;
+            /** Theme */
+            theme?: ("system" | "light" | "dark") | null;
+            /** Units */
+            units?: ("mi" | "km") | null;
+            /** Isonboarded */
+            isOnboarded?: boolean | null;
+        };
+        /** VerifyRequest */
+        VerifyRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Code */
+            code: string;
+        };
+        /** Visit */
+        Visit: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Clinicianid
+             * Format: uuid
+             */
+            clinicianId: string;
+            /**
+             * Phase
+             * @enum {string}
+             */
+            phase: "traveling" | "on_site" | "documenting" | "done";
+            /**
+             * Travelsec
+             * @default 0
+             */
+            travelSec: number;
+            /**
+             * Onsitesec
+             * @default 0
+             */
+            onSiteSec: number;
+            /**
+             * Docsec
+             * @default 0
+             */
+            docSec: number;
+            /**
+             * Phasestartedat
+             * @default null
+             */
+            phaseStartedAt: string | null;
+            /**
+             * Distancemeters
+             * @default 0
+             */
+            distanceMeters: number;
+            /**
+             * Arrivedat
+             * @default null
+             */
+            arrivedAt: string | null;
+            /**
+             * Departedat
+             * @default null
+             */
+            departedAt: string | null;
+            /**
+             * Timezone
+             * @default null
+             */
+            timeZone: string | null;
+            /**
+             * Notseenreason
+             * @default null
+             */
+            notSeenReason: string | null;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    request_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    draft_note: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DraftRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DraftResponse"];
+                };
+            };
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DraftPendingResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_organization: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrganizationCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrganizationRecord"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    push_outbox: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pull_records: {
+        parameters: {
+            query?: {
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserProfile"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserProfile"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useTheme, type ColorName } from '../utils/theme';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorName;
+  size?: number;
+  isFilled?: boolean;
+}
+
+export default function Icon({
+  source: Source,
+  color = 'textSecondary',
+  size = 20,
+  isFilled = false,
+}: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source
+        color={colors[color]}
+        size={size}
+        fill={isFilled ? colors[color] : 'none'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../utils/theme';
+import AppText from './AppText';
+import SyncBanner from './sync/SyncBanner';
+
+interface TabHeaderProps {
+  title: string;
+  belowTitle?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A tab's large title, with the offline and sync banner under it. */
+export default function TabHeader({
+  title,
+  belowTitle,
+  trailing,
+}: TabHeaderProps) {
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="titleLarge">
+            {title}
+          </AppText>
+          {belowTitle}
+        </View>
+        {trailing}
+      </View>
+      <SyncBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  titles: { flexGrow: 1 },
+});

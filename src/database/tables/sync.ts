@@ -1,0 +1,7 @@
+import type { ReplacedEdit } from '../../domain/records';
+import type { RecordTable } from './RecordTable';
+
+export const REPLACED_EDIT_TABLE: RecordTable<ReplacedEdit> = {
+  name: 'replaced_edits',
+  columns: {},
+};

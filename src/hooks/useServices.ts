@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import type { Runtime } from '../redux/types';
+import type { DeviceServices } from '../services';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime was called outside RuntimeContext');
+  }
+  return runtime;
+}
+
+export function useServices(): DeviceServices {
+  return useRuntime().services;
+}

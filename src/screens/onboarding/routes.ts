@@ -1,0 +1,7 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+
+export type OnboardingParamList = {
+  AboutYou: undefined;
+};
+
+export const ONBOARDING_SCREENS: ScreenTable<OnboardingParamList> = {};

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an unexpected error, without its message. */
+  report(error: unknown): void;
+}

@@ -1,0 +1,5 @@
+import type { BackgroundFetchService } from '../backgroundFetch';
+
+export function createNativeBackgroundFetchService(): BackgroundFetchService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingService } from '../billing';
+
+export function createNativeBillingService(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BiometricsService } from '../biometrics';
+
+export function createNativeBiometricsService(): BiometricsService {
+  return {};
+}

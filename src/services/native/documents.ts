@@ -1,0 +1,5 @@
+import type { DocumentService } from '../documents';
+
+export function createNativeDocumentService(): DocumentService {
+  return {};
+}

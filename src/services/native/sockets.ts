@@ -1,0 +1,5 @@
+import type { SocketService } from '../sockets';
+
+export function createNativeSocketService(): SocketService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechService } from '../speech';
+
+export function createNativeSpeechService(): SpeechService {
+  return {};
+}
