@@ -1,0 +1,82 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+body {
+  display: flex;
+  height: 100vh;
+  margin: 0;
+  overflow: hidden;
+}
+#phone {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  overflow: hidden;
+}
+#panel {
+  display: none;
+}
+
+/* In a wide window, the app sits in a phone frame beside the panel. */
+@media (min-width: 760px) {
+  body {
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    background: #dfe4ea;
+  }
+  #phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border: 12px solid #14202a;
+    border-radius: 36px;
+  }
+  #panel {
+    display: block;
+    width: 300px;
+    max-height: 96vh;
+    overflow-y: auto;
+    font: 13px/20px Inter-Regular;
+    color: #14202a;
+  }
+  #panel fieldset {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px 8px;
+    min-width: 0;
+    margin: 0 0 10px;
+    padding: 8px 12px 12px;
+    border: 0;
+    border-radius: 12px;
+    background: #fff;
+  }
+  #panel legend {
+    float: left;
+    width: 100%;
+    padding: 0;
+    font-family: Inter-SemiBold;
+  }
+  #panel p,
+  #panel textarea,
+  #panel input[type='text'] {
+    box-sizing: border-box;
+    width: 100%;
+    margin: 0;
+    overflow-wrap: anywhere;
+  }
+}

@@ -1,0 +1,60 @@
+process.env.TZ = 'America/New_York';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@bam.tech',
+  '@gorhom',
+  '@reduxjs',
+  '@sbaiahmed1',
+  '@sentry',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  restoreMocks: true,
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [
+        '<rootDir>/test/integration/',
+        '<rootDir>/test/services/native/',
+      ],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.tsx', '**/services/native/**/*.test.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'integration',
+      testMatch: ['**/integration/**/*.test.ts'],
+    },
+  ],
+};
