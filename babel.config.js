@@ -1,5 +1,17 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
+  env: {
+    production: {
+      plugins: [
+        [
+          'transform-inline-environment-variables',
+          { include: ['CURBNOTE_API_URL', 'CURBNOTE_SENTRY_DSN'] },
+        ],
+      ],
+    },
+  },
 };

@@ -51,7 +51,7 @@ export async function startApi(
       'uvicorn',
       'curbnote.app:create_app',
       '--factory',
-      '--host=127.0.0.1',
+      `--host=${environment.API_HOST ?? '127.0.0.1'}`,
       `--port=${port}`,
       '--log-level=warning',
       '--timeout-graceful-shutdown=2',
