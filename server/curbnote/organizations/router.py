@@ -1,10 +1,16 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from curbnote.auth.dependencies import CurrentUser
+from fastapi import APIRouter, Path
+
+from curbnote.auth.dependencies import CurrentUser, OrgAdmin
 from curbnote.database import DatabaseSession
 from curbnote.organizations import service
 from curbnote.organizations.entities import OrganizationRecord
-from curbnote.organizations.schemas import OrganizationCreate
+from curbnote.organizations.schemas import MemberUpdate, OrganizationCreate, OrganizationUpdate
+from curbnote.users.schemas import UserProfile
+
+UserId = Annotated[UUID, Path(alias="userId")]
 
 router = APIRouter(tags=["organizations"])
 
@@ -14,3 +20,29 @@ def create_organization(
     body: OrganizationCreate, session: DatabaseSession, user: CurrentUser
 ) -> OrganizationRecord:
     return service.create_organization(session, user, name=body.name, kind=body.kind)
+
+
+@router.patch("/organizations/current")
+def update_organization(
+    body: OrganizationUpdate, session: DatabaseSession, admin: OrgAdmin
+) -> OrganizationRecord:
+    return service.update_organization(session, admin, body)
+
+
+@router.post("/organizations/leave")
+def leave_organization(session: DatabaseSession, user: CurrentUser) -> UserProfile:
+    service.require_charts_stay_reachable(session, user)
+    service.leave_organization(session, user)
+    return UserProfile.model_validate(user)
+
+
+@router.patch("/organizations/members/{userId}", status_code=204)
+def change_member_role(
+    user_id: UserId, body: MemberUpdate, session: DatabaseSession, admin: OrgAdmin
+) -> None:
+    service.change_role(session, admin, user_id=user_id, role=body.role)
+
+
+@router.delete("/organizations/members/{userId}", status_code=204)
+def remove_member(user_id: UserId, session: DatabaseSession, admin: OrgAdmin) -> None:
+    service.remove_member(session, admin, user_id=user_id)
