@@ -35,6 +35,11 @@ export const LIMITS = {
       "maxLength": 100000
     }
   },
+  "InviteAccept": {
+    "code": {
+      "maxLength": 64
+    }
+  },
   "Message": {
     "body": {
       "maxLength": 4000
@@ -74,6 +79,11 @@ export const LIMITS = {
     }
   },
   "OrganizationCreate": {
+    "name": {
+      "maxLength": 100
+    }
+  },
+  "OrganizationUpdate": {
     "name": {
       "maxLength": 100
     }
@@ -133,6 +143,14 @@ export const LIMITS = {
       "maxLength": 100
     }
   },
+  "ThreadCreate": {
+    "memberIds": {
+      "maxItems": 250
+    },
+    "title": {
+      "maxLength": 100
+    }
+  },
   "Trip": {
     "miles": {
       "maximum": 2000,
@@ -166,6 +184,11 @@ export const LIMITS = {
   "VerifyRequest": {
     "code": {
       "maxLength": 32
+    }
+  },
+  "VersionedThread": {
+    "title": {
+      "maxLength": 100
     }
   },
   "Visit": {
