@@ -1,1 +1,4 @@
-export const imports = {};
+export const imports = {
+  open: 'Import',
+  openFromEmpty: 'Import from a spreadsheet',
+};

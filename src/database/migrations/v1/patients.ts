@@ -5,5 +5,14 @@ export const PATIENT_SCHEMA = [
     'is_deleted INTEGER NOT NULL',
     'lat REAL',
     'lng REAL',
+    'dob TEXT NOT NULL',
+    'mrn_key TEXT NOT NULL',
+    'sort_name TEXT NOT NULL',
+    'search_text TEXT NOT NULL',
   ]),
+  // Covers the search, which then reads no payload outside its page. It is partial, so that a
+  // join that filters on is_deleted does not choose it as its outer loop.
+  "CREATE INDEX patients_by_name ON patients (is_deleted, sort_name, search_text) WHERE sort_name != ''",
+  'CREATE INDEX patients_by_dob ON patients (dob)',
+  'CREATE INDEX patients_by_mrn ON patients (mrn_key)',
 ];

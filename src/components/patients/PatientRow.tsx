@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TEXT } from '../../constant/text';
+import { formatPatientName } from '../../domain/names';
+import { getLocality } from '../../domain/patientLocality';
+import type { Patient } from '../../domain/records';
+import { foldText } from '../../domain/search';
+import { createStyles, spacing } from '../../utils/theme';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import SelectionMark from '../SelectionMark';
+import Touchable from '../Touchable';
+import HighlightedText from './HighlightedText';
+
+interface PatientRowProps {
+  patient: Patient;
+  onPress(): void;
+  /** Search terms to highlight. */
+  terms?: string[];
+  badge?: ReactNode;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
+}
+
+function describePatient(patient: Patient, terms: string[]): string {
+  const { mrn, diagnosis } = patient;
+  const isMrnMatch = mrn && terms.some(term => foldText(mrn).includes(term));
+  return [
+    isMrnMatch && TEXT.patients.formatMrn(mrn),
+    diagnosis,
+    getLocality(patient),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export default function PatientRow({
+  patient,
+  onPress,
+  terms = [],
+  badge,
+  isSelected,
+}: PatientRowProps) {
+  const styles = useStyles();
+  const name = formatPatientName(patient);
+  const description = describePatient(patient, terms);
+  const isRadio = isSelected !== undefined;
+  return (
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <Avatar name={name} />
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            <HighlightedText text={name} terms={terms} />
+          </AppText>
+          {badge}
+        </View>
+        {description !== '' && (
+          <AppText
+            variant="subhead"
+            color="textSecondary"
+            numberOfLines={terms.length > 0 ? undefined : 1}
+          >
+            <HighlightedText text={description} terms={terms} />
+          </AppText>
+        )}
+      </View>
+      {isRadio && <SelectionMark kind="radio" isSelected={isSelected} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  body: { flex: 1, gap: spacing.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+}));
