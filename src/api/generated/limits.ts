@@ -76,6 +76,44 @@ export const LIMITS = {
     },
     "icdCodes": {
       "maxItems": 25
+    },
+    "recordedSec": {
+      "maximum": 86400,
+      "minimum": 0
+    },
+    "draftedLength": {
+      "maximum": 200000,
+      "minimum": 0
+    },
+    "sentences": {
+      "maxItems": 50000
+    },
+    "reviewFlags": {
+      "maxItems": 50000
+    },
+    "suggestions": {
+      "maxItems": 1000
+    }
+  },
+  "NoteFlag": {
+    "sentence": {
+      "maxLength": 100000
+    },
+    "text": {
+      "maxLength": 100000
+    }
+  },
+  "NoteSentence": {
+    "text": {
+      "maxLength": 100000
+    },
+    "sourceText": {
+      "maxLength": 100000
+    }
+  },
+  "NoteSuggestion": {
+    "text": {
+      "maxLength": 100000
     }
   },
   "OrganizationCreate": {

@@ -790,6 +790,76 @@ export interface components {
              * @default null
              */
             icdCodes: string[] | null;
+            /**
+             * Recordedsec
+             * @default 0
+             */
+            recordedSec: number;
+            /**
+             * Draftedlength
+             * @default 0
+             */
+            draftedLength: number;
+            /**
+             * Isdraftmalformed
+             * @default false
+             */
+            isDraftMalformed: boolean;
+            /**
+             * Sentences
+             * @default []
+             */
+            sentences: components["schemas"]["NoteSentence"][];
+            /**
+             * Reviewflags
+             * @default []
+             */
+            reviewFlags: components["schemas"]["NoteFlag"][];
+            /**
+             * Suggestions
+             * @default []
+             */
+            suggestions: components["schemas"]["NoteSuggestion"][];
+        };
+        /**
+         * NoteFlag
+         * @description A review flag of the draft that the author has not dismissed.
+         */
+        NoteFlag: {
+            /**
+             * Reason
+             * @enum {string}
+             */
+            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "implausible_vital" | "do_not_use_abbreviation";
+            /** Section */
+            section: ("subjective" | "objective" | "assessment" | "plan") | null;
+            /** Sentence */
+            sentence: string;
+            /** Text */
+            text: string;
+        };
+        /**
+         * NoteSentence
+         * @description A drafted sentence and the transcript text that it came from.
+         */
+        NoteSentence: {
+            /** Text */
+            text: string;
+            /** Sourcetext */
+            sourceText: string;
+        };
+        /**
+         * NoteSuggestion
+         * @description Text that arrived for a section after the author had typed in it.
+         */
+        NoteSuggestion: {
+            /**
+             * Section
+             * @enum {string}
+             */
+            section: "subjective" | "objective" | "assessment" | "plan";
+            /** Text */
+            text: string;
         };
         /** OrganizationCreate */
         OrganizationCreate: {

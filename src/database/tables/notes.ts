@@ -12,5 +12,9 @@ export const NOTE_TABLE: RecordTable<Note> = {
 
 export const ADDENDUM_TABLE: RecordTable<Addendum> = {
   name: 'addenda',
-  columns: { note_id: addendum => addendum.noteId },
+  columns: {
+    note_id: addendum => addendum.noteId,
+    author_id: addendum => addendum.authorId,
+    status: addendum => addendum.status,
+  },
 };

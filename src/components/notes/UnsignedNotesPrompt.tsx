@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useCallback, useState } from 'react';
+import { TEXT } from '../../constant/text';
+import type { Database } from '../../database/Database';
+import {
+  listUnsignedNotes,
+  NOTE_QUERY_TABLES,
+  type UnsignedNote,
+} from '../../database/noteRepository';
+import { formatPatientName } from '../../domain/names';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/routes';
+import { formatRelativeDate, formatTime } from '../../utils/format';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../utils/theme';
+import AppText from '../AppText';
+import Avatar from '../Avatar';
+import Badge from '../Badge';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import Icon from '../Icon';
+import ListCell from '../ListCell';
+import ListGroup from '../ListGroup';
+import ListRow from '../ListRow';
+import { NoteStatusBadge } from '../StatusBadges';
+import Touchable from '../Touchable';
+
+// A longer list fills the screen and is virtualized.
+const MAX_SHORT_LIST_LENGTH = 5;
+
+export default function UnsignedNotesPrompt() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { userId, services } = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const load = useCallback(
+    (database: Database) => listUnsignedNotes(database, userId),
+    [userId],
+  );
+  const { data: notes = [] } = useLocalQuery(NOTE_QUERY_TABLES, load);
+  if (notes.length === 0) {
+    return null;
+  }
+  const title = TEXT.notes.unsigned.formatCount(notes.length);
+  const isLongList = notes.length > MAX_SHORT_LIST_LENGTH;
+
+  function openNote({ visitId }: UnsignedNote) {
+    setIsOpen(false);
+    navigation.navigate('Note', { visitId });
+  }
+
+  function renderRow(note: UnsignedNote) {
+    const name = formatPatientName(note.patient);
+    const date = formatRelativeDate(note.start, services.clock.getTime());
+    return (
+      <ListRow
+        key={note.visitId}
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={`${date}, ${formatTime(note.start)}`}
+        trailing={
+          note.status === 'signed' ? (
+            <Badge label={TEXT.notes.addendum.title} tone="warning" />
+          ) : (
+            <NoteStatusBadge status={note.status} />
+          )
+        }
+        hasChevron
+        onPress={() => openNote(note)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={title}
+        onPress={() => setIsOpen(true)}
+        style={styles.prompt}
+        pressedStyle={styles.pressed}
+      >
+        <Icon source={PenLine} color="warning" />
+        <AppText variant="label" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="label" color="warning">
+          {TEXT.notes.unsigned.review}
+        </AppText>
+        <Icon source={ChevronRight} color="warning" size={16} />
+      </Touchable>
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        isFullHeight={isLongList}
+      >
+        {isLongList ? (
+          <FlashList
+            data={notes}
+            keyExtractor={note => note.visitId}
+            renderItem={({ item, index }) => (
+              <ListCell
+                isFirst={index === 0}
+                isLast={index === notes.length - 1}
+              >
+                {renderRow(item)}
+              </ListCell>
+            )}
+          />
+        ) : (
+          <ListGroup>{notes.map(renderRow)}</ListGroup>
+        )}
+        <Button
+          label={TEXT.notes.unsigned.reviewOldest}
+          onPress={() => openNote(notes[0])}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  prompt: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.warningTint,
+  },
+  pressed: { opacity: 0.8 },
+  title: { flex: 1, marginLeft: spacing.sm },
+}));
