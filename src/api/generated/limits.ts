@@ -18,6 +18,16 @@ export const LIMITS = {
       "maxLength": 1000
     }
   },
+  "Coordinate": {
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    }
+  },
   "Document": {
     "fileName": {
       "maxLength": 255
@@ -33,6 +43,21 @@ export const LIMITS = {
   "DraftRequest": {
     "transcript": {
       "maxLength": 100000
+    }
+  },
+  "GeocodeRequest": {
+    "address": {
+      "maxLength": 300
+    }
+  },
+  "GeocodedPin": {
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
     }
   },
   "InviteAccept": {
@@ -174,6 +199,28 @@ export const LIMITS = {
   "PushRequest": {
     "items": {
       "maxItems": 500
+    }
+  },
+  "RouteRequest": {
+    "stops": {
+      "maxItems": 100
+    }
+  },
+  "RouteStop": {
+    "id": {
+      "maxLength": 100
+    },
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "durationMin": {
+      "maximum": 240,
+      "minimum": 0
     }
   },
   "Thread": {

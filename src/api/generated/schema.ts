@@ -51,6 +51,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/geocode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Geocode Address */
+        post: operations["geocode_address"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -221,6 +238,23 @@ export interface paths {
         head?: never;
         /** Change Member Role */
         patch: operations["change_member_role"];
+        trace?: never;
+    };
+    "/routes/legs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Plan Legs */
+        post: operations["plan_legs"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/sync/push": {
@@ -425,6 +459,13 @@ export interface components {
              */
             email: string;
         };
+        /** Coordinate */
+        Coordinate: {
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+        };
         /** Document */
         Document: {
             /**
@@ -550,6 +591,23 @@ export interface components {
             field: string;
             /** Code */
             code: string;
+        };
+        /** GeocodeRequest */
+        GeocodeRequest: {
+            /** Address */
+            address: string;
+        };
+        /** GeocodedPin */
+        GeocodedPin: {
+            /** Lat */
+            lat: number;
+            /** Lng */
+            lng: number;
+            /**
+             * Precision
+             * @enum {string}
+             */
+            precision: "house" | "street" | "zip" | "city";
         };
         /** HealthResponse */
         HealthResponse: {
@@ -1118,6 +1176,73 @@ export interface components {
             /** Text */
             text: string;
         };
+        /**
+         * RouteLeg
+         * @description The drive to one stop that has coordinates.
+         */
+        RouteLeg: {
+            /** Stopid */
+            stopId: string;
+            /** Driveseconds */
+            driveSeconds: number;
+            /** Trafficseconds */
+            trafficSeconds: number;
+            /** Distancemeters */
+            distanceMeters: number;
+            /** Shape */
+            shape: components["schemas"]["Coordinate"][];
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "estimate" | "valhalla";
+        };
+        /** RoutePlan */
+        RoutePlan: {
+            /** Driveseconds */
+            driveSeconds: number;
+            /** Distancemeters */
+            distanceMeters: number;
+            /** Legs */
+            legs: components["schemas"]["RouteLeg"][];
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "estimate" | "valhalla" | "mixed";
+        };
+        /** RouteRequest */
+        RouteRequest: {
+            origin: components["schemas"]["Coordinate"];
+            /**
+             * Departuretime
+             * Format: date-time
+             */
+            departureTime: string;
+            /** Stops */
+            stops: components["schemas"]["RouteStop"][];
+        };
+        /** RouteStop */
+        RouteStop: {
+            /** Id */
+            id: string;
+            /** Lat */
+            lat?: number | null;
+            /** Lng */
+            lng?: number | null;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /** Durationmin */
+            durationMin: number;
+            /**
+             * Fixedtime
+             * @default false
+             */
+            fixedTime?: boolean;
+        };
         /** SignInResponse */
         SignInResponse: {
             /** Token */
@@ -1544,6 +1669,39 @@ export interface operations {
             };
         };
     };
+    geocode_address: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GeocodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GeocodedPin"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_health: {
         parameters: {
             query?: never;
@@ -1904,6 +2062,39 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    plan_legs: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RouteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutePlan"];
+                };
             };
             /** @description Client Error */
             "4XX": {
