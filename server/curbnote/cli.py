@@ -8,6 +8,7 @@ from curbnote.app import create_api
 from curbnote.features import import_feature_modules
 from curbnote.openapi import build_openapi_document
 from curbnote.schema_migrations import upgrade_database
+from curbnote.worker import declare_task_queue
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_completion=False)
 
@@ -16,6 +17,7 @@ app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_comp
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
     upgrade_database()
+    declare_task_queue()
 
 
 @app.command("openapi")

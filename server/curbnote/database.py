@@ -11,8 +11,7 @@ from sqlalchemy.orm import DeclarativeBase, Session
 
 from curbnote.settings import get_settings
 
-# As large as the request thread pool, so that no request thread waits for a connection.
-MAX_CONNECTION_COUNT = 40
+MAX_CONNECTION_COUNT = 20
 IDLE_CONNECTION_COUNT = 10
 
 

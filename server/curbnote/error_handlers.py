@@ -26,5 +26,7 @@ def install_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+        status = HTTPStatus(error.status_code)
+        code = "payload_too_large" if status == 413 else status.name.lower()
+        body = ErrorResponse(code=code, message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)

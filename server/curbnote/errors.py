@@ -41,6 +41,14 @@ class InvalidInputError(ApiError):
     status_code = 422
 
 
+class InternalError(ApiError):
+    status_code = 500
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+
+
 class RateLimitError(ApiError):
     status_code = 429
 

@@ -1,5 +1,10 @@
+from functools import cache
+
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection
 
 
 def build_alembic_config() -> Config:
@@ -10,3 +15,12 @@ def build_alembic_config() -> Config:
 
 def upgrade_database() -> None:
     command.upgrade(build_alembic_config(), "head")
+
+
+@cache
+def get_head_revision() -> str | None:
+    return ScriptDirectory.from_config(build_alembic_config()).get_current_head()
+
+
+def is_schema_current(connection: Connection) -> bool:
+    return MigrationContext.configure(connection).get_current_revision() == get_head_revision()

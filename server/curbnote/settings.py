@@ -1,6 +1,7 @@
 """Settings that every feature needs. A feature's own settings are in its `settings.py`."""
 
 from functools import cache
+from typing import Literal
 
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -16,6 +17,7 @@ class Settings(EnvironmentSettings):
     database_url: str
     secret_key: SecretStr = Field(min_length=32)
     redis_url: str | None = None
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     smtp_host: str = "localhost"
     smtp_port: int = 587
     smtp_starttls: bool = True

@@ -1,6 +1,9 @@
 from fastapi import APIRouter
 
-from curbnote.schemas import ApiModel
+from curbnote.database import DatabaseSession
+from curbnote.errors import UnavailableError
+from curbnote.schema_migrations import is_schema_current
+from curbnote.schemas import ApiModel, ErrorResponse
 
 router = APIRouter(tags=["health"])
 
@@ -11,4 +14,13 @@ class HealthResponse(ApiModel):
 
 @router.get("/health")
 async def get_health() -> HealthResponse:
+    """The process is running."""
+    return HealthResponse(status="ok")
+
+
+@router.get("/ready", responses={503: {"model": ErrorResponse}})
+def get_readiness(session: DatabaseSession) -> HealthResponse:
+    """The database answers and has this version's schema."""
+    if not is_schema_current(session.connection()):
+        raise UnavailableError("migration_pending", "database schema is not at the head revision")
     return HealthResponse(status="ok")

@@ -18,6 +18,12 @@ export const LIMITS = {
       "maxLength": 1000
     }
   },
+  "AuditExportRequest": {
+    "before": {
+      "maximum": 9007199254740992,
+      "minimum": 0
+    }
+  },
   "Coordinate": {
     "lat": {
       "maximum": 90,
