@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from curbnote.auth.tokens import authenticate_token
+from curbnote.auth.tokens import SignedInDevice, authenticate_device
 from curbnote.database import DatabaseSession
 from curbnote.errors import ForbiddenError, UnauthorizedError
 from curbnote.users.models import User
@@ -13,10 +13,17 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_current_user(session: DatabaseSession, credentials: BearerCredentials) -> User:
+def get_current_device(session: DatabaseSession, credentials: BearerCredentials) -> SignedInDevice:
     if credentials is None:
         raise UnauthorizedError("token_missing", "Authorization header has no Bearer token")
-    return authenticate_token(session, credentials.credentials)
+    return authenticate_device(session, credentials.credentials)
+
+
+CurrentDevice = Annotated[SignedInDevice, Depends(get_current_device)]
+
+
+def get_current_user(session: DatabaseSession, credentials: BearerCredentials) -> User:
+    return get_current_device(session, credentials).user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,12 +1,18 @@
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
+from curbnote import clock
 from curbnote.auth.codes import issue_code
-from curbnote.auth.models import SignInCode
+from curbnote.auth.models import DeviceSession, SignInCode
 from curbnote.database import open_transaction
 from curbnote.mail import send_mail
+from curbnote.rate_limits.models import RateLimitWindow
 from curbnote.worker import celery_app
+
+# Longer than a token's lifetime: a lost phone can be revoked for as long as its row exists.
+UNUSED_SESSION_RETENTION = timedelta(days=365)
 
 
 @celery_app.task(autoretry_for=(OSError,), retry_backoff=True, max_retries=5)
@@ -26,3 +32,19 @@ def send_sign_in_code(code_id: str) -> None:
             "It works once, for 10 minutes. If you didn't ask for it, ignore this message.\n"
         ),
     )
+
+
+@celery_app.task
+def remove_expired_sign_in_data() -> None:
+    now = clock.get_current_time()
+    with open_transaction() as session:
+        session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    with open_transaction() as session:
+        session.execute(delete(RateLimitWindow).where(RateLimitWindow.expires_at <= now))
+    with open_transaction() as session:
+        session.execute(
+            delete(DeviceSession).where(
+                DeviceSession.revoked_at.is_(None),
+                DeviceSession.renewed_at <= now - UNUSED_SESSION_RETENTION,
+            )
+        )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from curbnote.database import Base
@@ -21,4 +21,10 @@ class User(Base):
     theme: Mapped[str] = mapped_column(default="system")
     units: Mapped[str] = mapped_column(default="mi")
     is_onboarded: Mapped[bool] = mapped_column(default=False)
+    is_first_drive_commute: Mapped[bool] = mapped_column(default=False, server_default=false())
+    password_hash: Mapped[str | None]
     created_at: Mapped[datetime]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None

@@ -22,6 +22,8 @@ class UserProfile(ApiModel):
     billing_enabled: bool
     theme: Theme
     units: Units
+    is_first_drive_commute: bool
+    has_password: bool
     is_onboarded: bool
     created_at: Instant
 
@@ -37,4 +39,5 @@ class UserUpdate(ApiModel):
     billing_enabled: bool | None = None
     theme: Theme | None = None
     units: Units | None = None
+    is_first_drive_commute: bool | None = None
     is_onboarded: bool | None = None

@@ -7,6 +7,8 @@ from curbnote.sync.records import create_scope
 from curbnote.users.models import User
 from curbnote.users.schemas import UserUpdate
 
+MEMBER_FIELDS = {"display_name", "credentials", "discipline"}
+
 
 def find_user_by_email(session: Session, email: str) -> User | None:
     return session.scalar(select(User).where(User.email == email))
@@ -21,6 +23,10 @@ def create_user(session: Session, *, email: str) -> User:
 
 
 def update_user(session: Session, user: User, update: UserUpdate) -> None:
-    for name, value in update.model_dump(exclude_none=True, by_alias=False).items():
+    # The lock keeps a concurrent removal or role change from being published over.
+    session.refresh(user, with_for_update={"key_share": True})
+    changes = update.model_dump(exclude_none=True, by_alias=False)
+    for name, value in changes.items():
         setattr(user, name, value)
-    publish_member(session, user)
+    if changes.keys() & MEMBER_FIELDS:
+        publish_member(session, user)
