@@ -2,15 +2,17 @@ import type { ApiError } from '../../api/ApiError';
 import type { User } from '../../domain/records';
 import type { AppThunk } from '../../redux/types';
 import { openSession } from '../../session/openSession';
-import { loadSettings } from '../settings/settingsActions';
-import { restoreFailed, signedIn, signedOut, userChanged } from './authSlice';
+import { loadSettings } from '../settings/settingsStorage';
+import { restoreFailed, signedIn, signedOut } from './authSlice';
+
+export { refreshUser, storeUser } from '../account/profileActions';
 
 export const USER_STORAGE_KEY = 'user';
 
 function startSession(token: string, user: User): AppThunk {
   return async (dispatch, getState, runtime) => {
     const { services, api } = runtime;
-    await dispatch(loadSettings(user));
+    await dispatch(loadSettings(user.id));
     runtime.token = token;
     runtime.session = await openSession({
       userId: user.id,
@@ -50,19 +52,6 @@ export function completeSignIn(token: string, user: User): AppThunk {
     await services.storage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
     await dispatch(startSession(token, user));
   };
-}
-
-export function storeUser(user: User): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    await services.storage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
-    dispatch(userChanged(user));
-  };
-}
-
-/** Reloads the profile, as after a change of membership or role. */
-export function refreshUser(): AppThunk {
-  return async (dispatch, _getState, { api }) =>
-    dispatch(storeUser(await api.get('/me')));
 }
 
 /** Ends the session and keeps the user's database, Outbox included. */

@@ -1,35 +1,20 @@
-import type { User } from '../../domain/records';
 import type { AppThunk } from '../../redux/types';
-import { settingsChanged, type Settings } from './settingsSlice';
-
-const getStorageKey = (userId?: string) => `settings:${userId}`;
-
-export function loadSettings({
-  id,
-  theme,
-  units,
-  billingEnabled,
-}: User): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    const stored = await services.storage.getItem(getStorageKey(id));
-    dispatch(
-      settingsChanged({
-        theme,
-        units,
-        billingEnabled,
-        ...JSON.parse(stored ?? '{}'),
-      }),
-    );
-  };
-}
+import { updateProfile } from '../account/profileActions';
+import type { Settings } from './settingsSlice';
+import { storeSettings } from './settingsStorage';
 
 export function updateSettings(changes: Partial<Settings>): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    dispatch(settingsChanged(changes));
-    const { auth, settings } = getState();
-    await services.storage.setItem(
-      getStorageKey(auth.user?.id),
-      JSON.stringify(settings),
-    );
+  return async (dispatch, getState) => {
+    const { settings } = getState();
+    const {
+      navigationApp = settings.navigationApp,
+      lockTimeoutMinutes = settings.lockTimeoutMinutes,
+      ...profileChanges
+    } = changes;
+    await Promise.all([
+      dispatch(storeSettings({ navigationApp, lockTimeoutMinutes })),
+      Object.keys(profileChanges).length > 0 &&
+        dispatch(updateProfile(profileChanges)),
+    ]);
   };
 }

@@ -157,6 +157,22 @@ export const LIMITS = {
       "maxLength": 100
     }
   },
+  "PasswordSignInRequest": {
+    "deviceName": {
+      "maxLength": 100
+    },
+    "password": {
+      "maxLength": 128
+    }
+  },
+  "PasswordUpdate": {
+    "code": {
+      "maxLength": 32
+    },
+    "password": {
+      "maxLength": 128
+    }
+  },
   "Patient": {
     "firstName": {
       "maxLength": 100
@@ -273,6 +289,9 @@ export const LIMITS = {
     }
   },
   "VerifyRequest": {
+    "deviceName": {
+      "maxLength": 100
+    },
     "code": {
       "maxLength": 32
     }

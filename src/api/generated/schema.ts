@@ -68,6 +68,112 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/auth/password": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Password */
+        post: operations["verify_password"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/password": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Set Password
+         * @description Needs a fresh code: a stolen token must not give access that outlives its revocation.
+         */
+        put: operations["set_password"];
+        post?: never;
+        /** Remove Password */
+        delete: operations["remove_password"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/session/renew": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Renew Token */
+        post: operations["renew_token"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Sign Out */
+        delete: operations["sign_out"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Devices */
+        get: operations["list_devices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/devices/{deviceId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke Device */
+        delete: operations["revoke_device"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/notes/draft": {
         parameters: {
             query?: never;
@@ -308,6 +414,23 @@ export interface paths {
         put?: never;
         /** Plan Legs */
         post: operations["plan_legs"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/subscription": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Subscription */
+        get: operations["get_subscription"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -572,6 +695,35 @@ export interface components {
             lat: number;
             /** Lng */
             lng: number;
+        };
+        /** Device */
+        Device: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /**
+             * Signedinat
+             * Format: date-time
+             */
+            signedInAt: string;
+            /**
+             * Lastactiveat
+             * Format: date-time
+             */
+            lastActiveAt: string;
+            /** Iscurrent */
+            isCurrent: boolean;
+            /** Isexpired */
+            isExpired: boolean;
+        };
+        /** DeviceList */
+        DeviceList: {
+            /** Devices */
+            devices: components["schemas"]["Device"][];
         };
         /** Document */
         Document: {
@@ -1080,6 +1232,25 @@ export interface components {
             /** Billingdefault */
             billingDefault?: boolean | null;
         };
+        /** PasswordSignInRequest */
+        PasswordSignInRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Devicename */
+            deviceName?: string | null;
+            /** Password */
+            password: string;
+        };
+        /** PasswordUpdate */
+        PasswordUpdate: {
+            /** Code */
+            code: string;
+            /** Password */
+            password: string;
+        };
         /** Patient */
         Patient: {
             /**
@@ -1172,6 +1343,20 @@ export interface components {
              */
             deletedAt: string | null;
         };
+        /** PlanOffer */
+        PlanOffer: {
+            /**
+             * Plan
+             * @enum {string}
+             */
+            plan: "monthly" | "annual";
+            /** Pricecents */
+            priceCents: number;
+            /** Currency */
+            currency: string;
+            /** Checkouturl */
+            checkoutUrl: string | null;
+        };
         /** PullResponse */
         PullResponse: {
             /** Changes */
@@ -1233,6 +1418,11 @@ export interface components {
                 [key: string]: unknown;
             } | null;
             error: components["schemas"]["ErrorResponse"] | null;
+        };
+        /** RenewedToken */
+        RenewedToken: {
+            /** Token */
+            token: string;
         };
         /**
          * ReplacedEdit
@@ -1355,6 +1545,29 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserProfile"];
+        };
+        /** Subscription */
+        Subscription: {
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "trial" | "active" | "expired";
+            /** Plan */
+            plan: ("monthly" | "annual") | null;
+            /**
+             * Trialendsat
+             * Format: date-time
+             */
+            trialEndsAt: string;
+            /** Renewsat */
+            renewsAt: string | null;
+            /** Offers */
+            offers: components["schemas"]["PlanOffer"][];
+            /** Manageurl */
+            manageUrl: string | null;
+            /** Instructions */
+            instructions: string | null;
         };
         /** Thread */
         Thread: {
@@ -1524,6 +1737,10 @@ export interface components {
              * @enum {string}
              */
             units: "mi" | "km";
+            /** Isfirstdrivecommute */
+            isFirstDriveCommute: boolean;
+            /** Haspassword */
+            hasPassword: boolean;
             /** Isonboarded */
             isOnboarded: boolean;
             /**
@@ -1549,6 +1766,8 @@ export interface components {
             theme?: ("system" | "light" | "dark") | null;
             /** Units */
             units?: ("mi" | "km") | null;
+            /** Isfirstdrivecommute */
+            isFirstDriveCommute?: boolean | null;
             /** Isonboarded */
             isOnboarded?: boolean | null;
         };
@@ -1559,6 +1778,8 @@ export interface components {
              * Format: email
              */
             email: string;
+            /** Devicename */
+            deviceName?: string | null;
             /** Code */
             code: string;
         };
@@ -1786,6 +2007,215 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["SignInResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verify_password: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordSignInRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_password: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserProfile"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    remove_password: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserProfile"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    renew_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RenewedToken"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_devices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeviceList"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    revoke_device: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                deviceId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {
@@ -2303,6 +2733,35 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["RoutePlan"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_subscription: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Subscription"];
                 };
             };
             /** @description Client Error */

@@ -1,10 +1,10 @@
-"""Add passwords devices and plans"""
+"""Add passwords, devices and plans"""
 
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0003"
-down_revision = "0002"
+revision = "0004"
+down_revision = "0003"
 
 
 def upgrade() -> None:
