@@ -1,12 +1,22 @@
+import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
-from curbnote.schemas import Instant, Text
+from curbnote.mileage.entities import MAX_TRIP_MILES, ReviewReason
+from curbnote.schemas import ApiModel, Instant, Text
 from curbnote.sync.definition import EntityDefinition, ParentLink, RecordPayload
 
 Seconds = Annotated[int, Field(ge=0, le=1_000_000_000)]
+
+
+class TimeCorrection(ApiModel):
+    phase: Literal["traveling", "on_site", "documenting"]
+    original_sec: Seconds
+    corrected_sec: Seconds
+    reason: Text = Field(min_length=1, max_length=300)
+    corrected_at: Instant
 
 
 class Visit(RecordPayload):
@@ -22,6 +32,16 @@ class Visit(RecordPayload):
     departed_at: Instant | None = None
     time_zone: Text | None = Field(default=None, max_length=64)
     not_seen_reason: Text | None = Field(default=None, max_length=300)
+    started_at: Instant | None = None
+    # The calendar date of `started_at` in `time_zone`.
+    date: datetime.date | None = None
+    # False when the visit started in the on_site phase. Such a visit has no trip.
+    has_travel: bool = True
+    review_reasons: list[ReviewReason] = Field(default=[], max_length=4)
+    # Entered while the visit runs, and copied to the trip when it ends.
+    manual_miles: float | None = Field(default=None, ge=0, le=MAX_TRIP_MILES)
+    manual_reason: Text | None = Field(default=None, max_length=500)
+    time_corrections: list[TimeCorrection] = Field(default=[], max_length=300)
 
 
 VISIT = EntityDefinition(
@@ -30,4 +50,5 @@ VISIT = EntityDefinition(
     parent=ParentLink("appointment", "appointmentId"),
     owner_field="clinicianId",
     is_owner_only=True,
+    is_deletable=True,
 )

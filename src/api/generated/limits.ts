@@ -258,6 +258,19 @@ export const LIMITS = {
       "maxLength": 100
     }
   },
+  "TimeCorrection": {
+    "originalSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "correctedSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "reason": {
+      "maxLength": 300
+    }
+  },
   "Trip": {
     "miles": {
       "maximum": 2000,
@@ -278,6 +291,9 @@ export const LIMITS = {
     },
     "destinationZip": {
       "maxLength": 10
+    },
+    "reviewReasons": {
+      "maxItems": 4
     }
   },
   "UserUpdate": {
@@ -323,6 +339,19 @@ export const LIMITS = {
     },
     "notSeenReason": {
       "maxLength": 300
+    },
+    "reviewReasons": {
+      "maxItems": 4
+    },
+    "manualMiles": {
+      "maximum": 2000,
+      "minimum": 0
+    },
+    "manualReason": {
+      "maxLength": 500
+    },
+    "timeCorrections": {
+      "maxItems": 300
     }
   }
 } as const;

@@ -1634,6 +1634,25 @@ export interface components {
              */
             lastReadAt: string;
         };
+        /** TimeCorrection */
+        TimeCorrection: {
+            /**
+             * Phase
+             * @enum {string}
+             */
+            phase: "traveling" | "on_site" | "documenting";
+            /** Originalsec */
+            originalSec: number;
+            /** Correctedsec */
+            correctedSec: number;
+            /** Reason */
+            reason: string;
+            /**
+             * Correctedat
+             * Format: date-time
+             */
+            correctedAt: string;
+        };
         /** Trip */
         Trip: {
             /**
@@ -1699,6 +1718,16 @@ export interface components {
              * @default
              */
             destinationZip: string;
+            /**
+             * Startedat
+             * @default null
+             */
+            startedAt: string | null;
+            /**
+             * Reviewreasons
+             * @default []
+             */
+            reviewReasons: ("gap" | "mocked" | "approximate" | "no_location")[];
         };
         /** UserProfile */
         UserProfile: {
@@ -1881,6 +1910,41 @@ export interface components {
              * @default null
              */
             notSeenReason: string | null;
+            /**
+             * Startedat
+             * @default null
+             */
+            startedAt: string | null;
+            /**
+             * Date
+             * @default null
+             */
+            date: string | null;
+            /**
+             * Hastravel
+             * @default true
+             */
+            hasTravel: boolean;
+            /**
+             * Reviewreasons
+             * @default []
+             */
+            reviewReasons: ("gap" | "mocked" | "approximate" | "no_location")[];
+            /**
+             * Manualmiles
+             * @default null
+             */
+            manualMiles: number | null;
+            /**
+             * Manualreason
+             * @default null
+             */
+            manualReason: string | null;
+            /**
+             * Timecorrections
+             * @default []
+             */
+            timeCorrections: components["schemas"]["TimeCorrection"][];
         };
     };
     responses: never;

@@ -1,4 +1,6 @@
+import { getRateStartDate } from '../../domain/deduction';
 import type { MileageRate, Trip, Visit } from '../../domain/records';
+import { getTripStatus, toCentimiles } from '../../domain/trips';
 import type { RecordTable } from './RecordTable';
 
 export const VISIT_TABLE: RecordTable<Visit> = {
@@ -12,10 +14,17 @@ export const VISIT_TABLE: RecordTable<Visit> = {
 
 export const TRIP_TABLE: RecordTable<Trip> = {
   name: 'trips',
-  columns: { date: trip => trip.date },
+  columns: {
+    date: trip => trip.date,
+    started_at: trip => trip.startedAt,
+    visit_id: trip => trip.visitId,
+    category: trip => trip.category,
+    status: getTripStatus,
+    centimiles: trip => toCentimiles(trip.miles),
+  },
 };
 
 export const MILEAGE_RATE_TABLE: RecordTable<MileageRate> = {
   name: 'mileage_rates',
-  columns: {},
+  columns: { start_date: getRateStartDate },
 };

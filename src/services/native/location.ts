@@ -1,5 +1,152 @@
-import type { LocationService } from '../location';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import {
+  PermissionsAndroid,
+  Platform,
+  TurboModuleRegistry,
+  type TurboModule,
+} from 'react-native';
+import { TEXT } from '../../constant/text';
+import type { TrackPoint } from '../../domain/track';
+import type { LocationAccess, LocationService } from '../location';
+
+const PERMISSION_DENIED_CODE = 1;
+const FIX_TIMEOUT_MS = 8000;
+const FIX_MAX_AGE_MS = 60_000;
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+
+/** android/app/src/main/java/com/curbnote/app/tracking/TrackingModule.kt */
+interface TrackingModule extends TurboModule {
+  start(channelName: string, title: string, text: string): Promise<void>;
+  stop(): void;
+}
+
+function getTrackingModule(): TrackingModule {
+  return TurboModuleRegistry.getEnforcing<TrackingModule>('CurbnoteTracking');
+}
+
+function toTrackPoint({
+  coords,
+  timestamp,
+  mocked,
+}: GeolocationResponse & { mocked?: boolean }): TrackPoint {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    timeMs: timestamp,
+    isMocked: mocked === true,
+  };
+}
+
+function configureGeolocation(skipPermissionRequests: boolean): void {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests,
+    authorizationLevel: 'whenInUse',
+    locationProvider: 'android',
+  });
+}
+
+/**
+ * Relies on the patch: the library answers every call, and with `skipPermissionRequests` it
+ * reports the current status without a prompt.
+ */
+function readIosAccess(canPrompt: boolean): Promise<LocationAccess> {
+  return new Promise(resolve => {
+    configureGeolocation(!canPrompt);
+    Geolocation.requestAuthorization(
+      () => resolve('precise'),
+      () => resolve('denied'),
+    );
+  });
+}
+
+async function getAndroidAccess(): Promise<LocationAccess> {
+  const { PERMISSIONS } = PermissionsAndroid;
+  if (await PermissionsAndroid.check(PERMISSIONS.ACCESS_FINE_LOCATION)) {
+    return 'precise';
+  }
+  return (await PermissionsAndroid.check(PERMISSIONS.ACCESS_COARSE_LOCATION))
+    ? 'approximate'
+    : 'denied';
+}
+
+async function requestAndroidAccess(): Promise<LocationAccess> {
+  const { PERMISSIONS } = PermissionsAndroid;
+  await PermissionsAndroid.requestMultiple([
+    PERMISSIONS.ACCESS_FINE_LOCATION,
+    PERMISSIONS.ACCESS_COARSE_LOCATION,
+  ]);
+  return getAndroidAccess();
+}
+
+async function startForegroundService(): Promise<void> {
+  const { channelName, title, text } = TEXT.visit.trackingNotification;
+  // The service also runs when this is refused; its notification is then hidden.
+  if (Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
+    await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
+    );
+  }
+  await getTrackingModule().start(channelName, title, text);
+}
 
 export function createNativeLocationService(): LocationService {
-  return {};
+  const isAndroid = Platform.OS === 'android';
+  let watchId: number | null = null;
+
+  configureGeolocation(true);
+
+  return {
+    requestAccess: isAndroid ? requestAndroidAccess : () => readIosAccess(true),
+    getAccess: isAndroid ? getAndroidAccess : () => readIosAccess(false),
+
+    async startWatch({ onFix, onError }) {
+      if (isAndroid) {
+        await startForegroundService();
+      }
+      watchId = Geolocation.watchPosition(
+        response => onFix(toTrackPoint(response)),
+        ({ code }: GeolocationError) =>
+          onError(code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'),
+        {
+          enableHighAccuracy: true,
+          distanceFilter: 10,
+          maximumAge: 0,
+          interval: 2000,
+        },
+      );
+    },
+
+    stopWatch() {
+      if (watchId !== null) {
+        Geolocation.clearWatch(watchId);
+        watchId = null;
+        if (isAndroid) {
+          getTrackingModule().stop();
+        }
+      }
+    },
+
+    getCurrentFix: () =>
+      new Promise(resolve => {
+        // After a SecurityException, Android calls neither callback.
+        const timeout = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+        const settle = (point: TrackPoint | null) => {
+          clearTimeout(timeout);
+          resolve(point);
+        };
+        Geolocation.getCurrentPosition(
+          response => settle(toTrackPoint(response)),
+          () => settle(null),
+          {
+            enableHighAccuracy: false,
+            timeout: FIX_TIMEOUT_MS,
+            maximumAge: FIX_MAX_AGE_MS,
+          },
+        );
+      }),
+  };
 }

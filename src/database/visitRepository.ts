@@ -1,0 +1,89 @@
+import type { Appointment, Note, Patient, Visit } from '../domain/records';
+import type { Database } from './Database';
+
+export const VISIT_DETAIL_TABLES = ['visits', 'appointments', 'patients'];
+
+export interface VisitDetail {
+  visit: Visit;
+  appointment: Appointment;
+  patient: Patient;
+}
+
+async function findVisitDetail(
+  database: Database,
+  condition: string,
+  parameter: string,
+): Promise<VisitDetail | null> {
+  // CROSS JOIN fixes the join order, so that the search starts at the index on visits.
+  const [row] = await database.query<Record<keyof VisitDetail, string>>(
+    `SELECT visits.payload AS visit, appointments.payload AS appointment, patients.payload AS patient
+     FROM visits
+     CROSS JOIN appointments ON appointments.id = visits.appointment_id
+     CROSS JOIN patients ON patients.id = appointments.patient_id
+     WHERE ${condition} LIMIT 1`,
+    [parameter],
+  );
+  return row
+    ? {
+        visit: JSON.parse(row.visit),
+        appointment: JSON.parse(row.appointment),
+        patient: JSON.parse(row.patient),
+      }
+    : null;
+}
+
+/** A running visit stays visible when its patient is deleted, so that it can be ended. */
+export function getVisitDetail(
+  database: Database,
+  visitId: string,
+): Promise<VisitDetail | null> {
+  return findVisitDetail(
+    database,
+    "visits.id = ? AND (patients.is_deleted = 0 OR visits.phase != 'done')",
+    visitId,
+  );
+}
+
+export function getActiveVisit(
+  database: Database,
+  userId: string,
+): Promise<VisitDetail | null> {
+  return findVisitDetail(
+    database,
+    "visits.clinician_id = ? AND visits.phase != 'done'",
+    userId,
+  );
+}
+
+export async function getVisitNoteStatus(
+  database: Database,
+  visitId: string,
+): Promise<Note['status'] | null> {
+  const [row] = await database.query<Pick<Note, 'status'>>(
+    'SELECT status FROM notes WHERE visit_id = ?',
+    [visitId],
+  );
+  return row?.status ?? null;
+}
+
+/** The user's earliest scheduled appointment from `startInstant` until before `endInstant`. */
+export async function getNextStop(
+  database: Database,
+  userId: string,
+  [startInstant, endInstant]: [string, string],
+): Promise<Omit<VisitDetail, 'visit'> | null> {
+  const [row] = await database.query<{ appointment: string; patient: string }>(
+    `SELECT appointments.payload AS appointment, patients.payload AS patient
+     FROM appointments CROSS JOIN patients ON patients.id = appointments.patient_id
+     WHERE appointments.clinician_id = ? AND appointments.start >= ? AND appointments.start < ?
+       AND appointments.status = 'scheduled' AND patients.is_deleted = 0
+     ORDER BY appointments.start LIMIT 1`,
+    [userId, startInstant, endInstant],
+  );
+  return row
+    ? {
+        appointment: JSON.parse(row.appointment),
+        patient: JSON.parse(row.patient),
+      }
+    : null;
+}
