@@ -33,6 +33,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [
         '<rootDir>/test/integration/',
+        '<rootDir>/test/native/',
         '<rootDir>/test/services/native/',
       ],
     },
@@ -50,6 +51,11 @@ module.exports = {
       transformIgnorePatterns: [
         `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
       ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'native',
+      testMatch: ['<rootDir>/test/native/*.test.ts'],
     },
     {
       ...nodeProject,

@@ -5,6 +5,17 @@ import type { SqliteService, SqlValue } from '../../../src/services/sqlite';
 import { createSerialTask } from '../../../src/utils/serialTask';
 import { bindLikeAndroid } from './binding';
 
+const loggedStatements = new Set<string>();
+
+/** Browser tests copy these console lines to the log that check:sqlite replays. */
+function bindAndLog(sql: string, parameters?: SqlValue[]): SqlValue[] {
+  if (!loggedStatements.has(sql)) {
+    loggedStatements.add(sql);
+    console.debug(JSON.stringify(sql));
+  }
+  return bindLikeAndroid(sql, parameters);
+}
+
 /** sql.js, copied to IndexedDB after each commit so that a page reload acts as an app kill. */
 export function createBrowserSqlite(): SqliteService {
   const sqlJs = initSqlJs({ locateFile: () => wasmUrl });
@@ -17,7 +28,7 @@ export function createBrowserSqlite(): SqliteService {
           const rows: Row[] = [];
           database.each(
             sql,
-            bindLikeAndroid(sql, parameters),
+            bindAndLog(sql, parameters),
             row => rows.push(row as Row),
             () => {},
           );
@@ -27,7 +38,7 @@ export function createBrowserSqlite(): SqliteService {
           database.run('BEGIN');
           try {
             statements.forEach(([sql, parameters]) =>
-              database.run(sql, bindLikeAndroid(sql, parameters)),
+              database.run(sql, bindAndLog(sql, parameters)),
             );
             database.run('COMMIT');
           } catch (error) {

@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { appendFileSync } from 'node:fs';
 import { createAccount } from '../../../dev/stack/accounts';
 
 export { expect };
@@ -11,6 +12,12 @@ function storeSignIn({ token, user }) {
     localStorage.setItem('isSeeded', 'true');
     localStorage.setItem('keychain:token', token);
     localStorage.setItem('storage:user', JSON.stringify(user));
+  }
+}
+
+function appendToSqlLog(message) {
+  if (process.env.CURBNOTE_SQL_LOG && message.type() === 'debug') {
+    appendFileSync(process.env.CURBNOTE_SQL_LOG, `${message.text()}\n`);
   }
 }
 
@@ -40,6 +47,7 @@ export const test = baseTest.extend({
           /^\w*Error\b/.test(message.text()) &&
           errors.push(message.text()),
       );
+      page.on('console', appendToSqlLog);
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', {
         insets: viewport.height > 700 ? TALL_PHONE_INSETS : SHORT_PHONE_INSETS,

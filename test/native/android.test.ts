@@ -1,0 +1,100 @@
+import { XMLParser } from 'fast-xml-parser';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+
+const MAIN_DIRECTORY = 'android/app/src/main';
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+});
+
+const parseXml = path =>
+  parser.parse(readFileSync(`${MAIN_DIRECTORY}/${path}`, 'utf8'), true);
+const { manifest } = parseXml('AndroidManifest.xml');
+const { application } = manifest;
+
+test('the manifest requests only the permissions that the app uses', () => {
+  const requested = manifest['uses-permission']
+    .filter(({ node }) => node !== 'remove')
+    .map(({ name }) => name.replace('android.permission.', ''));
+
+  expect(requested.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECORD_AUDIO',
+    'USE_BIOMETRIC',
+  ]);
+});
+
+test('the tracking service is private and of type location', () => {
+  expect(application.service).toMatchObject({
+    exported: 'false',
+    foregroundServiceType: 'location',
+  });
+});
+
+test.each([
+  application.name,
+  application.activity.name,
+  application.service.name,
+])('the class %s exists', name => {
+  expect(
+    existsSync(
+      `${MAIN_DIRECTORY}/java/com/curbnote/app${name.replaceAll('.', '/')}.kt`,
+    ),
+  ).toBe(true);
+});
+
+test('speech recognizers are visible to the app', () => {
+  expect(manifest.queries.intent.map(intent => intent.action.name)).toContain(
+    'android.speech.RecognitionService',
+  );
+});
+
+test('invite links open the app', () => {
+  expect(
+    application.activity['intent-filter'].map(filter => filter.data),
+  ).toContainEqual({ scheme: 'curbnote', host: 'invite' });
+});
+
+test('the maps key comes from a build property', () => {
+  expect(application['meta-data']).toEqual({
+    name: 'com.google.android.geo.API_KEY',
+    value: '${mapsApiKey}',
+  });
+});
+
+test('backup is off', () => {
+  expect(application.allowBackup).toBe('false');
+});
+
+test('device transfer excludes the database and files', () => {
+  const rules = parseXml(`res/${application.dataExtractionRules.slice(1)}.xml`)[
+    'data-extraction-rules'
+  ];
+
+  expect(rules['device-transfer'].exclude.map(rule => rule.domain)).toEqual(
+    expect.arrayContaining(['database', 'file', 'sharedpref']),
+  );
+});
+
+test('every resource file is well-formed XML', () => {
+  const paths = readdirSync(`${MAIN_DIRECTORY}/res`, {
+    recursive: true,
+  }).filter(path => path.endsWith('.xml'));
+
+  expect(() => paths.forEach(path => parseXml(`res/${path}`))).not.toThrow();
+});
+
+test('no signing key is committed', () => {
+  expect(
+    execFileSync('git', ['ls-files', '*.keystore', '*.jks', '*.p12'], {
+      encoding: 'utf8',
+    }),
+  ).toBe('');
+});
