@@ -1,10 +1,49 @@
-import { ScreenLayout, TabHeader } from '../../components';
-import { TEXT } from '../../constant/text';
+import { useEffect, useState } from 'react';
+import { QueryView, ScreenLayout } from '../../components';
+import { useCurrentDate } from '../../hooks/useCurrentTime';
+import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import DayList from './today/DayList';
+import TodayHeader, { type DayViewKind } from './today/TodayHeader';
+import { useDay } from './today/useDay';
+import WeekStrip from './today/WeekStrip';
 
 export default function TodayScreen() {
+  const navigation = useAppNavigation();
+  const runGated = useSubscriptionGate();
+  const params = useRouteParams<'Today'>();
+  const currentDate = useCurrentDate();
+  // Null follows the current date across midnight.
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [viewKind, setViewKind] = useState<DayViewKind>('list');
+  const date = chosenDate ?? currentDate;
+  const dayQuery = useDay(date);
+
+  useEffect(() => setChosenDate(params?.date ?? null), [params]);
+  useEffect(() => {
+    if (chosenDate === currentDate) {
+      setChosenDate(null);
+    }
+  }, [chosenDate, currentDate]);
+
+  const addVisit = () =>
+    runGated(() => navigation.navigate('AppointmentForm', { date }));
+
   return (
     <ScreenLayout>
-      <TabHeader title={TEXT.common.tabs.Today} />
+      <TodayHeader
+        date={date}
+        onDateChange={setChosenDate}
+        viewKind={viewKind}
+        onViewKindChange={setViewKind}
+        onAddVisit={addVisit}
+      />
+      {viewKind === 'list' && (
+        <WeekStrip date={date} onChange={setChosenDate} />
+      )}
+      <QueryView query={dayQuery}>
+        {day => <DayList key={day.date} day={day} onAddVisit={addVisit} />}
+      </QueryView>
     </ScreenLayout>
   );
 }

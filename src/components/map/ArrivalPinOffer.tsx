@@ -1,0 +1,44 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { saveManualPin } from '../../actions/schedule/pinActions';
+import { TEXT } from '../../constant/text';
+import { getPinState } from '../../domain/pins';
+import type { Patient } from '../../domain/records';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSession } from '../../hooks/useSession';
+import Banner from '../Banner';
+import { showToast } from '../Toast';
+
+/** Offers the GPS position as the pin of a patient whose pin is missing or approximate. */
+export default function ArrivalPinOffer({ patient }: { patient: Patient }) {
+  const session = useSession();
+  const [isDeclined, setIsDeclined] = useState(false);
+  const [savePosition] = useAsyncAction(async () => {
+    const position = await session.tracker.getCurrentPosition();
+    if (position) {
+      await saveManualPin(session, patient.id, position);
+      showToast({ message: TEXT.map.movePin.saved });
+    } else {
+      showToast({ message: TEXT.map.noLocation, isError: true });
+    }
+  });
+
+  const state = getPinState(patient);
+  if (isDeclined || state === 'manual' || state === 'exact') {
+    return null;
+  }
+  const { title, message, accept, decline } = TEXT.map.arrivalOffer;
+  return (
+    <Banner
+      tone="info"
+      icon={MapPin}
+      title={title}
+      message={message}
+      links={[
+        { label: accept, icon: LocateFixed, onPress: savePosition },
+        { label: decline, onPress: () => setIsDeclined(true) },
+      ]}
+    />
+  );
+}

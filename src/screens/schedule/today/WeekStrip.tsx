@@ -1,0 +1,142 @@
+import moment from 'moment';
+import { useEffect, useMemo, useState } from 'react';
+import { Animated, Easing, PanResponder, View } from 'react-native';
+import { AppText, Circle, Touchable } from '../../../components';
+import { TEXT } from '../../../constant/text';
+import { addDays, toLocalDate } from '../../../domain/dates';
+import { useCurrentDate } from '../../../hooks/useCurrentTime';
+import { useReduceMotion } from '../../../hooks/useReduceMotion';
+import { useServices } from '../../../hooks/useServices';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radius,
+  spacing,
+} from '../../../utils/theme';
+import { useVisitDates } from './useDay';
+
+const DAYS_PER_WEEK = 7;
+const SWIPE_START_DISTANCE = 12;
+const SWIPE_COMMIT_DISTANCE = 48;
+
+interface WeekStripProps {
+  date: string;
+  onChange(date: string): void;
+}
+
+export default function WeekStrip({ date, onChange }: WeekStripProps) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const currentDate = useCurrentDate();
+  const isMotionReduced = useReduceMotion();
+  const firstDate = toLocalDate(moment(date).startOf('week'));
+  const visitDates = useVisitDates(firstDate, DAYS_PER_WEEK);
+  const [offset] = useState(() => new Animated.Value(0));
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  useEffect(() => {
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: isMotionReduced ? 0 : 180,
+      easing: Easing.out(Easing.quad),
+      useNativeDriver: true,
+    }).start();
+  }, [offset, swipeCount, isMotionReduced]);
+
+  const { panHandlers } = useMemo(() => {
+    function endSwipe(distance: number) {
+      if (Math.abs(distance) >= SWIPE_COMMIT_DISTANCE) {
+        // The new week slides in from the other side.
+        offset.setValue(-distance);
+        haptics.trigger('selection');
+        onChange(addDays(date, -Math.sign(distance) * DAYS_PER_WEEK));
+      }
+      setSwipeCount(count => count + 1);
+    }
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
+        Math.abs(dx) > Math.max(SWIPE_START_DISTANCE, Math.abs(dy)),
+      onPanResponderMove: (_event, { dx }) => offset.setValue(dx),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderRelease: (_event, { dx }) => endSwipe(dx),
+      onPanResponderTerminate: () => endSwipe(0),
+    });
+  }, [date, haptics, offset, onChange]);
+
+  return (
+    <View {...panHandlers} style={styles.frame}>
+      <Animated.View
+        style={[styles.week, { transform: [{ translateX: offset }] }]}
+      >
+        {Array.from({ length: DAYS_PER_WEEK }, (_, dayOffset) => {
+          const day = addDays(firstDate, dayOffset);
+          const isSelected = day === date;
+          const hasVisits = visitDates?.has(day);
+          const label = moment(day).format('dddd, MMMM D');
+          return (
+            <Touchable
+              key={day}
+              aria-label={
+                hasVisits ? TEXT.schedule.formatDayWithVisits(label) : label
+              }
+              aria-selected={isSelected}
+              onPress={() => {
+                haptics.trigger('selection');
+                onChange(day);
+              }}
+              style={styles.slot}
+            >
+              <View
+                style={[
+                  styles.day,
+                  day === currentDate && styles.today,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <AppText
+                  variant="captionSmall"
+                  weight="medium"
+                  color={isSelected ? 'onPrimary' : 'textSecondary'}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
+                  {moment(day).format('ddd')}
+                </AppText>
+                <AppText
+                  variant="headline"
+                  color={isSelected ? 'onPrimary' : 'textPrimary'}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
+                  {moment(day).date()}
+                </AppText>
+                <View style={styles.dot}>
+                  {hasVisits && (
+                    <Circle
+                      size={4}
+                      color={isSelected ? 'onPrimary' : 'borderStrong'}
+                    />
+                  )}
+                </View>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  frame: { overflow: 'hidden', marginBottom: spacing.sm },
+  week: { flexDirection: 'row', justifyContent: 'center' },
+  slot: { width: '13.2%', minWidth: 44, paddingHorizontal: spacing.xxs },
+  day: {
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radius.lg,
+  },
+  today: { backgroundColor: colors.primaryTint },
+  selected: { backgroundColor: colors.primary },
+  dot: { height: 4 },
+}));
