@@ -60,7 +60,10 @@ export async function updateAppointments(
         const previousFields = Object.entries(stored).filter(
           ([name]) => name in change,
         );
-        reversals.push({ ...Object.fromEntries(previousFields), id: stored.id });
+        reversals.push({
+          ...Object.fromEntries(previousFields),
+          id: stored.id,
+        });
       }
     }
   });

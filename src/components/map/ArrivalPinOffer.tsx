@@ -15,7 +15,9 @@ export default function ArrivalPinOffer({ patient }: { patient: Patient }) {
   const session = useSession();
   const [isDeclined, setIsDeclined] = useState(false);
   const [savePosition] = useAsyncAction(async () => {
-    const position = await session.tracker.getCurrentPosition();
+    const position = await session.tracker.getCurrentPosition({
+      canPrompt: true,
+    });
     if (position) {
       await saveManualPin(session, patient.id, position);
       showToast({ message: TEXT.map.movePin.saved });

@@ -64,7 +64,8 @@ export const schedule = {
       `${count === 1 ? 'Visit' : formatCount(count, 'visit')} cancelled`,
     missed: 'Marked as missed',
     restored: 'Back on the schedule',
-    unchanged: 'This visit has already started or changed, so it stays as it is.',
+    unchanged:
+      'This visit has already started or changed, so it stays as it is.',
   },
   series: {
     editTitle: 'Change a repeating visit',
@@ -142,7 +143,8 @@ export const schedule = {
       `You’d reach ${name} ${duration} late`,
     lateMessage: 'No order reaches every fixed visit on time.',
     pastMidnightTitle: 'This day runs past midnight',
-    pastMidnightMessage: 'Visits that start after midnight move to the next day.',
+    pastMidnightMessage:
+      'Visits that start after midnight move to the next day.',
     accept: 'Accept',
     accepted: 'Day reordered',
     keepOrder: 'Keep current order',

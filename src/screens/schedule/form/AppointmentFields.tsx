@@ -16,6 +16,7 @@ import { TEXT } from '../../../constant/text';
 import { spacing } from '../../../utils/theme';
 import { VISIT_TYPES, type AppointmentValues } from './appointmentSchema';
 import OverlapNotice from './OverlapNotice';
+import PatientSummary from './PatientSummary';
 import RecurrenceFields from './RecurrenceFields';
 import Stepper from './Stepper';
 import TimeField from './TimeField';
@@ -42,13 +43,17 @@ export default function AppointmentFields({
       <Controller
         control={control}
         name="patientId"
-        render={({ field, fieldState }) => (
-          <PatientPicker
-            patientId={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        render={({ field, fieldState }) =>
+          editedId ? (
+            <PatientSummary patientId={field.value} />
+          ) : (
+            <PatientPicker
+              patientId={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )
+        }
       />
       <View style={styles.start}>
         <View style={styles.startFields}>

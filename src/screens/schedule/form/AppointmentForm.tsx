@@ -57,7 +57,12 @@ export default function AppointmentForm({
       getValues(),
     );
     if (appointment) {
-      const update = await editAppointment(session, appointment, details, scope);
+      const update = await editAppointment(
+        session,
+        appointment,
+        details,
+        scope,
+      );
       showUndoToast(update, toasts.formatUpdated(update.count));
     } else {
       const count = await createAppointments(session, details, repetition);

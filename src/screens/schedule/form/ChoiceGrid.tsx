@@ -1,11 +1,7 @@
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
-import {
-  COMPACT_FONT_SCALE,
-  createStyles,
-  radius,
-} from '../../../utils/theme';
+import { COMPACT_FONT_SCALE, createStyles, radius } from '../../../utils/theme';
 
 const CELL_PADDING = 3;
 

@@ -47,9 +47,7 @@ const ACTION_LABELS = {
 export type VisitAction = keyof typeof ACTION_ICONS;
 
 /** The last of `buttons` is the primary action. */
-function listActions(
-  stop: DayStop,
-): Record<'rows' | 'buttons', VisitAction[]> {
+function listActions(stop: DayStop): Record<'rows' | 'buttons', VisitAction[]> {
   const { appointment, patient, visit } = stop;
   const directions: VisitAction[] =
     hasDriveAhead(stop) && getPinState(patient) !== 'noAddress'

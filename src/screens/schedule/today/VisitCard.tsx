@@ -28,7 +28,9 @@ const TIME_COLUMN_WIDTH = 60;
 
 export function useTimeColumnWidth(): number {
   const { fontScale } = useWindowDimensions();
-  return TIME_COLUMN_WIDTH * Math.min(Math.max(1, fontScale), COMPACT_FONT_SCALE);
+  return (
+    TIME_COLUMN_WIDTH * Math.min(Math.max(1, fontScale), COMPACT_FONT_SCALE)
+  );
 }
 
 /** "Routine · 60 min · Fixed time" */
@@ -108,7 +110,11 @@ export default function VisitCard({
           number={number}
           isSolid={isCurrent}
           tone={
-            isOpen(appointment) ? 'info' : number === null ? 'neutral' : 'success'
+            isOpen(appointment)
+              ? 'info'
+              : number === null
+              ? 'neutral'
+              : 'success'
           }
         />
         <View style={styles.body}>

@@ -53,7 +53,10 @@ export default function VisitSheet({ stop, onClose }: VisitSheetProps) {
     async (action: VisitAction, selectedStop: DayStop) => {
       const { appointment, patient, visit } = selectedStop;
       const patientId = patient.id;
-      const setStatus = async (status: 'missed' | 'scheduled', message: string) =>
+      const setStatus = async (
+        status: 'missed' | 'scheduled',
+        message: string,
+      ) =>
         showUndoToast(
           await setAppointmentStatus(session, appointment, status),
           message,
