@@ -33,6 +33,12 @@ export function getPreviousPhase(visit: Visit): TimedPhase | null {
     : phase;
 }
 
+/** The timed phases that the visit has been in. */
+export function listEnteredPhases(visit: Visit): TimedPhase[] {
+  const phaseIndex = PHASES.indexOf(visit.phase);
+  return TIMED_PHASES.slice(visit.hasTravel ? 0 : 1, phaseIndex + 1);
+}
+
 /** The stored counter plus, for the running phase, the time since `phaseStartedAt`. */
 export function getPhaseSeconds(
   visit: Visit,

@@ -74,6 +74,14 @@ export function editTrip(
   });
 }
 
+export function removeTrip({ records }: Session, trip: Trip): Promise<void> {
+  return records.remove('trip', trip.id);
+}
+
+export function restoreTrip({ records }: Session, trip: Trip): Promise<void> {
+  return records.save('trip', trip);
+}
+
 /** Ends the running drive without a visit, if there is one, and returns its trip. */
 export function finishDrive(session: Session): Promise<Unstamped<Trip> | null> {
   const { database, records, tracker } = session;

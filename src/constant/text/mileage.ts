@@ -1,5 +1,12 @@
 import { formatCount } from './plural';
 
+const REVIEW_REASONS = {
+  gap: 'Gap in GPS signal',
+  mocked: 'Simulated location',
+  approximate: 'Approximate location',
+  no_location: 'No location recorded',
+};
+
 export const mileage = {
   purposes: { visit: 'Patient visit', notSeen: 'Patient visit (not seen)' },
   untitledTrip: 'Drive',
@@ -13,12 +20,9 @@ export const mileage = {
     commute: 'Commute',
     personal: 'Personal',
   },
-  reviewReasons: {
-    gap: 'Gap in GPS signal',
-    mocked: 'Simulated location',
-    approximate: 'Approximate location',
-    no_location: 'No location recorded',
-  },
+  formatReviewReasons: (reasons: (keyof typeof REVIEW_REASONS)[]) =>
+    reasons.map(reason => REVIEW_REASONS[reason]).join(', ') ||
+    REVIEW_REASONS.no_location,
   summary: {
     deduction: 'Estimated deduction',
     setRate: 'Set rate',

@@ -41,6 +41,7 @@ export const visit = {
   },
   timerStillRuns: 'The timer is still running.',
   enterMiles: { mi: 'Enter miles', km: 'Enter distance' },
+  editMiles: { mi: 'Edit miles', km: 'Edit distance' },
   formatTripTo: (name: string) => `Trip to ${name}`,
   formatBackTo: (phase: string) => `Go back to ${phase}`,
   notSeen: {
@@ -81,11 +82,8 @@ export const visit = {
     formatTimeRange: (start: string, end: string) => `${start} to ${end}`,
     totalTime: 'Total time',
     formatTrip: (distance: string) => `${distance} trip`,
-    note: 'SOAP note',
-    noNote: 'Not started',
     formatNext: (name: string) => `Next: ${name}`,
     backToToday: 'Back to Today',
-    startOnSite: 'Already there',
   },
   trackingNotification: {
     channelName: 'Mileage tracking',

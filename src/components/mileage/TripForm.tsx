@@ -1,0 +1,162 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  DateField,
+  Field,
+  FormTextField,
+  SegmentedControl,
+  useSheetDiscardGuard,
+} from '..';
+import type { TripInput } from '../../actions/mileage/tripActions';
+import { TEXT } from '../../constant/text';
+import type { Trip } from '../../domain/records';
+import { getTripStatus, TRIP_CATEGORIES } from '../../domain/trips';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCurrentDate } from '../../hooks/useCurrentTime';
+import { useSetting } from '../../hooks/useSession';
+import { spacing } from '../../utils/theme';
+import { formatMilesInput } from './fieldSchemas';
+import SuggestedTextField from './SuggestedTextField';
+import { buildTripSchema, type TripFormValues } from './tripSchema';
+
+const LABELS = TEXT.mileage.trip;
+const CATEGORY_OPTIONS = TRIP_CATEGORIES.map(value => ({
+  value,
+  label: TEXT.mileage.categories[value],
+}));
+
+interface TripFormProps {
+  /** Null for a new trip. */
+  trip: Trip | null;
+  defaultValues: TripFormValues;
+  isTracked?: boolean;
+  onSubmit(input: TripInput): Promise<void>;
+}
+
+export default function TripForm({
+  trip,
+  defaultValues,
+  isTracked = false,
+  onSubmit,
+}: TripFormProps) {
+  const units = useSetting('units');
+  const currentDate = useCurrentDate();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(buildTripSchema(units, trip, isTracked)),
+    defaultValues,
+  });
+  const [submit, isSaving] = useAsyncAction(handleSubmit(onSubmit));
+  useSheetDiscardGuard(formState.isDirty);
+
+  return (
+    <>
+      {trip && getTripStatus(trip) === 'needs_review' && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title={TEXT.mileage.formatReviewReasons(trip.reviewReasons)}
+          message={LABELS.reviewMessage}
+        />
+      )}
+      {!trip?.visitId && (
+        <>
+          <SuggestedTextField
+            control={control}
+            name="purpose"
+            label={LABELS.purpose}
+            help={LABELS.purposeHelp}
+            suggestions={LABELS.purposeSuggestions}
+          />
+          <View style={styles.row}>
+            <FormTextField
+              control={control}
+              name="destinationCity"
+              label={LABELS.city}
+              autoCapitalize="words"
+              style={styles.city}
+            />
+            <FormTextField
+              control={control}
+              name="destinationZip"
+              label={LABELS.zip}
+              keyboardType="number-pad"
+              style={styles.zip}
+            />
+          </View>
+        </>
+      )}
+      {!isTracked && !trip?.visitId && !trip?.startedAt && (
+        <Controller
+          control={control}
+          name="date"
+          render={({ field: { value, onChange } }) => (
+            <DateField
+              label={LABELS.date}
+              value={value}
+              onChange={onChange}
+              maxDate={currentDate}
+            />
+          )}
+        />
+      )}
+      {!isTracked && (
+        <>
+          <FormTextField
+            control={control}
+            name="miles"
+            label={LABELS.distance}
+            suffix={units}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            help={
+              trip && trip.measuredMiles !== null
+                ? LABELS.formatMeasured(
+                    `${formatMilesInput(trip.measuredMiles, units)} ${units}`,
+                  )
+                : undefined
+            }
+          />
+          <SuggestedTextField
+            control={control}
+            name="reason"
+            label={LABELS.reason}
+            help={trip ? LABELS.editReasonHelp : LABELS.reasonHelp}
+            suggestions={trip ? LABELS.reasons : LABELS.typedReasons}
+          />
+        </>
+      )}
+      <Controller
+        control={control}
+        name="category"
+        render={({ field: { value, onChange } }) => (
+          <Field
+            label={LABELS.category}
+            help={value === 'business' ? undefined : LABELS.excludedHelp}
+          >
+            <SegmentedControl
+              label={LABELS.category}
+              options={CATEGORY_OPTIONS}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      />
+      <Button
+        label={isTracked ? TEXT.mileage.drive.start : LABELS.save}
+        isLoading={isSaving}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  city: { flexGrow: 3, flexBasis: 150 },
+  zip: { flexGrow: 1, flexBasis: 100 },
+});

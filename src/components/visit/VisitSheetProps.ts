@@ -1,0 +1,7 @@
+import type { Visit } from '../../domain/records';
+
+export interface VisitSheetProps {
+  visit: Visit;
+  isOpen: boolean;
+  onClose(): void;
+}

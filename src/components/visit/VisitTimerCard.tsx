@@ -1,0 +1,66 @@
+import { getVisitDistance } from '../../actions/visit/visitTrip';
+import { TEXT } from '../../constant/text';
+import { getPhaseSeconds, type TimedPhase } from '../../domain/phases';
+import type { Appointment, Visit } from '../../domain/records';
+import { formatMiles, getTripStatus } from '../../domain/trips';
+import { useRecording } from '../../hooks/useRecording';
+import { useSetting } from '../../hooks/useSession';
+import { formatDuration, formatTime } from '../../utils/format';
+import { TRIP_STATUS_APPEARANCES } from '../mileage/TripStatusBadge';
+import TimerCard, { LiveDistanceStatistic, Statistic } from './TimerCard';
+
+interface VisitTimerCardProps {
+  visit: Visit;
+  phase: TimedPhase;
+  appointment: Appointment;
+}
+
+function StoredDistanceStatistic({ visit }: { visit: Visit }) {
+  const units = useSetting('units');
+  const distance = getVisitDistance(visit);
+  const status = getTripStatus(distance);
+  return (
+    <Statistic
+      value={formatMiles(distance.miles, units)}
+      label={TEXT.mileage.statuses[status]}
+      icon={TRIP_STATUS_APPEARANCES[status].icon}
+    />
+  );
+}
+
+export default function VisitTimerCard({
+  visit,
+  phase,
+  appointment,
+}: VisitTimerCardProps) {
+  const isTracking = useRecording(
+    recording => recording?.track.id === visit.id && !recording.problem,
+  );
+  const started = (
+    <Statistic
+      value={formatTime(visit.startedAt ?? appointment.start)}
+      label={TEXT.visit.started}
+    />
+  );
+  const expected = (
+    <Statistic
+      value={formatDuration(appointment.durationMin * 60)}
+      label={TEXT.visit.expected}
+    />
+  );
+  const storedDistance = <StoredDistanceStatistic visit={visit} />;
+  const cardProps = {
+    label: TEXT.visit.phases[phase],
+    getSeconds: (timeMs: number) => getPhaseSeconds(visit, phase, timeMs),
+  };
+
+  if (phase !== 'traveling') {
+    const first = visit.hasTravel ? storedDistance : started;
+    return <TimerCard {...cardProps} statistics={[first, expected]} />;
+  }
+  const liveDistance = isTracking ? <LiveDistanceStatistic /> : null;
+  const distance = visit.manualMiles === null ? liveDistance : storedDistance;
+  return (
+    <TimerCard {...cardProps} statistics={distance && [distance, started]} />
+  );
+}

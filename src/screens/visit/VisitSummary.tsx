@@ -1,0 +1,176 @@
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Route from 'lucide-react-native/icons/route';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { getVisitTripId } from '../../actions/visit/visitTrip';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  hideToast,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  NoteStatusBadge,
+  ScreenHeader,
+  ScreenScroll,
+} from '../../components';
+import EditTripSheet from '../../components/mileage/EditTripSheet';
+import TripStatusBadge from '../../components/mileage/TripStatusBadge';
+import CorrectTimesSheet from '../../components/visit/CorrectTimesSheet';
+import LongPhaseBanner from '../../components/visit/LongPhaseBanner';
+import NextStopBar from '../../components/visit/NextStopBar';
+import PhaseTimesCard from '../../components/visit/PhaseTimesCard';
+import { TEXT } from '../../constant/text';
+import type { VisitDetail } from '../../database/visitRepository';
+import { formatPatientName } from '../../domain/names';
+import { getTotalSeconds } from '../../domain/phases';
+import { formatMiles, getTripStatus } from '../../domain/trips';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecord } from '../../hooks/useLocalQuery';
+import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { useSession, useSetting } from '../../hooks/useSession';
+import { useStartVisit } from '../../hooks/useStartVisit';
+import { useVisitNote } from '../../hooks/useVisitNote';
+import { useAppNavigation } from '../../navigation/routes';
+import { formatShortDate, formatTime } from '../../utils/format';
+import { spacing } from '../../utils/theme';
+
+const CHECK_ANIMATION_MS = 240;
+const LABELS = TEXT.visit.summary;
+
+interface VisitSummaryProps {
+  detail: VisitDetail;
+  hasJustEnded: boolean;
+}
+
+function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
+  const { visit, appointment, patient } = detail;
+  const isAnimated = !useReduceMotion() && hasJustEnded;
+  const [scale] = useState(() => new Animated.Value(isAnimated ? 0.4 : 1));
+  useEffect(() => {
+    Animated.timing(scale, {
+      toValue: 1,
+      duration: CHECK_ANIMATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [scale]);
+  const startMs = Date.parse(visit.startedAt ?? appointment.start);
+  const subtitleParts = [
+    formatPatientName(patient),
+    !hasJustEnded && formatShortDate(visit.date ?? startMs),
+    LABELS.formatTimeRange(
+      formatTime(startMs),
+      formatTime(startMs + getTotalSeconds(visit) * 1000),
+    ),
+  ];
+  return (
+    <View style={styles.heading}>
+      <Animated.View style={[styles.mark, { transform: [{ scale }] }]}>
+        <IconCircle
+          size={72}
+          icon={visit.notSeenReason ? UserX : Check}
+          tone={visit.notSeenReason ? 'warning' : 'success'}
+        />
+      </Animated.View>
+      <AppText role="heading" variant="titleLarge" isCentered>
+        {visit.notSeenReason ? TEXT.visit.notSeen.title : LABELS.title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {subtitleParts.filter(Boolean).join(' · ')}
+      </AppText>
+      {visit.notSeenReason ? (
+        <AppText isCentered>{visit.notSeenReason}</AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export default function VisitSummary(props: VisitSummaryProps) {
+  const { visit, appointment, patient } = props.detail;
+  const navigation = useAppNavigation();
+  const units = useSetting('units');
+  const isOwnVisit = useSession().userId === visit.clinicianId;
+  const trip = useRecord('trip', getVisitTripId(visit)).data;
+  const note = useVisitNote(visit.id).data?.note;
+  const [restartVisit] = useAsyncAction(useStartVisit());
+  const [openSheet, setOpenSheet] = useState<'trip' | 'times' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  function showSheet(name: 'trip' | 'times') {
+    hideToast();
+    setOpenSheet(name);
+  }
+
+  return (
+    <>
+      <ScreenHeader backKind="close" />
+      <ScreenScroll>
+        <SummaryHeading {...props} />
+        {isOwnVisit && (
+          <LongPhaseBanner visit={visit} onCorrect={() => showSheet('times')} />
+        )}
+        <PhaseTimesCard visit={visit} />
+        <ListGroup>
+          {trip && (
+            <ListRow
+              icon={Route}
+              tone="primary"
+              title={LABELS.formatTrip(formatMiles(trip.miles, units))}
+              trailing={<TripStatusBadge status={getTripStatus(trip)} />}
+              hasChevron
+              onPress={() => showSheet('trip')}
+            />
+          )}
+          <ListRow
+            icon={FileText}
+            tone="primary"
+            title={TEXT.notes.soapNote}
+            value={note ? undefined : TEXT.notes.notStarted}
+            trailing={note && <NoteStatusBadge status={note.status} />}
+            hasChevron
+            onPress={() => navigation.navigate('Note', { visitId: visit.id })}
+          />
+        </ListGroup>
+        {isOwnVisit && (
+          <ButtonRow>
+            <Button
+              variant="outline"
+              size="small"
+              label={TEXT.visit.correction.action}
+              onPress={() => showSheet('times')}
+            />
+            {visit.notSeenReason && note?.status !== 'signed' ? (
+              <Button
+                variant="outline"
+                size="small"
+                label={TEXT.visit.notSeen.tryAgain}
+                onPress={() => restartVisit(appointment)}
+              />
+            ) : null}
+          </ButtonRow>
+        )}
+      </ScreenScroll>
+      {props.hasJustEnded && <NextStopBar />}
+      <CorrectTimesSheet
+        visit={visit}
+        isOpen={openSheet === 'times'}
+        onClose={closeSheet}
+      />
+      {trip && (
+        <EditTripSheet
+          entry={{ trip, patient }}
+          isOpen={openSheet === 'trip'}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  mark: { marginBottom: spacing.md },
+});
