@@ -1,5 +1,106 @@
-import type { SessionContext, SessionWorker } from '../../session/types';
+import { ApiError } from '../../api/ApiError';
+import { sendFile } from '../../api/sendFile';
+import {
+  listUploadableFiles,
+  requeueLostUploads,
+  setFileState,
+} from '../../database/documentRepository';
+import type { SessionContext } from '../../session/types';
+import type { Unsubscribe } from '../../utils/emitter';
+import { createSerialTask } from '../../utils/serialTask';
+import { createFileStore } from './fileStore';
+import { createTransferProgress } from './transferProgress';
 
-export function createDocumentTransfers(_context: SessionContext) {
-  return { start() {}, stop() {} } satisfies SessionWorker;
+const RETRY_DELAY_MS = 30_000;
+
+/** Uploads attached files one at a time, beside record sync, and removes those no longer needed. */
+export function createDocumentTransfers(context: SessionContext) {
+  const { database, services, sync } = context;
+  const files = createFileStore(context);
+  const progress = createTransferProgress();
+  let subscriptions: Unsubscribe[] = [];
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasCheckedUploads = false;
+  let isStopped = false;
+
+  function createWorkerTask(task: () => Promise<void>) {
+    return createSerialTask(async () => {
+      if (!isStopped) {
+        await task().catch(error => services.crashReporter.report(error));
+      }
+    });
+  }
+
+  async function uploadFile(id: string): Promise<void> {
+    const uri = await files.findUri(id);
+    if (isStopped) {
+      return;
+    }
+    if (!uri) {
+      return setFileState(database, id, 'failed');
+    }
+    try {
+      await progress.trackTransfer(id, (signal, onProgress) =>
+        sendFile(context, {
+          method: 'put',
+          path: `/documents/${id}/file`,
+          file: { uri, mime: 'application/octet-stream' },
+          signal,
+          onProgress,
+        }).then(() => setFileState(database, id, 'uploaded')),
+      );
+      sync.syncNow();
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      if (error.isTransient || error.status === 401) {
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(uploadFiles, RETRY_DELAY_MS);
+      } else {
+        await setFileState(database, id, 'failed');
+      }
+    }
+  }
+
+  const removeUnusedFiles = createWorkerTask(files.removeUnusedFiles);
+  const uploadFiles = createWorkerTask(async () => {
+    if (!hasCheckedUploads) {
+      await requeueLostUploads(database);
+      hasCheckedUploads = true;
+    }
+    const uploadableFiles = await listUploadableFiles(database);
+    for (const { documentId } of uploadableFiles) {
+      if (services.connectivity.isOnline()) {
+        await uploadFile(documentId);
+      }
+    }
+    if (uploadableFiles.length > 0) {
+      await removeUnusedFiles();
+    }
+  });
+
+  return {
+    files,
+    progress,
+    uploadFiles,
+    start() {
+      subscriptions = [
+        sync.onSynced(uploadFiles),
+        database.subscribe(['documents'], removeUnusedFiles),
+        services.connectivity.subscribe(
+          isOnline => isOnline || progress.abortAllTransfers(),
+        ),
+      ];
+      createWorkerTask(services.documents.removeTemporaryFiles)();
+      removeUnusedFiles();
+    },
+    async stop() {
+      isStopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      progress.abortAllTransfers();
+      await Promise.all([uploadFiles(), removeUnusedFiles()]);
+      clearTimeout(retryTimer);
+    },
+  };
 }

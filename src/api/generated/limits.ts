@@ -24,6 +24,11 @@ export const LIMITS = {
       "minimum": 0
     }
   },
+  "CodeSearchRequest": {
+    "text": {
+      "maxLength": 200
+    }
+  },
   "Coordinate": {
     "lat": {
       "maximum": 90,

@@ -15,4 +15,10 @@ export const PATIENT_SCHEMA = [
   "CREATE INDEX patients_by_name ON patients (is_deleted, sort_name, search_text) WHERE sort_name != ''",
   'CREATE INDEX patients_by_dob ON patients (dob)',
   'CREATE INDEX patients_by_mrn ON patients (mrn_key)',
+  `CREATE TABLE recent_codes (
+    system TEXT NOT NULL,
+    code TEXT NOT NULL,
+    description TEXT NOT NULL,
+    PRIMARY KEY (system, code)
+  )`,
 ];

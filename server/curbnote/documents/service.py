@@ -1,0 +1,68 @@
+from shutil import copyfileobj
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Session
+
+from curbnote.audit.events import Event, record_events
+from curbnote.documents.storage import delete_files, open_file
+from curbnote.errors import ForbiddenError, InvalidInputError, NotFoundError
+from curbnote.sync.models import Payload, Record
+from curbnote.sync.records import get_record_in_scope, list_scope_ids, lock_scopes, save_records
+from curbnote.users.models import User
+
+
+def get_own_document(session: Session, user: User, document_id: UUID) -> Record:
+    record = get_record_in_scope(session, user, "document", document_id)
+    if record.owner_id != user.id:
+        raise ForbiddenError("record_forbidden", f"documentId={document_id} is another user's")
+    return record
+
+
+def store_file(
+    session: Session, user: User, document_id: UUID, *, content: BinaryIO, size_bytes: int | None
+) -> None:
+    """Store a document's file, once: a repeated upload changes nothing."""
+    payload = get_own_document(session, user, document_id).payload
+    if payload["storageId"]:
+        return
+    if size_bytes != payload["sizeBytes"]:
+        raise InvalidInputError(
+            "size_mismatch", f"file has {size_bytes} bytes, sizeBytes={payload['sizeBytes']}"
+        )
+    storage_id = uuid4().hex
+    is_linked = False
+    try:
+        # Before the scope lock, so that slow storage does not delay anyone's sync.
+        with open_file(storage_id, "wb") as stored_file:
+            copyfileobj(content, stored_file)
+        is_linked = link_file(session, user, document_id, storage_id)
+    finally:
+        if not is_linked:
+            delete_files([storage_id])
+
+
+def link_file(session: Session, user: User, document_id: UUID, storage_id: str) -> bool:
+    """Return False if a concurrent upload linked its file first."""
+    lock_scopes(session, list_scope_ids(user))
+    session.expire_all()
+    record = get_own_document(session, user, document_id)
+    if record.payload["storageId"]:
+        return False
+    record.payload = {**record.payload, "storageId": storage_id}
+    save_records(session, [record])
+    return True
+
+
+def open_document(session: Session, user: User, document_id: UUID) -> tuple[Payload, BinaryIO]:
+    record = get_record_in_scope(session, user, "document", document_id)
+    get_record_in_scope(session, user, "patient", record.root_id)
+    not_stored = NotFoundError("file_not_found", f"documentId={document_id} has no stored file")
+    if not record.payload["storageId"]:
+        raise not_stored
+    org_id = user.org_id if record.scope_id == user.org_id else None
+    record_events(session, user.id, [Event(org_id, "document_downloaded", "document", record.id)])
+    try:
+        return record.payload, open_file(record.payload["storageId"], "rb")
+    except FileNotFoundError:
+        raise not_stored from None
