@@ -138,7 +138,7 @@ export function createFakeDocumentService(environment: FakeEnvironment) {
       await service.removeTemporaryFiles();
     },
 
-    async buildUploadForm({ uri }) {
+    async buildUploadForm(uri) {
       const form = new FormData();
       form.append('file', readBlob(uri), 'file');
       return form;

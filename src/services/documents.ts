@@ -68,8 +68,8 @@ export interface DocumentService {
   removeStoredFile(userId: string, storedName: string): Promise<void>;
   removeUserFiles(userId: string): Promise<void>;
 
-  /** A multipart body with `file` as its one part, which is named "file". */
-  buildUploadForm(file: LocalFile): Promise<FormData>;
+  /** A multipart body with the file as its one part, which is named "file". */
+  buildUploadForm(uri: string): Promise<FormData>;
   /** Opens the system's viewer. */
   viewFile(file: LocalFile, title: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../../api/ApiError';
-import { sendFile } from '../../api/sendFile';
+import { createUploadClient } from '../../api/uploadClient';
 import {
   listUploadableFiles,
   requeueLostUploads,
@@ -40,15 +40,17 @@ export function createDocumentTransfers(context: SessionContext) {
       return setFileState(database, id, 'failed');
     }
     try {
-      await progress.trackTransfer(id, (signal, onProgress) =>
-        sendFile(context, {
-          method: 'put',
-          path: `/documents/${id}/file`,
-          file: { uri, mime: 'application/octet-stream' },
+      await progress.trackTransfer(id, async (signal, onProgress) => {
+        const api = await createUploadClient(context, {
+          uri,
           signal,
           onProgress,
-        }).then(() => setFileState(database, id, 'uploaded')),
-      );
+        });
+        await api.put('/documents/{document_id}/file', {
+          path: { document_id: id },
+        });
+        await setFileState(database, id, 'uploaded');
+      });
       sync.syncNow();
     } catch (error) {
       if (!(error instanceof ApiError)) {

@@ -210,7 +210,7 @@ export function createNativeDocumentService(): DocumentService {
       await removePath(TEMPORARY_DIRECTORY);
     },
 
-    async buildUploadForm({ uri }) {
+    async buildUploadForm(uri) {
       const form = new FormData();
       // The server ignores the part's name and type, so no text of the user's enters a header.
       form.append('file', { uri, name: 'file', type: DEFAULT_MIME });

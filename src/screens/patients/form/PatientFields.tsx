@@ -1,7 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { FormTextField } from '../../../components';
+import AddressCheck from '../../../components/map/AddressCheck';
 import { TEXT } from '../../../constant/text';
 import { formatPhone } from '../../../domain/phone';
 import { useSetting } from '../../../hooks/useSession';
@@ -13,6 +14,11 @@ type FieldName = keyof typeof TEXT.patients.fields;
 
 interface PatientFieldsProps {
   form: UseFormReturn<PatientFormValues, unknown, PatientFormOutput>;
+}
+
+function TypedAddressCheck({ form }: PatientFieldsProps) {
+  const address = useWatch({ control: form.control, name: 'address' });
+  return <AddressCheck address={address} />;
 }
 
 export default function PatientFields({ form }: PatientFieldsProps) {
@@ -60,6 +66,7 @@ export default function PatientFields({ form }: PatientFieldsProps) {
           placeholder={TEXT.patients.form.addressPlaceholder}
           autoCapitalize="words"
         />
+        <TypedAddressCheck form={form} />
       </View>
       <View style={styles.pair}>
         <FormTextField
