@@ -27,6 +27,10 @@ body {
   min-width: 0;
   overflow: hidden;
 }
+/* A multiline input grows with its text on a phone. */
+#phone textarea {
+  field-sizing: content;
+}
 #panel {
   display: none;
 }
