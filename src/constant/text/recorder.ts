@@ -3,6 +3,7 @@ export const recorder = {
   liveTranscript: 'Live transcript',
   prompt:
     'Talk through the visit in any order: what you heard, what you measured, what you think, and what’s next.',
+  earlierWords: 'Everything you said earlier is saved.',
   statuses: {
     starting: 'Starting…',
     recording: 'Recording',

@@ -1,5 +1,0 @@
-import type { SpeechService } from '../speech';
-
-export function createNativeSpeechService(): SpeechService {
-  return {};
-}
