@@ -8,6 +8,7 @@ import { PYTHON_PATH, SERVER_DIRECTORY } from '../stack/paths';
 const HEADER =
   '// Generated from server/openapi.json by `npm run generate:api`.\n';
 const LIMIT_KEYWORDS = [
+  'minLength',
   'maxLength',
   'maxItems',
   'minimum',

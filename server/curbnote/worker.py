@@ -10,6 +10,8 @@ from curbnote.logs import configure_logging
 from curbnote.settings import get_settings
 
 HOURLY_TASKS = [
+    "curbnote.auth.tasks.remove_expired_sign_in_data",
+    "curbnote.drafting.tasks.delete_expired_draft_jobs",
     "curbnote.health.tasks.delete_consumed_messages",
 ]
 

@@ -41,7 +41,8 @@ export const LIMITS = {
   },
   "Document": {
     "fileName": {
-      "maxLength": 255
+      "maxLength": 255,
+      "minLength": 1
     },
     "mime": {
       "maxLength": 255
@@ -58,7 +59,8 @@ export const LIMITS = {
   },
   "GeocodeRequest": {
     "address": {
-      "maxLength": 300
+      "maxLength": 300,
+      "minLength": 1
     }
   },
   "GeocodedPin": {
@@ -78,7 +80,8 @@ export const LIMITS = {
   },
   "Message": {
     "body": {
-      "maxLength": 4000
+      "maxLength": 4000,
+      "minLength": 1
     }
   },
   "MileageRate": {
@@ -154,12 +157,14 @@ export const LIMITS = {
   },
   "OrganizationCreate": {
     "name": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     }
   },
   "OrganizationUpdate": {
     "name": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     }
   },
   "PasswordSignInRequest": {
@@ -175,15 +180,18 @@ export const LIMITS = {
       "maxLength": 32
     },
     "password": {
-      "maxLength": 128
+      "maxLength": 128,
+      "minLength": 10
     }
   },
   "Patient": {
     "firstName": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     },
     "lastName": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     },
     "mrn": {
       "maxLength": 40
@@ -235,7 +243,8 @@ export const LIMITS = {
   },
   "RouteStop": {
     "id": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     },
     "lat": {
       "maximum": 90,
@@ -273,7 +282,8 @@ export const LIMITS = {
       "minimum": 0
     },
     "reason": {
-      "maxLength": 300
+      "maxLength": 300,
+      "minLength": 1
     }
   },
   "Trip": {
@@ -303,7 +313,8 @@ export const LIMITS = {
   },
   "UserUpdate": {
     "displayName": {
-      "maxLength": 100
+      "maxLength": 100,
+      "minLength": 1
     },
     "credentials": {
       "maxLength": 40
