@@ -1,14 +1,15 @@
-"""Trains one network with Adam."""
+"""Trains one network with Adam, dropout and adversarial perturbation of the embeddings."""
 
 import logging
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from copy import deepcopy
+from dataclasses import dataclass, replace
 from random import Random
 
 import numpy as np
 
 from curbnote.drafting.model.arrays import FloatArray
-from curbnote.drafting.model.network import OUTPUT_SIZE, NetworkWeights
+from curbnote.drafting.model.network import OUTPUT_SIZE, UNKNOWN_FEATURE_INDEX, NetworkWeights
 from curbnote.drafting.model.storage import NETWORK_ARRAYS
 from training.corpus import Note
 from training.examples import Example, sample_examples
@@ -27,8 +28,9 @@ class Hyperparameters:
     hidden_size: int = 96
     epoch_count: int = 16
     batch_size: int = 24
-    learning_rate: float = 0.006
-    weight_decay: float = 0.05
+    learning_rate: float = 0.012
+    weight_decay: float = 0.1
+    perturbation_norm: float = 1.0
     dropout: DropoutRates = DropoutRates()
 
 
@@ -87,6 +89,24 @@ def build_batches(examples: list[Example], batch_size: int, random: Random) -> l
     return batches
 
 
+def compute_adversarial_gradients(
+    weights: NetworkWeights,
+    batch: Batch,
+    parameters: Hyperparameters,
+    generator: np.random.Generator,
+) -> tuple[float, NetworkWeights]:
+    """Add the gradient at embeddings moved in the direction that raises the loss the most."""
+    same_dropout_generator = deepcopy(generator)
+    loss, gradients = compute_gradients(weights, batch, parameters.dropout, generator)
+    direction = gradients.embeddings.copy()
+    direction[UNKNOWN_FEATURE_INDEX] = 0
+    direction *= parameters.perturbation_norm / (np.linalg.norm(direction) + EPSILON)
+    perturbed = replace(weights, embeddings=weights.embeddings + direction)
+    _, adversarial = compute_gradients(perturbed, batch, parameters.dropout, same_dropout_generator)
+    sums = (getattr(gradients, name) + getattr(adversarial, name) for name in NETWORK_ARRAYS)
+    return loss, NetworkWeights(*sums)
+
+
 def train_network(
     notes: Sequence[Note], vocabulary: Mapping[str, int], parameters: Hyperparameters, seed: int
 ) -> NetworkWeights:
@@ -99,7 +119,7 @@ def train_network(
         losses = []
         for index, batch in enumerate(batches):
             progress = (epoch + index / len(batches)) / parameters.epoch_count
-            loss, gradients = compute_gradients(weights, batch, parameters.dropout, generator)
+            loss, gradients = compute_adversarial_gradients(weights, batch, parameters, generator)
             optimizer.apply_gradients(gradients, parameters.learning_rate * (1 - progress))
             losses.append(loss)
         logger.info("seed=%d epoch=%d loss=%.3f", seed, epoch + 1, np.mean(losses))

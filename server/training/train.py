@@ -24,7 +24,9 @@ def train_model(
     vocabulary = select_features(notes)
     members = [train_network(notes, vocabulary, parameters, seed) for seed in range(network_count)]
     networks = NetworkEnsemble(vocabulary, members)
-    return SectionModel(networks, train_classifier(notes), learn_spellings(notes))
+    # The public notes capitalize many ordinary words, such as "Tab" and "Ward".
+    own_notes = [note for note in notes if note.weight == 1]
+    return SectionModel(networks, train_classifier(notes), learn_spellings(own_notes))
 
 
 def run_training(

@@ -19,13 +19,12 @@ from curbnote.drafting.text.tokens import Token
 from curbnote.drafting.text.word_classes import SIDES, is_negation
 from curbnote.drafting.text.writing import write_sentence
 
-NETWORK_WEIGHT = 0.6
-CLASSIFIER_WEIGHT = 0.6
+NETWORK_WEIGHT = 1.0
+CLASSIFIER_WEIGHT = 1.0
 # Added to a section's log probability for the statement that its heading opens, and for later ones.
 OPENED_BONUS = 100.0
-CONTINUED_BONUS = 1.0
+CONTINUED_BONUS = 0.5
 STRUCTURED_CONTINUED_BONUS = 100.0
-MIN_STRUCTURED_SECTION_COUNT = 3
 MIN_COMMA_LOGIT = 0.8
 
 
@@ -45,11 +44,12 @@ def split_statements(tokens: Sequence[Token], scores: TokenScores) -> list[State
     statements = []
     start, section = 0, None
     for body_start, end in pairwise([*starts, len(tokens)]):
-        body_start += count_opener_tokens(tokens[body_start:end])
+        preceding = tokens[body_start - 1] if body_start else None
+        body_start += count_opener_tokens(tokens[body_start:end], preceding)
         if heading := match_heading(tokens[body_start:end]):
             section = heading.section
             body_start += heading.token_count
-            body_start += count_opener_tokens(tokens[body_start:end])
+            body_start += count_opener_tokens(tokens[body_start:end], tokens[body_start - 1])
         if body_start < end:
             statements.append(Statement(start, body_start, end, section))
             start, section = end, None
@@ -57,9 +57,9 @@ def split_statements(tokens: Sequence[Token], scores: TokenScores) -> list[State
 
 
 def score_headings(statements: Sequence[Statement]) -> FloatArray:
-    """In a note structured by headings, each one holds until the next. A lone one is a hint."""
+    """With all four headings, each holds until the next. With fewer, speakers soon drift off."""
     sections = {statement.heading for statement in statements} - {None}
-    is_structured = len(sections) >= MIN_STRUCTURED_SECTION_COUNT
+    is_structured = len(sections) == len(SECTIONS)
     continued_bonus = STRUCTURED_CONTINUED_BONUS if is_structured else CONTINUED_BONUS
     bonuses = np.zeros((len(statements), len(SECTIONS)))
     section = None

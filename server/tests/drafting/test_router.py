@@ -1,19 +1,6 @@
-import pytest
-
 from curbnote.database import get_engine
 from curbnote.drafting import service
 from curbnote.drafting.settings import get_drafting_settings
-
-
-@pytest.fixture
-def request_draft(client, factory):
-    headers = factory.create_account().headers
-
-    def post_transcript(transcript):
-        body = {"transcript": transcript, "discipline": "PT"}
-        return client.post("/notes/draft", json=body, headers=headers)
-
-    return post_transcript
 
 
 def test_draft_has_sections_sentences_and_flags(request_draft):

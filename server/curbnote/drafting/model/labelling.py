@@ -19,9 +19,11 @@ ORDERED = np.array(
 )
 # The probabilities of the first section, with the habit's prior, and the transition matrix.
 CHAINS = (
-    (0.7 * np.array([0.4, 0.2, 0.2, 0.2]), WANDERING),
-    (0.3 * np.array([0.97, 0.01, 0.01, 0.01]), ORDERED),
+    (0.9 * np.array([0.4, 0.2, 0.2, 0.2]), WANDERING),
+    (0.1 * np.array([0.97, 0.01, 0.01, 0.01]), ORDERED),
 )
+# In an ordered note, position says more than wording, so the scores are flattened.
+ORDERED_EXPONENT = 0.5
 
 
 def run_forward_backward(
@@ -47,7 +49,9 @@ def run_forward_backward(
 def choose_section_indexes(statement_scores: FloatArray) -> list[int]:
     """`statement_scores` has one row of unnormalized log probabilities for each statement."""
     likelihoods = np.exp(compute_log_softmax(statement_scores.astype(np.float64)))
-    results = [run_forward_backward(likelihoods, *chain) for chain in CHAINS]
-    weights = np.exp(compute_log_softmax(np.array([result[1] for result in results])))
-    posteriors = np.tensordot(weights, [result[0] for result in results], axes=1)
+    evidence = [run_forward_backward(likelihoods, *chain)[1] for chain in CHAINS]
+    wandering_weight, ordered_weight = np.exp(compute_log_softmax(np.array(evidence)))
+    wandering, _ = run_forward_backward(likelihoods, *CHAINS[0])
+    ordered, _ = run_forward_backward(likelihoods**ORDERED_EXPONENT, *CHAINS[1])
+    posteriors = wandering_weight * wandering + ordered_weight * ordered
     return [int(index) for index in posteriors.argmax(axis=1)]

@@ -19,6 +19,9 @@ START_COLUMN = 4
 COMMA_COLUMN = 5
 OUTPUT_SIZE = 6
 UNKNOWN_FEATURE_INDEX = 0
+WINDOW_STRIDE = 384
+WINDOW_MARGIN = 64
+BATCH_SIZE = 12
 
 
 @dataclass
@@ -77,11 +80,28 @@ def run_lstm(weights: NetworkWeights, inputs: FloatArray) -> LstmStates:
     return LstmStates(gates, cells, hidden)
 
 
-def compute_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
-    embedded = weights.embeddings[feature_indexes].sum(axis=1)[:, np.newaxis]
-    forward, backward = run_lstm(weights, np.stack([embedded, embedded[::-1]])).hidden[:, :, 0]
-    hidden: FloatArray = np.hstack([forward, backward[::-1]])
+def compute_batch_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
+    """`feature_indexes` has the axes (time, batch, feature)."""
+    embedded = weights.embeddings[feature_indexes].sum(axis=2)
+    forward, backward = run_lstm(weights, np.stack([embedded, embedded[::-1]])).hidden
+    hidden: FloatArray = np.concatenate([forward, backward[::-1]], axis=-1)
     return hidden @ weights.output_weights + weights.output_biases
+
+
+def compute_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
+    """Run a long transcript as batches of overlapping windows, which bounds time and memory."""
+    token_count = len(feature_indexes)
+    length = min(token_count, WINDOW_STRIDE + 2 * WINDOW_MARGIN)
+    stride = WINDOW_STRIDE if token_count > length else token_count
+    core_starts = np.arange(0, token_count, stride)
+    parts = []
+    for batch_starts in np.split(core_starts, range(BATCH_SIZE, len(core_starts), BATCH_SIZE)):
+        window_starts = np.clip(batch_starts - WINDOW_MARGIN, 0, token_count - length)
+        steps = np.arange(length)[:, np.newaxis] + window_starts
+        outputs = compute_batch_outputs(weights, feature_indexes[steps])
+        for column, offset in enumerate(batch_starts - window_starts):
+            parts.append(outputs[offset : offset + stride, column])
+    return np.concatenate(parts)
 
 
 @dataclass(frozen=True)

@@ -1,33 +1,64 @@
 """Chooses statement boundaries from the network's scores, by the Viterbi algorithm."""
 
+import re
 from collections.abc import Collection, Sequence
+from itertools import pairwise
 
 import numpy as np
 
+from curbnote.drafting.model.arrays import FloatArray
 from curbnote.drafting.model.network import TokenScores
 from curbnote.drafting.text.tokens import Token
 from curbnote.drafting.text.units import UNIT_SYMBOLS, UNITS
-from curbnote.drafting.text.word_classes import is_negation
 
 # How much a token's section score counts against its start score.
 SECTION_WEIGHT = 0.3
-START_BIAS = 0.3
 CERTAIN_LOGIT = 1000.0
+MAX_WRITTEN_SENTENCE_LENGTH = 50
+WRITTEN_SENTENCE_PENALTY = 4.0
+# With a full stop, these end a sentence only before a capital: "50 ft. with", "C. diff", "p.o.".
+SHORT_FORM = re.compile(r"pt|ft|lbs?|oz|min|sec|wks?|yrs?|tabs?|appt|etc|[b-h]|(?:[a-z]\.)+[a-z]")
+LIST_NUMBER = re.compile(r"[1-9]\. ")
 UNIT_WORDS = UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()}
 # These govern the next word, unlike "not" and "didn't", which can end a sentence.
 GOVERNING_WORDS = frozenset(("no", "without", "denies", "denied", "never", "nor"))
 
 
 def is_inseparable(preceding: Token, token: Token) -> bool:
-    """Whether punctuation between the tokens could change a negation or a dose."""
-    if preceding.has_pause or token.text[0].isupper() and is_negation(preceding.word):
+    """Whether a boundary between the tokens would split a word, a negation or a dose."""
+    if preceding.suffix == "." and preceding.separator == " ":
+        is_abbreviation = SHORT_FORM.fullmatch(preceding.word) is not None
+        return not preceding.ends_sentence or (is_abbreviation and not token.text[0].isupper())
+    if preceding.has_pause:
         return False
     is_dose = preceding.text[-1].isdigit() and token.word in UNIT_WORDS
     return is_dose or preceding.word in GOVERNING_WORDS or preceding.separator == ""
 
 
-def is_written_boundary(preceding: Token, token: Token) -> bool:
-    return preceding.separator == "\n" or (preceding.ends_sentence and "." not in preceding.text)
+def is_list_number(tokens: Sequence[Token], index: int) -> bool:
+    token = tokens[index]
+    is_first_word = index == 0 or tokens[index - 1].ends_sentence or tokens[index - 1].suffix == ":"
+    return (
+        is_first_word
+        and LIST_NUMBER.fullmatch(token.text + token.suffix + token.separator) is not None
+    )
+
+
+def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> FloatArray:
+    """Follow the transcript's own punctuation wherever it has some."""
+    logits = start_logits.copy()
+    sentence_start = 0
+    for index, token in enumerate(tokens):
+        if token.ends_sentence:
+            if token.suffix and index - sentence_start < MAX_WRITTEN_SENTENCE_LENGTH:
+                logits[sentence_start + 1 : index + 1] -= WRITTEN_SENTENCE_PENALTY
+            sentence_start = index + 1
+    for index, (preceding, token) in enumerate(pairwise(tokens), 1):
+        if is_inseparable(preceding, token) or is_list_number(tokens, index - 1):
+            logits[index] = -CERTAIN_LOGIT
+        elif preceding.ends_sentence:
+            logits[index] = CERTAIN_LOGIT
+    return logits
 
 
 def find_statement_starts(
@@ -35,18 +66,14 @@ def find_statement_starts(
 ) -> list[int]:
     """Return the index of each statement's first token. A section changes only at a start."""
     emissions = SECTION_WEIGHT * scores.section_log_probabilities
-    start_logits = scores.start_logits + START_BIAS
+    start_logits = adjust_start_logits(tokens, scores.start_logits)
+    start_logits[list(required_starts)] = CERTAIN_LOGIT
     totals = emissions[0].astype(np.float64)
     # For each token and section: whether a statement starts there, and the section before it.
     history = []
     for index in range(1, len(tokens)):
-        logit = start_logits[index]
-        if index in required_starts or is_written_boundary(tokens[index - 1], tokens[index]):
-            logit = CERTAIN_LOGIT
-        elif is_inseparable(tokens[index - 1], tokens[index]):
-            logit = -CERTAIN_LOGIT
         best_section = int(totals.argmax())
-        start_total = totals[best_section] + logit
+        start_total = totals[best_section] + start_logits[index]
         history.append((start_total > totals, best_section))
         totals = np.maximum(totals, start_total) + emissions[index]
 

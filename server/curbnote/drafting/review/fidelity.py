@@ -2,7 +2,7 @@
 
 import re
 from bisect import bisect_left, bisect_right
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Iterator, Sequence
 from decimal import Decimal
 
@@ -14,6 +14,7 @@ from curbnote.drafting.text.tokens import PLACEHOLDER, Token, tokenize_text
 from curbnote.drafting.text.word_classes import SIDES, is_negation
 
 NUMBER = re.compile(r"[0-9]{1,3}(?:,[0-9]{3})+(?![0-9])|[0-9]*\.[0-9]+|[0-9]+")
+WORD_SEPARATOR = re.compile(r"[-/]")
 NUMBER_BY_WORD = VALUES | SCALES | {"once": 1, "twice": 2}
 SIDE_SYNONYMS = {"both": "bilateral", "bilaterally": "bilateral"}
 CONTEXT_TOKEN_COUNT = 6
@@ -22,20 +23,33 @@ CONTEXT_TOKEN_COUNT = 6
 Value = tuple[ReviewReason, Decimal | str]
 
 
-def extract_values(token: Token) -> set[Value]:
-    word = SIDE_SYNONYMS.get(token.word, token.word)
+def extract_word_values(word: str) -> list[Value]:
+    word = SIDE_SYNONYMS.get(word, word)
     if word in SIDES:
-        return {("side_not_in_transcript", word)}
+        return [("side_not_in_transcript", word)]
     if is_negation(word):
-        return {("negation_not_in_transcript", "not")}
+        return [("negation_not_in_transcript", "not")]
     if word in NUMBER_BY_WORD:
-        return {("number_not_in_transcript", Decimal(NUMBER_BY_WORD[word]))}
-    numbers = NUMBER.findall(PLACEHOLDER.sub(" ", token.text))
-    return {("number_not_in_transcript", Decimal(number.replace(",", ""))) for number in numbers}
+        return [("number_not_in_transcript", Decimal(NUMBER_BY_WORD[word]))]
+    numbers = NUMBER.findall(word)
+    return [("number_not_in_transcript", Decimal(number.replace(",", ""))) for number in numbers]
 
 
-def collect_values(tokens: Sequence[Token]) -> set[Value]:
-    return {value for token in tokens for value in extract_values(token)}
+def extract_values(token: Token) -> list[Value]:
+    words = WORD_SEPARATOR.split(PLACEHOLDER.sub("-", token.text).lower().replace("’", "'"))
+    return [value for word in words for value in extract_word_values(word)]
+
+
+def count_values(tokens: Sequence[Token]) -> Counter[Value]:
+    return Counter(value for token in tokens for value in extract_values(token))
+
+
+def consume_values(available: Counter[Value], values: Counter[Value]) -> bool:
+    """Take all of `values` out of `available`, or take nothing and return False."""
+    is_available = all(available[value] >= count for value, count in values.items())
+    if is_available:
+        available.subtract(values)
+    return is_available
 
 
 def find_source_range(tokens: Sequence[Token], sentence: Sentence) -> range:
@@ -48,13 +62,15 @@ def find_source_range(tokens: Sequence[Token], sentence: Sentence) -> range:
 
 def find_unsupported_values(source: Sequence[Token], sentence: Sentence) -> Iterator[ReviewFlag]:
     """A number in words is supported as it stands, or as the number that the words make."""
-    supported = collect_values(source)
+    available = count_values(source)
     for token in convert_numbers(tokenize_text(sentence.text)):
-        unsupported = extract_values(token) - supported
+        values = count_values([token])
+        if consume_values(available, values):
+            continue
         text = sentence.text[token.start : token.end]
-        if unsupported and not collect_values(tokenize_text(text)) <= supported:
+        if not consume_values(available, count_values(tokenize_text(text))):
             yield ReviewFlag(
-                reason=min(reason for reason, _ in unsupported),
+                reason=min(reason for reason, _ in values),
                 section=sentence.section,
                 sentence=sentence.text,
                 text=text.removeprefix(token.prefix).removesuffix(token.suffix),
@@ -75,15 +91,15 @@ def build_missing_value_flag(transcript: str, tokens: Sequence[Token], index: in
 def find_missing_values(
     transcript: str, tokens: Sequence[Token], sentences: Sequence[Sentence]
 ) -> Iterator[ReviewFlag]:
-    """A dictated value must appear in a sentence whose source includes it."""
-    drafted_values: defaultdict[int, list[set[Value]]] = defaultdict(list)
+    """A dictated value must appear, as often as it was said, in a sentence drafted from it."""
+    missing_indexes = {index for index, token in enumerate(tokens) if extract_values(token)}
     for sentence in sentences:
         written = tokenize_text(sentence.text)
-        values = collect_values(written) | collect_values(convert_numbers(written))
+        available = count_values(written) | count_values(convert_numbers(written))
         for index in find_source_range(tokens, sentence):
-            drafted_values[index].append(values)
-    for index, token in enumerate(tokens):
-        for value in extract_values(token):
-            if not any(value in values for values in drafted_values[index]):
-                yield build_missing_value_flag(transcript, tokens, index)
-                break
+            if index in missing_indexes and consume_values(
+                available, count_values([tokens[index]])
+            ):
+                missing_indexes.remove(index)
+    for index in sorted(missing_indexes):
+        yield build_missing_value_flag(transcript, tokens, index)

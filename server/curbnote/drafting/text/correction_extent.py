@@ -9,7 +9,7 @@ from curbnote.drafting.text.word_classes import FUNCTION_WORDS, get_word_class, 
 
 MAX_RETRACTED_LENGTH = 8
 NEGATION_SCOPE_LENGTH = 2
-CLINICAL_CLASSES = split_words("number side unit frequency drug")
+CLINICAL_CLASSES = split_words("number side unit duration frequency drug")
 
 
 class Evidence(IntEnum):
@@ -46,13 +46,14 @@ def is_aligned(retracted: Sequence[Token], repair: Sequence[Token], evidence: Ev
     changes = [
         (old, new) for old, new in zip(retracted, repair, strict=False) if old.word != new.word
     ]
-    has_repeated_word = len(changes) < len(retracted)
+    # A score such as "5/10" stands for several words, most of which a repair repeats.
+    has_repeated_word = len(changes) < len(retracted) or "/" in retracted[0].text
     if not changes:
         # A false start, "on the, sorry, on the bed", but never "(no) redness, sorry, redness".
         return evidence == Evidence.EXPLICIT and all(t.word in FUNCTION_WORDS for t in retracted)
     if all(is_substitute(old, new) for old, new in changes):
         return has_repeated_word or evidence > Evidence.WEAK
-    if len(changes) > 1 or not has_repeated_word or evidence == Evidence.WEAK:
+    if len(changes) > 1 or len(retracted) == 1 or evidence == Evidence.WEAK:
         return False
     [(old, new)] = changes
     if old.word in FUNCTION_WORDS or new.word in FUNCTION_WORDS:
@@ -63,11 +64,13 @@ def is_aligned(retracted: Sequence[Token], repair: Sequence[Token], evidence: Ev
 
 def is_rephrased(retracted: Sequence[Token], repair: Sequence[Token]) -> bool:
     """Whether both ends are repeated: "a spica cast, sorry, a long leg cast"."""
-    later_words = [token.word for token in repair[2 : len(retracted) + 2]]
+    last = retracted[-1]
     return (
-        len(retracted) in (3, 4)
+        2 <= len(retracted) <= 4
         and retracted[0].word == repair[0].word
-        and retracted[-1].word in later_words
+        and any(
+            t.word == last.word or is_substitute(last, t) for t in repair[2 : len(retracted) + 1]
+        )
         and count_repeated_words(retracted, repair) < len(retracted)
         and not any(map(is_protected, retracted[1:-1]))
     )

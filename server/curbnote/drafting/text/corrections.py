@@ -12,6 +12,7 @@ from curbnote.drafting.text.correction_extent import (
     Evidence,
     find_replaced_offset,
     find_retracted_length,
+    is_substitute,
 )
 from curbnote.drafting.text.tokens import Token, get_preceding_word, get_word, split_words
 
@@ -70,6 +71,8 @@ def match_marker(tokens: Sequence[Token], index: int) -> Marker | None:
     is_led_by_no = tokens[index].word == "no"
     if is_led_by_no and get_word(tokens, index + 1) == "correction" and not tokens[index].suffix:
         return None
+    if is_led_by_no and get_word(tokens, index + 1) in ("the", "his", "her"):
+        return Marker(index + 1, Evidence.WEAK)
     end = index + (is_led_by_no and ("no", get_word(tokens, index + 1)) not in MARKERS)
     evidence = Evidence.NONE
     while True:
@@ -86,7 +89,20 @@ def is_worth_review(tokens: Sequence[Token], index: int, marker: Marker) -> bool
     if marker.evidence == Evidence.LIKELY:
         is_idiom = get_word(tokens, marker.end) in CLAUSE_OPENERS
         return index > 0 and not tokens[index - 1].ends_sentence and not is_idiom
-    return marker.evidence == Evidence.EXPLICIT
+    if marker.evidence == Evidence.WEAK:
+        has_neighbors = index > 0 and marker.end < len(tokens)
+        return has_neighbors and is_substitute(tokens[index - 1], tokens[marker.end])
+    return True
+
+
+def build_replacement(retracted: Sequence[Token], repair: Sequence[Token]) -> list[Token]:
+    """Return the repair up to its first changed word, which is the one to review."""
+    pairs = enumerate(zip(retracted, repair, strict=False))
+    changed_index = next((index for index, (old, new) in pairs if old.word != new.word), 0)
+    tokens = list(repair[: changed_index + 1])
+    tokens[0] = replace(tokens[0], start=retracted[0].start, prefix=retracted[0].prefix)
+    tokens[-1] = replace(tokens[-1], is_correction=True)
+    return tokens
 
 
 def apply_corrections(tokens: Sequence[Token]) -> list[Token]:
@@ -100,11 +116,9 @@ def apply_corrections(tokens: Sequence[Token]) -> list[Token]:
             continue
         repair = tokens[marker.end : marker.end + MAX_RETRACTED_LENGTH]
         if length := find_retracted_length(result, repair, marker.evidence):
-            first = result[-length]
-            result[-length:] = [
-                replace(repair[0], start=first.start, prefix=first.prefix, is_correction=True)
-            ]
-            index = marker.end + 1
+            replacement = build_replacement(result[-length:], repair)
+            result[-length:] = replacement
+            index = marker.end + len(replacement)
         elif offset := find_replaced_offset(result, repair, marker.evidence):
             new = repair[0]
             result[-offset] = replace(result[-offset], text=new.text, is_correction=True)

@@ -22,6 +22,10 @@ ER_PRECEDING_CLASSES = ("drug", "side", "body_part", "direction")
 # Words around "you know" that make it part of the sentence.
 YOU_KNOW_PREDECESSORS = split_words("do did don't if as let how what that when would")
 YOU_KNOW_SUCCESSORS = split_words("what how who where why when if me that")
+STUTTERED_WORDS = split_words("the and with she he")
+BULLETS = split_words("- – • *")
+# These can also be a finding: "appetite okay".
+APPROVING_WORDS = split_words("okay ok alright")
 OPENERS = (
     ("okay",),
     ("ok",),
@@ -54,13 +58,16 @@ def count_filler_tokens(tokens: Sequence[Token], index: int) -> int:
     """Return the length of the filler at `index`, or 0."""
     token, preceding = tokens[index], get_preceding_word(tokens, index)
     following, after_following, *_ = *get_following_words(tokens, index, 2), "", ""
-    if token.text.isupper() or token.suffix == "-" or following in ("huh", "oh"):
+    is_hyphenated = token.suffix == "-" or (index > 0 and tokens[index - 1].suffix == "-")
+    if token.text.isupper() or is_hyphenated or following in ("huh", "oh"):
         return 0
     if token.word == "er":
         return int(is_er_filler(preceding, following))
     if (token.word, following) == ("you", "know"):
         is_verb = preceding in YOU_KNOW_PREDECESSORS or after_following in YOU_KNOW_SUCCESSORS
         return 0 if is_verb else 2
+    if token.word in STUTTERED_WORDS and token.word == following:
+        return 1
     return int(HESITATION.fullmatch(token.word) is not None)
 
 
@@ -94,9 +101,13 @@ def remove_hesitations(tokens: Sequence[Token]) -> list[Token]:
     return result
 
 
-def count_opener_tokens(statement: Sequence[Token]) -> int:
-    """Return how many leading tokens of `statement` are discourse markers."""
-    count = 0
+def count_opener_tokens(statement: Sequence[Token], preceding: Token | None = None) -> int:
+    """Return how many leading tokens of `statement` are discourse markers or a list bullet."""
+    first, second = get_word(statement, 0), get_word(statement, 1)
+    may_be_finding = preceding and (not preceding.ends_sentence or preceding.suffix == "?")
+    if first in APPROVING_WORDS and may_be_finding and second != "so":
+        return 0
+    count = int(first in BULLETS and second[:1].isalpha())
     while True:
         words = tuple(token.word for token in statement[count : count + 3])
         length = next((len(opener) for opener in OPENERS if words[: len(opener)] == opener), 0)

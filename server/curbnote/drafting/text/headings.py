@@ -11,28 +11,32 @@ SECTION_BY_WORD: dict[str, Section] = {
     "subjective": "subjective",
     "objective": "objective",
     "assessment": "assessment",
+    "impression": "assessment",
     "plan": "plan",
 }
-SECTION_BY_INITIAL: dict[str, Section] = {word[0]: item for word, item in SECTION_BY_WORD.items()}
+SECTION_BY_INITIAL: dict[str, Section] = {item[0]: item for item in SECTION_BY_WORD.values()}
 HEADING = re.compile(
     r"(?:(?:and|now|then|next|finally) )*"
     r"(?P<introduction>(?:for|under|as for|as far as|in terms of|moving on to|moving to|on to|onto"
-    r"|back to|add to|going to) )?"
+    r"|back to|add to|going to|jumping to|starting with) )?"
     r"(?P<article>the |my )?"
-    r"(?P<name>subjective|objective|assessment|plan)"
-    r"(?P<ending> goes| section| part| portion| wise)? "
+    r"(?P<name>subjective|objective|assessment|impression|plan)"
+    r"(?P<ending>ly| goes| section| part| portion| wise| findings| data)? "
 )
 MAX_HEADING_LENGTH = 8
-# A following word that makes the name part of a sentence: "plan is to", "objective measures".
+KEPT_ENDINGS = ("ly", " findings", " data")
+# A following word that makes the name part of a sentence: "plan was to", "objective measures".
 SENTENCE_CONTINUATIONS = split_words(
-    "of is was are were to for will would remains stays has had and with from in on at shows "
-    "showed reveals revealed completed done measures findings data complaints report reports "
-    "reviewed discussed updated includes visit testing"
+    "was are were for will would remains stays has had and with from in on at shows showed "
+    "reveals revealed completed done measures evidence signs include show complaints report "
+    "reports reviewed discussed updated includes visit testing"
 )
 
 
 @dataclass(frozen=True)
 class Heading:
+    """`token_count` is 0 if the words stay in the sentence: "subjectively", "the plan is to"."""
+
     section: Section
     token_count: int
 
@@ -48,15 +52,16 @@ def match_heading(statement: Sequence[Token]) -> Heading | None:
     if match is None:
         return None
     token_count = len(match[0].split())
-    heading = Heading(SECTION_BY_WORD[match["name"]], token_count)
-    if statement[token_count - 1].has_pause or token_count == len(statement):
-        return heading
-    following = get_word(statement, token_count)
-    if following == "of" or statement[token_count - 1].suffix == "-":
+    section, last = SECTION_BY_WORD[match["name"]], statement[token_count - 1]
+    following = "" if last.has_pause else get_word(statement, token_count)
+    if last.suffix == "-" or following in ("of", "to"):
         return None
-    if match["introduction"] or match["ending"]:
-        return heading
-    return None if match["article"] or following in SENTENCE_CONTINUATIONS else heading
+    if following == "is" or match["ending"] in KEPT_ENDINGS or match["name"] == "impression":
+        return Heading(section, 0)
+    if not following or match["introduction"]:
+        return Heading(section, token_count)
+    is_subject = following in SENTENCE_CONTINUATIONS or (match["article"] and not match["ending"])
+    return None if is_subject else Heading(section, token_count)
 
 
 def find_written_headings(tokens: Sequence[Token]) -> set[int]:

@@ -17,6 +17,8 @@ DIGITS = {word: value for word, value in VALUES.items() if value < 10} | {"oh": 
 # A run of adjacent numbers is split only into shorthand values below this limit.
 MAX_SPLIT_SHORTHAND = 400
 MAX_RUN_LENGTH = 10
+# The values that the last of two adjacent numbers can have, given the word after it.
+RANGE_BY_FOLLOWING_WORD = {"percent": range(101), "over": range(50, 300)}
 
 
 def parse_below_hundred(words: Sequence[str]) -> int | None:
@@ -45,7 +47,7 @@ def parse_cardinal(words: Sequence[str]) -> int | None:
 
 def parse_shorthand(words: Sequence[str]) -> int | None:
     """Read "one twenty eight" or "one oh eight", where "hundred" is not spoken."""
-    hundreds = DIGITS.get(words[0])
+    hundreds = DIGITS.get(words[0]) if words else None
     if not hundreds:
         return None
     if len(words) == 3 and words[1] == "oh" and words[2] in DIGITS:
@@ -66,10 +68,10 @@ def parse_run_part(words: Sequence[str]) -> int | None:
     return shorthand if shorthand and shorthand < MAX_SPLIT_SHORTHAND else parse_cardinal(words)
 
 
-def find_first_number_length(words: Sequence[str]) -> int | None:
+def find_first_number_length(words: Sequence[str], following: str) -> int | None:
     """Return the word count of the first number in a run, or None if the run is ambiguous.
 
-    "seventy two ninety six" is 72 and 96. "one forty one sixty" is 141 and 60, or 140 and 160.
+    `following` is the word after the run. "one forty one sixty" is 141 and 60, or 140 and 160.
     """
     if len(words) > MAX_RUN_LENGTH:
         return None
@@ -78,9 +80,12 @@ def find_first_number_length(words: Sequence[str]) -> int | None:
     # "ten forty" and "nineteen ninety" are a time, a year or an amount, not two numbers.
     if 10 <= VALUES.get(words[0], 0) <= 20 and parse_below_hundred(words[1:]):
         return None
+    last_values = RANGE_BY_FOLLOWING_WORD.get(following, range(1_000_000))
     lengths = [
         length
         for length in range(1, len(words))
-        if parse_run_part(words[:length]) is not None and parse_run_part(words[length:]) is not None
+        if parse_run_part(words[:length]) is not None
+        and (last_value := parse_run_part(words[length:])) is not None
+        and last_value in last_values
     ]
     return lengths[0] if len(lengths) == 1 else None

@@ -18,6 +18,7 @@ from curbnote.drafting.text.units import UNITS
 
 NUMERAL = re.compile(r"[0-9]{1,9}(\.[0-9]{1,9})?")
 MAX_FRACTION_LENGTH = 3
+MAX_DENOMINATOR = 299
 # Temperatures and weights have one decimal, so a second digit begins another number.
 MIN_SINGLE_DECIMAL_VALUE = 90
 
@@ -62,6 +63,8 @@ def count_run_words(words: Sequence[str]) -> int:
 
 def read_fraction(words: Sequence[str], *, max_length: int) -> tuple[str, int]:
     """Read the words after "point". Return the digits and the count of words read."""
+    if get_item(words, 0).isdecimal():
+        return words[0], 1
     if VALUES.get(get_item(words, 0), 0) >= 10:
         length = count_run_words(words)
         value = parse_below_hundred(words[:length])
@@ -76,40 +79,45 @@ def read_fraction(words: Sequence[str], *, max_length: int) -> tuple[str, int]:
     return digits, len(digits)
 
 
-def read_bare_decimal(words: Sequence[str]) -> Quantity | None:
-    """Read "point five" as 0.5."""
-    digits, length = read_fraction(words[1:], max_length=MAX_FRACTION_LENGTH)
-    return Quantity(f"0.{digits}", length + 1) if digits else None
+def read_decimal(whole: str, rest: Sequence[str], whole_length: int) -> Quantity | None:
+    """Read "point five" from `rest`, after an integer part of `whole_length` words."""
+    if get_item(rest, 0) != "point":
+        return None
+    max_length = 1 if int(whole) >= MIN_SINGLE_DECIMAL_VALUE else MAX_FRACTION_LENGTH
+    digits, length = read_fraction(rest[1:], max_length=max_length)
+    return Quantity(f"{whole}.{digits}", whole_length + 1 + length) if digits else None
 
 
 def read_quantity(words: Sequence[str], *, run_length: int | None = None) -> Quantity | None:
     """Read the quantity that begins `words`. `run_length` fixes the length of its integer part."""
     first = get_item(words, 0)
     if NUMERAL.fullmatch(first):
-        return Quantity(first, 1)
+        return (first.isdigit() and read_decimal(first, words[1:], 1)) or Quantity(first, 1)
     if first == "point":
-        return read_bare_decimal(words)
+        return read_decimal("0", words, 0)
     run = words[: count_run_words(words)]
-    length = run_length or (find_first_number_length(run) if run else None)
+    if not run:
+        return None
+    length = run_length or find_first_number_length(run, get_item(words, len(run)))
     value = parse_integer(words[:length]) if length else None
     if length is None or value is None:
         return None
     rest = list(words[length:])
-    if rest[:1] == ["point"]:
-        max_length = 1 if value >= MIN_SINGLE_DECIMAL_VALUE else MAX_FRACTION_LENGTH
-        digits, fraction_length = read_fraction(rest[1:], max_length=max_length)
-        if digits:
-            return Quantity(f"{value}.{digits}", length + 1 + fraction_length)
+    if decimal := read_decimal(str(value), rest, length):
+        return decimal
     if rest[:3] == ["and", "a", "half"] and get_item(rest, 3) in UNITS | {"by", ""}:
         return Quantity(f"{value}.5", length + 3)
     return Quantity(str(value), length, is_shorthand=parse_shorthand(words[:length]) is not None)
 
 
-def read_denominator(words: Sequence[str]) -> Quantity | None:
+def read_denominator(words: Sequence[str], *, is_score: bool) -> Quantity | None:
     """Read the longest number that begins `words`: "ten" in "(out of) ten two days ago"."""
-    lengths = range(max(count_run_words(words), 1), 0, -1)
-    quantities = (read_quantity(words, run_length=length) for length in lengths)
-    plausible = (
-        item for item in quantities if item and not (item.is_shorthand and item.value > 299)
-    )
-    return next(plausible, None)
+    for length in range(max(count_run_words(words), 1), 0, -1):
+        quantity = read_quantity(words, run_length=length)
+        if quantity is None or (quantity.is_shorthand and quantity.value > MAX_DENOMINATOR):
+            continue
+        # In "one twenty over eighty two liters", "two" belongs to the unit.
+        takes_digit = length > 1 and get_item(words, length) in ("liters", "minutes", "plus")
+        if is_score or not takes_digit:
+            return quantity
+    return None

@@ -81,6 +81,8 @@ def is_period_noun(tokens: Sequence[Token], index: int) -> bool:
 
 def is_ordinary_word(tokens: Sequence[Token], index: int, *, is_dictating_marks: bool) -> bool:
     word, preceding = tokens[index].word, get_preceding_word(tokens, index)
+    if index > 0 and tokens[index - 1].suffix == "-":
+        return True
     if word == "colon" and preceding in COLON_LABELS:
         return False
     is_article = preceding in DETERMINERS and get_word(tokens, index - 2) not in (
@@ -101,7 +103,8 @@ def is_ordinary_word(tokens: Sequence[Token], index: int, *, is_dictating_marks:
 
 def match_mark(tokens: Sequence[Token], index: int) -> tuple[str, ...]:
     words = tuple(get_phrase(tokens, index, 2))
-    return next((phrase for phrase in (words, words[:1]) if phrase in MARKS), ())
+    phrase = next((phrase for phrase in (words, words[:1]) if phrase in MARKS), ())
+    return () if phrase and tokens[index + len(phrase) - 1].suffix == "-" else phrase
 
 
 def detect_mark_dictation(tokens: Sequence[Token]) -> bool:
