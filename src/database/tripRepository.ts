@@ -3,14 +3,9 @@ import {
   toMills,
   type DailyTotals,
 } from '../domain/deduction';
+import type { DateRange } from '../domain/months';
 import type { MileageRate, Note, Patient, Trip } from '../domain/records';
 import type { Database } from './Database';
-
-/** Both dates are included. */
-export interface DateRange {
-  firstDate: string;
-  lastDate: string;
-}
 
 export interface TripEntry {
   trip: Trip;

@@ -1,3 +1,4 @@
+import type { DateRange } from './months';
 import type { MileageRate, Trip } from './records';
 import { toCentimiles } from './trips';
 
@@ -72,4 +73,13 @@ export function sumTotals(parts: MileageTotals[]): MileageTotals {
     amountCents: sumField('amountCents'),
     unratedCount: sumField('unratedCount'),
   };
+}
+
+export function sumRange(
+  days: DailyTotals[],
+  { firstDate, lastDate }: DateRange,
+): MileageTotals {
+  return sumTotals(
+    days.filter(({ date }) => date >= firstDate && date <= lastDate),
+  );
 }

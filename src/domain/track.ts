@@ -63,11 +63,12 @@ export function createOdometer(startTimeMs: number): Odometer {
   };
 }
 
+/** Uses the worse accuracy twice: the sum of both lets jitter pass after a precise anchor. */
 function computeDeadbandMeters(anchor: TrackPoint, point: TrackPoint): number {
   const factor = point.timeMs - anchor.timeMs > FRESH_ANCHOR_MS ? 2 : 1;
   return Math.max(
     MIN_DEADBAND_METERS,
-    factor * (anchor.accuracyM + point.accuracyM),
+    factor * 2 * Math.max(anchor.accuracyM, point.accuracyM),
   );
 }
 

@@ -34,7 +34,7 @@ export const mileage = {
   },
   chart: {
     titles: { mi: 'Miles by month', km: 'Kilometers by month' },
-    formatRate: (year: number, rate: string) => `${year} rate: ${rate}`,
+    formatNoRate: (year: number) => `No rate for ${year}`,
   },
   formatTripCount: (count: number) => formatCount(count, 'trip'),
   formatMonthTrips: (count: number, month: string) =>
