@@ -1,3 +1,4 @@
+import { pushRecords } from '../../dev/stack/accounts';
 import {
   expect,
   findText,
@@ -6,11 +7,13 @@ import {
   test,
 } from '../e2e/support/fixtures';
 import {
+  buildCaseload,
   choosePatient,
   findVisitCards,
   openInMorning,
   PATIENTS,
   seedDay,
+  showMap,
 } from '../e2e/support/schedule';
 import { captureScreen } from './capture';
 
@@ -77,4 +80,56 @@ test('empty day and form', async ({ openPhone, account }) => {
   await findVisitCards(page, 'Rosa').last().click();
   await tapButton(page, 'Cancel visit');
   await captureScreen(page, 'schedule-series-scope');
+});
+
+test('map', async ({ openPhone, account }) => {
+  const page = await openInMorning(openPhone, account);
+  await showMap(page);
+  await captureScreen(page, 'map-empty');
+  await seedDay(account, DAY);
+  await pushRecords(account, buildCaseload(account.user, 14));
+  await page.reload();
+  await expect(findText(page, /min · .* mi/)).toHaveCount(4);
+  await showMap(page);
+  await captureScreen(page, 'map-day');
+  await page.getByRole('button', { name: /^Stop 2/ }).click();
+  await tapButton(page, 'Move pin');
+  await captureScreen(page, 'map-move-pin');
+  await page.reload();
+  await expect(findVisitCards(page)).toHaveCount(5);
+  await page.evaluate(() => (window.fakes.config.isMapAvailable = false));
+  await showMap(page);
+  await captureScreen(page, 'map-unavailable');
+});
+
+test('map of 2,000 patients', async ({ openPhone, account }) => {
+  await pushRecords(account, buildCaseload(account.user, 2000));
+  await seedDay(account, DAY);
+  const page = await openInMorning(openPhone, account);
+  await expect(findText(page, /min · .* mi/)).toHaveCount(4);
+  await showMap(page);
+  await captureScreen(page, 'map-large');
+});
+
+test('optimize', async ({ openPhone, account }) => {
+  await seedDay(account, [
+    ...DAY,
+    [['Samuel Pruitt', ''], '12:15', { durationMin: 30 }, NOT_FOUND],
+  ]);
+  const page = await openInMorning(openPhone, account);
+  await tapButton(page, 'Optimize my day');
+  await expect(findText(page, 'Proposed')).toBeVisible();
+  await captureScreen(page, 'optimize-preview');
+  await tapButton(page, 'Accept');
+  await captureScreen(page, 'optimize-accepted');
+  await tapButton(page, 'Optimize my day');
+  await expect(findText(page, 'already the best')).toBeVisible();
+  await captureScreen(page, 'optimize-best');
+  await tapButton(page, 'Done');
+  let pendingRoute;
+  await page.route('**/routes/optimize', route => (pendingRoute = route));
+  await tapButton(page, 'Optimize my day');
+  await captureScreen(page, 'optimize-loading');
+  await pendingRoute.abort();
+  await captureScreen(page, 'optimize-error');
 });

@@ -1,6 +1,5 @@
 """Drive times along the stops in their given order and at their given times."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from curbnote.routing.drives import list_drives
@@ -15,13 +14,6 @@ from curbnote.routing.schemas import (
     ScheduledStop,
 )
 from curbnote.routing.traffic import get_traffic_multiplier
-
-
-@dataclass(frozen=True)
-class Itinerary:
-    route: ScheduledRoute
-    # When the last visit ends, delays included.
-    end: datetime
 
 
 def list_points(request: RouteRequest) -> list[Coordinate]:
@@ -41,11 +33,11 @@ def build_leg(stop_id: str, drive: Drive, departure: datetime) -> RouteLeg:
     )
 
 
-def build_itinerary(departure: datetime, stops: list[RouteStop], drives: list[Drive]) -> Itinerary:
+def build_route(departure: datetime, stops: list[RouteStop], drives: list[Drive]) -> ScheduledRoute:
     """`drives` has one item for each stop with coordinates. A late visit delays the next leg."""
     remaining_drives = iter(drives)
     legs, scheduled_stops = [], []
-    clock = departure
+    clock = departure.replace(microsecond=0)
     for stop in stops:
         if stop.lat is not None:
             legs.append(build_leg(stop.id, next(remaining_drives), clock))
@@ -57,16 +49,15 @@ def build_itinerary(departure: datetime, stops: list[RouteStop], drives: list[Dr
         clock = max(clock, stop.start.astimezone(departure.tzinfo))
         clock += timedelta(minutes=stop.duration_min)
     sources = {leg.source for leg in legs if leg.distance_meters > 0} or {"estimate"}
-    route = ScheduledRoute(
+    return ScheduledRoute(
         drive_seconds=sum(leg.drive_seconds for leg in legs),
         distance_meters=sum(leg.distance_meters for leg in legs),
         legs=legs,
         source=sources.pop() if len(sources) == 1 else "mixed",
         stops=scheduled_stops,
     )
-    return Itinerary(route, clock)
 
 
 def plan_legs(request: RouteRequest) -> RoutePlan:
     drives = list_drives(list_points(request))
-    return build_itinerary(request.departure_time, request.stops, drives).route
+    return build_route(request.departure_time, request.stops, drives)

@@ -1,9 +1,27 @@
-import { saveRouteLegs } from '../../database/appointmentRepository';
+import { ApiError } from '../../api/ApiError';
+import {
+  listDayEntries,
+  saveRouteLegs,
+} from '../../database/appointmentRepository';
 import { toLocalDate } from '../../domain/dates';
-import type { DayStop } from '../../domain/dayPlan';
+import { buildDayStops, type DayStop } from '../../domain/dayPlan';
 import type { Coordinate } from '../../domain/distance';
-import { buildLegsRequest, toStoredLegs } from '../../domain/routeRequests';
+import {
+  buildOptimizePreview,
+  isPreviewCurrent,
+  listAcceptedChanges,
+  type OptimizePreview,
+} from '../../domain/optimizePreview';
+import {
+  buildLegsRequest,
+  buildOptimizeRequest,
+  toStoredLegs,
+} from '../../domain/routeRequests';
 import type { Session } from '../../session/openSession';
+import {
+  updateAppointments,
+  type AppointmentUpdate,
+} from './appointmentActions';
 
 /** Computes and stores the day's drives. Today's first drive starts at the phone's position. */
 export async function refreshLegs(
@@ -33,4 +51,51 @@ export async function refreshLegs(
   if (position) {
     await fetchLegs(position);
   }
+}
+
+export type OptimizeOutcome =
+  | { status: 'tooFew' | 'tooMany' | 'noAnswer' }
+  | { status: 'ready'; preview: OptimizePreview };
+
+export async function fetchOptimizedDay(
+  { api, database, services, tracker, userId }: Session,
+  date: string,
+): Promise<OptimizeOutcome> {
+  const isToday = date === toLocalDate(services.clock.getTime());
+  const position = isToday
+    ? await tracker.getCurrentPosition({ canPrompt: true })
+    : null;
+  const stops = buildDayStops(await listDayEntries(database, userId, date));
+  const request = buildOptimizeRequest(
+    stops,
+    position,
+    services.clock.getTime(),
+  );
+  if (!request) {
+    return { status: 'tooFew' };
+  }
+  try {
+    const routes = await api.post('/routes/optimize', { body: request.body });
+    return {
+      status: 'ready',
+      preview: buildOptimizePreview(stops, request, routes),
+    };
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    return { status: error.code === 'too_many_stops' ? 'tooMany' : 'noAnswer' };
+  }
+}
+
+/** Returns null, and changes nothing, if the day is no longer the one that was optimized. */
+export async function acceptOptimizedDay(
+  session: Session,
+  date: string,
+  preview: OptimizePreview,
+): Promise<AppointmentUpdate | null> {
+  const entries = await listDayEntries(session.database, session.userId, date);
+  return isPreviewCurrent(preview, buildDayStops(entries))
+    ? updateAppointments(session, listAcceptedChanges(preview))
+    : null;
 }

@@ -458,6 +458,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/routes/optimize": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Optimize Day */
+        post: operations["optimize_day"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/subscription": {
         parameters: {
             query?: never;
@@ -1233,6 +1250,11 @@ export interface components {
             /** Text */
             text: string;
         };
+        /** OptimizedRoutes */
+        OptimizedRoutes: {
+            current: components["schemas"]["ScheduledRoute"];
+            proposed: components["schemas"]["ScheduledRoute"];
+        };
         /** OrganizationCreate */
         OrganizationCreate: {
             /** Name */
@@ -1594,6 +1616,34 @@ export interface components {
              * @default false
              */
             fixedTime?: boolean;
+        };
+        /** ScheduledRoute */
+        ScheduledRoute: {
+            /** Driveseconds */
+            driveSeconds: number;
+            /** Distancemeters */
+            distanceMeters: number;
+            /** Legs */
+            legs: components["schemas"]["RouteLeg"][];
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "estimate" | "valhalla" | "mixed";
+            /** Stops */
+            stops: components["schemas"]["ScheduledStop"][];
+        };
+        /** ScheduledStop */
+        ScheduledStop: {
+            /** Id */
+            id: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /** Lateseconds */
+            lateSeconds: number;
         };
         /** SignInResponse */
         SignInResponse: {
@@ -2953,6 +3003,39 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["RoutePlan"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    optimize_day: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RouteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OptimizedRoutes"];
                 };
             };
             /** @description Client Error */

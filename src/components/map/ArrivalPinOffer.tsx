@@ -5,7 +5,7 @@ import { saveManualPin } from '../../actions/schedule/pinActions';
 import { TEXT } from '../../constant/text';
 import { getPinState } from '../../domain/pins';
 import type { Patient } from '../../domain/records';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLocateAction } from '../../hooks/useLocateAction';
 import { useSession } from '../../hooks/useSession';
 import Banner from '../Banner';
 import { showToast } from '../Toast';
@@ -14,16 +14,9 @@ import { showToast } from '../Toast';
 export default function ArrivalPinOffer({ patient }: { patient: Patient }) {
   const session = useSession();
   const [isDeclined, setIsDeclined] = useState(false);
-  const [savePosition] = useAsyncAction(async () => {
-    const position = await session.tracker.getCurrentPosition({
-      canPrompt: true,
-    });
-    if (position) {
-      await saveManualPin(session, patient.id, position);
-      showToast({ message: TEXT.map.movePin.saved });
-    } else {
-      showToast({ message: TEXT.map.noLocation, isError: true });
-    }
+  const [savePosition] = useLocateAction(async position => {
+    await saveManualPin(session, patient.id, position);
+    showToast({ message: TEXT.map.movePin.saved });
   });
 
   const state = getPinState(patient);

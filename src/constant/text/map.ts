@@ -1,7 +1,6 @@
 import { formatCount } from './plural';
 
 export const map = {
-  label: 'Map of your patients',
   directions: {
     label: 'Directions',
     noAddress: 'Add this patient’s address to get directions.',
@@ -28,16 +27,23 @@ export const map = {
     title: 'Move pin',
     place: 'Place pin',
     hint: 'Drag the map until the pin is on the front door.',
+    zoomHint: 'Zoom in on the home, or use your location.',
     useLocation: 'Use my location',
     save: 'Save pin',
     saved: 'Pin saved',
-    unavailableTitle: 'The map isn’t available here',
-    unavailableMessage:
-      'When you’re at the patient’s home, use your location as the pin.',
-    locatedTitle: 'Location found',
-    locatedMessage: 'Save it as this patient’s pin.',
-    missingTitle: 'Patient not found',
-    missingMessage: 'This patient is no longer on this phone.',
+    unavailable: {
+      title: 'The map isn’t available here',
+      message:
+        'When you’re at the patient’s home, use your location as the pin.',
+    },
+    located: {
+      title: 'Location found',
+      message: 'Save it as this patient’s pin.',
+    },
+    missing: {
+      title: 'Patient not found',
+      message: 'This patient is no longer on this phone.',
+    },
   },
   arrivalOffer: {
     title: 'Is this the patient’s home?',
@@ -48,13 +54,16 @@ export const map = {
   },
   noLocation: 'Couldn’t get your location. Check that location is turned on.',
   showMyLocation: 'Show my location',
+  yourLocation: 'Your location',
   nextStop: 'Next stop',
+  firstStop: 'First stop',
   currentStop: 'Current visit',
   formatCall: (name: string) => `Call ${name}`,
   cannotCall: 'This device can’t make calls.',
   formatStopPin: (number: number, name: string) => `Stop ${number}, ${name}`,
-  formatCluster: (count: number) => `${formatCount(count, 'patient')}, zoom in`,
+  formatCluster: (count: number) => formatCount(count, 'patient'),
   formatTraffic: (duration: string) => `+${duration} traffic`,
+  estimateSuffix: ', est.',
   patientsHere: 'Patients at this spot',
   formatUnlocated: (count: number) =>
     `${formatCount(count, 'visit')} not on the map`,
@@ -66,7 +75,6 @@ export const map = {
     title: 'The map isn’t set up in this app',
     message: 'Directions still open in your navigation app.',
     stops: 'Stops',
-    otherPatients: 'Other patients',
-    formatDirections: (name: string) => `Directions to ${name}`,
+    nearbyPatients: 'Patients nearby',
   },
 };

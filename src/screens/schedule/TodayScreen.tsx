@@ -3,6 +3,7 @@ import { QueryView, ScreenLayout } from '../../components';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import DayMap from './map/DayMap';
 import DayList from './today/DayList';
 import TodayHeader, { type DayViewKind } from './today/TodayHeader';
 import { useDay } from './today/useDay';
@@ -42,7 +43,13 @@ export default function TodayScreen() {
         <WeekStrip date={date} onChange={setChosenDate} />
       )}
       <QueryView query={dayQuery}>
-        {day => <DayList key={day.date} day={day} onAddVisit={addVisit} />}
+        {day =>
+          viewKind === 'list' ? (
+            <DayList key={day.date} day={day} onAddVisit={addVisit} />
+          ) : (
+            <DayMap day={day} />
+          )
+        }
       </QueryView>
     </ScreenLayout>
   );

@@ -89,3 +89,19 @@ export async function scheduleVisit(page, patientName, time) {
   }
   await tapButton(page, 'Save visit');
 }
+
+export function showMap(page) {
+  return page.getByRole('radio', { name: 'Map', exact: true }).click();
+}
+
+/** Records for pushRecords: patients spread evenly over about 8 km. */
+export function buildCaseload(user, patientCount) {
+  return Array.from({ length: patientCount }, (_, index) => {
+    const angle = index * 2.4;
+    const radius = 0.035 * Math.sqrt((index + 1) / patientCount);
+    const lat = 39.295 + radius * Math.sin(angle);
+    const lng = -76.567 + radius * Math.cos(angle);
+    const details = [`Pat Doe${index}`, `${index + 1} Elm St`, lat, lng];
+    return ['patient', buildLocatedPatient(user, details)];
+  });
+}

@@ -1,22 +1,13 @@
-import { Avatar, ListGroup, ListRow } from '../../../components';
-import { formatPatientName } from '../../../domain/names';
-import { formatShortAddress } from '../../../domain/pins';
+import { ListGroup } from '../../../components';
 import { useRecord } from '../../../hooks/useLocalQuery';
+import PatientAddressRow from '../PatientAddressRow';
 
 /** The patient of a saved visit, which cannot be changed. */
 export default function PatientSummary({ patientId }: { patientId: string }) {
   const patient = useRecord('patient', patientId).data;
-  if (!patient) {
-    return null;
-  }
-  const name = formatPatientName(patient);
-  return (
+  return patient ? (
     <ListGroup>
-      <ListRow
-        leading={<Avatar name={name} size={40} />}
-        title={name}
-        subtitle={formatShortAddress(patient)}
-      />
+      <PatientAddressRow patient={patient} />
     </ListGroup>
-  );
+  ) : null;
 }

@@ -1,0 +1,128 @@
+import type { Coordinate } from './distance';
+
+const MIN_SPAN_DEGREES = 0.012;
+const FIT_MARGIN_FACTOR = 1.45;
+// Pins stand above their coordinate, so a fitted region has more room at the top.
+const FIT_NORTH_SHIFT = 0.06;
+const OFFSCREEN_MARGIN = 0.4;
+const MAX_UNCLUSTERED_COUNT = 40;
+const MAX_CELLS_PER_SIDE = 7;
+const SPREAD_STEP = 0.1;
+
+/** A center, with the height and width of the area in degrees. */
+export interface MapRegion extends Coordinate {
+  latSpan: number;
+  lngSpan: number;
+}
+
+export const UNITED_STATES: MapRegion = {
+  lat: 39,
+  lng: -97,
+  latSpan: 30,
+  lngSpan: 60,
+};
+
+export interface PatientPin extends Coordinate {
+  id: string;
+}
+
+export interface PinCluster extends Coordinate {
+  pins: PatientPin[];
+}
+
+export function fitRegion(
+  points: Coordinate[],
+  minSpan = MIN_SPAN_DEGREES,
+): MapRegion {
+  if (points.length === 0) {
+    return UNITED_STATES;
+  }
+  const bounds = { south: 90, north: -90, west: 180, east: -180 };
+  for (const { lat, lng } of points) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.east = Math.max(bounds.east, lng);
+  }
+  const { south, north, west, east } = bounds;
+  const addMargin = (span: number, maxSpan: number) =>
+    Math.min(maxSpan, Math.max(minSpan, span * FIT_MARGIN_FACTOR));
+  return {
+    lat: (south + north) / 2 + (north - south) * FIT_NORTH_SHIFT,
+    lng: (west + east) / 2,
+    // MapKit raises an exception for a region larger than the world.
+    latSpan: addMargin(north - south, 120),
+    lngSpan: addMargin(east - west, 180),
+  };
+}
+
+function groupByKey<Item>(
+  items: Item[],
+  getKey: (item: Item) => string | number,
+): Item[][] {
+  const groups = new Map<string | number, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return [...groups.values()];
+}
+
+const getSpotKey = ({ lat, lng }: Coordinate) => `${lat},${lng}`;
+
+/** A power of two, so that clusters stay the same while the map is panned. */
+function getCellSize(span: number): number {
+  return 2 ** Math.ceil(Math.log2(span / MAX_CELLS_PER_SIDE));
+}
+
+/**
+ * The pins in and around `region`, merged on a grid when there are many, so that the number of
+ * markers is bounded whatever the caseload. Pins on one spot always merge.
+ */
+export function clusterPins(
+  pins: PatientPin[],
+  region: MapRegion,
+): PinCluster[] {
+  const reach = 0.5 + OFFSCREEN_MARGIN;
+  const visiblePins = pins.filter(
+    pin =>
+      Math.abs(pin.lat - region.lat) <= region.latSpan * reach &&
+      Math.abs(pin.lng - region.lng) <= region.lngSpan * reach,
+  );
+  const cellHeight = getCellSize(region.latSpan);
+  const cellWidth = getCellSize(region.lngSpan);
+  const getCellKey = ({ lat, lng }: Coordinate) =>
+    Math.floor(lat / cellHeight) * 1000 + Math.floor(lng / cellWidth);
+  return groupByKey<PatientPin>(
+    visiblePins,
+    visiblePins.length > MAX_UNCLUSTERED_COUNT ? getCellKey : getSpotKey,
+  ).map(group => {
+    const computeMean = (axis: keyof Coordinate) =>
+      group[0][axis] +
+      group.reduce((sum, pin) => sum + pin[axis] - group[0][axis], 0) /
+        group.length;
+    return { lat: computeMean('lat'), lng: computeMean('lng'), pins: group };
+  });
+}
+
+/** Sets markers that share a spot side by side, as approximate pins in one ZIP code do. */
+export function spreadCoincidentMarkers<
+  Marker extends { coordinate: Coordinate },
+>(markers: Marker[], region: MapRegion): Marker[] {
+  return groupByKey(markers, marker => getSpotKey(marker.coordinate)).flatMap(
+    group =>
+      group.map((marker, index) => {
+        const { lat, lng } = marker.coordinate;
+        const offset = (index - (group.length - 1) / 2) * SPREAD_STEP;
+        return {
+          ...marker,
+          coordinate: { lat, lng: lng + offset * region.lngSpan },
+        };
+      }),
+  );
+}
