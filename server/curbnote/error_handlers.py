@@ -22,7 +22,9 @@ def install_error_handlers(app: FastAPI) -> None:
     async def handle_invalid_request(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        return build_error_response(build_validation_error(error.errors()))
+        # FastAPI starts each location with the request part: "body", "query" or "path".
+        errors = ({**detail, "loc": detail["loc"][1:]} for detail in error.errors())
+        return build_error_response(build_validation_error(errors))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:

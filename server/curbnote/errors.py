@@ -60,7 +60,7 @@ class RateLimitError(ApiError):
 def build_validation_error(errors: Iterable[Mapping[str, Any]]) -> InvalidInputError:
     """Convert pydantic's error list, leaving out the rejected values."""
     reported = list(errors)[:MAX_FIELD_ERROR_COUNT]
-    paths = [".".join(str(part) for part in error["loc"] if part != "body") for error in reported]
+    paths = [".".join(str(part) for part in error["loc"]) for error in reported]
     pairs = list(zip(paths, reported, strict=True))
     return InvalidInputError(
         "invalid_input",
