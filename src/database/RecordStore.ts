@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { createId } from '../domain/ids';
 import type { Entity, RecordsByEntity, Unstamped } from '../domain/records';
+import { getDeclaredOrgId, getRecordKey, readField } from '../domain/syncRules';
 import type { Clock } from '../services/platform';
 import type { SqlStatement } from '../services/sqlite';
+import { createEmitter, type Unsubscribe } from '../utils/emitter';
 import type { Database } from './Database';
-import { buildDeleteStatement, buildUpsertStatement } from './recordStatements';
+import { loadRows, writeLocalEdits, type LocalEdit } from './localEdits';
+import { loadServerCopies, storeServerCopies } from './serverCopyRepository';
 import { RECORD_TABLES } from './tables';
 
 /** Collects writes. They commit as one batch when the callback of `transact` returns. */
@@ -21,6 +23,7 @@ export interface Transaction {
 /** Writes synchronized records, each in one batch with its Outbox item. */
 export class RecordStore {
   private readonly mutex = new Mutex();
+  private readonly editEmitter = createEmitter();
 
   constructor(
     private readonly database: Database,
@@ -46,52 +49,35 @@ export class RecordStore {
     build: (transaction: Transaction) => Promise<Result> | Result,
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
-      const edits: { entity: Entity; id: string; record: object | null }[] = [];
+      const edits = new Map<string, LocalEdit>();
       const statements: SqlStatement[] = [];
-      const tables: string[] = [];
-      const result = await build({
+      const tables = new Set<string>();
+      const addEdit = (edit: LocalEdit) => edits.set(getRecordKey(edit), edit);
+      const transaction: Transaction = {
         save: (entity, record) =>
-          edits.push({
+          addEdit({
             entity,
-            id: (record as unknown as { id: string }).id,
+            recordId: String(readField(record, 'id')),
             record,
           }),
-        remove: (entity, id) => edits.push({ entity, id, record: null }),
+        remove: (entity, recordId) =>
+          addEdit({ entity, recordId, record: null }),
         execute(table, statement) {
-          tables.push(table);
+          tables.add(table);
           statements.push(statement);
         },
-      });
-      for (const { entity, id, record } of edits) {
-        const previous = await this.get(entity, id);
-        const timeMs = Math.max(
-          this.clock.getTime(),
-          previous ? Date.parse(previous.updatedAt) + 1 : 0,
-        );
-        const stamped =
-          record &&
-          ({
-            ...record,
-            updatedAt: new Date(timeMs).toISOString(),
-          } as RecordsByEntity[Entity]);
-        statements.push(
-          stamped
-            ? buildUpsertStatement(entity, stamped, null)
-            : buildDeleteStatement(entity, id),
-          [
-            'INSERT INTO outbox (id, entity, record_id, op, payload) VALUES (?, ?, ?, ?, ?)',
-            [
-              createId(),
-              entity,
-              id,
-              stamped ? 'upsert' : 'delete',
-              JSON.stringify(stamped),
-            ],
-          ],
-        );
-        tables.push(RECORD_TABLES[entity].name, 'outbox');
+      };
+      const result = await build(transaction);
+      await writeLocalEdits(
+        this.database,
+        transaction,
+        [...edits.values()],
+        this.clock.getTime(),
+      );
+      await this.database.write(statements, [...tables]);
+      if (edits.size > 0) {
+        this.editEmitter.emit();
       }
-      await this.database.write(statements, tables);
       return result;
     });
   }
@@ -120,5 +106,32 @@ export class RecordStore {
 
   remove(entity: Entity, id: string): Promise<void> {
     return this.transact(transaction => transaction.remove(entity, id));
+  }
+
+  /** Stores a record that arrived outside pull, unless the phone has a later version. */
+  applyServerRecord<E extends Entity>(
+    entity: E,
+    payload: RecordsByEntity[E],
+    version: number,
+  ): Promise<void> {
+    return this.transact(async transaction => {
+      const reference = { entity, recordId: payload.id };
+      const key = getRecordKey(reference);
+      const row = (await loadRows(this.database, [reference])).get(key);
+      const copies = await loadServerCopies(this.database, [payload.id]);
+      const latest = copies.get(key) ?? row;
+      if (version >= (latest?.version ?? 0)) {
+        const scopeId =
+          getDeclaredOrgId(entity, payload) ?? latest?.scopeId ?? null;
+        await storeServerCopies(this.database, transaction, [
+          { ...reference, version, scopeId, payload, deletedAt: null },
+        ]);
+      }
+    });
+  }
+
+  /** Calls `listener` after each batch that added to the Outbox. */
+  onEdit(listener: () => void): Unsubscribe {
+    return this.editEmitter.subscribe(listener);
   }
 }

@@ -1,27 +1,74 @@
-import type { Entity, RecordsByEntity } from '../domain/records';
+import type { Entity } from '../domain/records';
+import type { AnyRecord, RecordReference } from '../domain/syncRules';
 import type { SqlStatement } from '../services/sqlite';
 import { RECORD_TABLES } from './tables';
+import type { RecordTable } from './tables/RecordTable';
 
-export function buildUpsertStatement<E extends Entity>(
-  entity: E,
-  record: RecordsByEntity[E],
-  version: number | null,
-): SqlStatement {
-  const { name, columns } = RECORD_TABLES[entity];
-  const columnNames = ['id', 'version', 'payload', ...Object.keys(columns)];
-  return [
-    `INSERT OR REPLACE INTO ${name} (${columnNames.join(
+export const ENTITIES = Object.keys(RECORD_TABLES) as Entity[];
+
+/** Adds a statement, and the table that it changes, to a batch. */
+export interface StatementSink {
+  execute(table: string, statement: SqlStatement): void;
+}
+
+export interface ServerPosition {
+  version: number | null;
+  scopeId: string | null;
+}
+
+const UPSERTS = new Map(
+  ENTITIES.map(entity => {
+    const { name, columns } = RECORD_TABLES[entity] as RecordTable<AnyRecord>;
+    const names = [
+      'id',
+      'version',
+      'scope_id',
+      'payload',
+      ...Object.keys(columns),
+    ];
+    const placeholders = names.map(() => '?').join(', ');
+    const sql = `INSERT OR REPLACE INTO ${name} (${names.join(
       ', ',
-    )}) VALUES (${columnNames.map(() => '?').join(', ')})`,
+    )}) VALUES (${placeholders})`;
+    return [entity, { sql, getters: Object.values(columns) }];
+  }),
+);
+
+export function writeRow(
+  sink: StatementSink,
+  entity: Entity,
+  record: AnyRecord,
+  { version, scopeId }: ServerPosition,
+): void {
+  const { sql, getters } = UPSERTS.get(entity)!;
+  sink.execute(RECORD_TABLES[entity].name, [
+    sql,
     [
       record.id,
       version,
+      scopeId,
       JSON.stringify(record),
-      ...Object.values(columns).map(getValue => getValue(record)),
+      ...getters.map(getValue => getValue(record)),
     ],
-  ];
+  ]);
 }
 
-export function buildDeleteStatement(entity: Entity, id: string): SqlStatement {
-  return [`DELETE FROM ${RECORD_TABLES[entity].name} WHERE id = ?`, [id]];
+export function writeRowPosition(
+  sink: StatementSink,
+  { entity, recordId }: RecordReference,
+  { version, scopeId }: ServerPosition,
+): void {
+  const table = RECORD_TABLES[entity].name;
+  sink.execute(table, [
+    `UPDATE ${table} SET version = ?, scope_id = ? WHERE id = ?`,
+    [version, scopeId, recordId],
+  ]);
+}
+
+export function deleteRow(
+  sink: StatementSink,
+  { entity, recordId }: RecordReference,
+): void {
+  const table = RECORD_TABLES[entity].name;
+  sink.execute(table, [`DELETE FROM ${table} WHERE id = ?`, [recordId]]);
 }

@@ -1,22 +1,29 @@
 import { ApiError } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import type { Database } from '../database/Database';
-import {
-  buildDeleteStatement,
-  buildUpsertStatement,
-} from '../database/recordStatements';
+import { countOutbox, type OutboxCounts } from '../database/outboxRepository';
 import type { RecordStore } from '../database/RecordStore';
-import { RECORD_TABLES } from '../database/tables';
-import type { Entity, RecordsByEntity } from '../domain/records';
+import {
+  loadSyncState,
+  writeSyncState,
+  type SyncState,
+} from '../database/syncStateRepository';
 import type { DeviceServices } from '../services';
 import { createEmitter, type Unsubscribe } from '../utils/emitter';
 import { createSerialTask } from '../utils/serialTask';
+import type { SyncContext } from './context';
+import { pullChanges } from './pull';
+import { pushOutbox } from './push';
+import { finishPurges } from './revocation';
+import { SyncTimer } from './SyncTimer';
 
-export interface SyncStatus {
+export interface SyncStatus extends OutboxCounts {
   isSyncing: boolean;
-  pendingCount: number;
-  failedCount: number;
+  /** The last attempt failed, and another is scheduled. */
+  isRetrying: boolean;
   lastSyncedAt: number | null;
+  /** From 0 to 1 during a pull of several pages, such as the first. */
+  downloadProgress: number | null;
 }
 
 export interface SyncOptions {
@@ -26,48 +33,48 @@ export interface SyncOptions {
   records: RecordStore;
   services: Pick<
     DeviceServices,
-    'appState' | 'clock' | 'connectivity' | 'crashReporter'
+    'appState' | 'backgroundFetch' | 'clock' | 'connectivity' | 'crashReporter'
   >;
   onStatusChange(status: Partial<SyncStatus>): void;
 }
 
-interface OutboxRow {
-  id: string;
-  entity: Entity;
-  record_id: string;
-  op: 'upsert' | 'delete';
-  payload: string;
+function getProgress(download: SyncState['download']): number | null {
+  return download && 1 - download.remainingCount / download.totalCount;
 }
 
+/** Runs push and pull, one sync at a time, and reports their status. */
 export class SyncEngine {
-  private subscriptions: Unsubscribe[] = [];
+  private readonly context: SyncContext;
+  private readonly timer = new SyncTimer(() => this.syncNow());
   private readonly syncedEmitter = createEmitter();
-  private readonly revocationEmitter = createEmitter();
-  private isStopped = false;
+  private readonly revokedEmitter = createEmitter<string>();
+  private readonly purgedEmitter = createEmitter<string>();
+  private readonly stopEmitter = createEmitter();
+  private subscriptions: Unsubscribe[] = [];
+  private state: 'created' | 'started' | 'stopped' = 'created';
 
-  constructor(private readonly options: SyncOptions) {}
+  constructor(private readonly options: SyncOptions) {
+    const { userId, database, records } = options;
+    this.context = { userId, database, records, send: this.send.bind(this) };
+  }
 
-  /** Pushes, then pulls. Never rejects. */
+  /** Pushes, then pulls, whatever the backoff. Never rejects. */
   readonly syncNow = createSerialTask(async () => {
-    const { database, services, onStatusChange } = this.options;
-    if (this.isStopped) {
-      return;
+    this.timer.cancel();
+    let hasFailed = false;
+    if (!this.isStopped() && this.options.services.connectivity.isOnline()) {
+      this.setStatus({ isSyncing: true });
+      try {
+        await this.synchronize();
+      } catch (error) {
+        hasFailed = true;
+        this.reportUnexpected(error);
+      }
     }
-    try {
-      if (services.connectivity.isOnline()) {
-        await this.push();
-        await this.pull();
-        onStatusChange({ lastSyncedAt: services.clock.getTime() });
-        this.syncedEmitter.emit();
-      }
-      const [{ count }] = await database.query<{ count: number }>(
-        'SELECT COUNT(*) AS count FROM outbox',
-      );
-      onStatusChange({ pendingCount: count });
-    } catch (error) {
-      if (!(error instanceof ApiError)) {
-        services.crashReporter.report(error);
-      }
+    await this.refreshStatus();
+    this.setStatus({ isSyncing: false, isRetrying: hasFailed });
+    if (this.state === 'started') {
+      this.timer.scheduleAfterRun(hasFailed);
     }
   });
 
@@ -76,87 +83,121 @@ export class SyncEngine {
     return this.syncedEmitter.subscribe(listener);
   }
 
-  /** Calls `listener` when pull reports that the user left or lost an organization. */
-  onScopeRevoked(listener: () => void): Unsubscribe {
-    return this.revocationEmitter.subscribe(listener);
+  /** Calls `listener` once the records of an organization that the user left or lost are hidden. */
+  onScopeRevoked(listener: (scopeId: string) => void): Unsubscribe {
+    return this.revokedEmitter.subscribe(listener);
+  }
+
+  /** Calls `listener` once the server has acknowledged all pending work of a revoked scope. */
+  onScopePurged(listener: (scopeId: string) => void): Unsubscribe {
+    return this.purgedEmitter.subscribe(listener);
   }
 
   start(): void {
-    const { database, services } = this.options;
+    const { database, records, services } = this.options;
+    this.state = 'started';
     this.subscriptions = [
-      database.subscribe(['outbox'], this.syncNow),
+      database.subscribe(['outbox'], this.refreshStatus),
+      records.onEdit(() => {
+        // Timers do not fire while Android has the app in the background.
+        if (services.appState.getStatus() === 'background') {
+          this.syncNow();
+        } else {
+          this.timer.scheduleAfterEdit();
+        }
+      }),
       services.connectivity.subscribe(this.syncNow),
-      services.appState.subscribe(this.syncNow),
+      services.appState.subscribe(status => {
+        if (status !== 'inactive') {
+          this.syncNow();
+        }
+      }),
+      services.backgroundFetch.subscribe(this.syncNow),
     ];
+    this.refreshStatus();
     this.syncNow();
   }
 
+  /** Abandons a request under way. Its items stay in the Outbox, and repeating them is safe. */
   async stop(): Promise<void> {
-    this.isStopped = true;
+    this.state = 'stopped';
     this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.stopEmitter.emit();
     await this.syncNow();
   }
 
-  private async push(): Promise<void> {
-    const { api, database } = this.options;
-    const rows = await database.query<OutboxRow>(
-      'SELECT * FROM outbox WHERE is_failed = 0 ORDER BY sequence LIMIT 500',
-    );
-    if (rows.length === 0) {
-      return;
-    }
-    const items = rows.map(row => ({
-      id: row.id,
-      entity: row.entity,
-      recordId: row.record_id,
-      op: row.op,
-      payload: JSON.parse(row.payload),
-    }));
-    const { results } = await api.post('/sync/push', { body: { items } });
-    await database.write(
-      results.map(({ id, status }) => [
-        status < 300
-          ? 'DELETE FROM outbox WHERE id = ?'
-          : 'UPDATE outbox SET is_failed = 1 WHERE id = ?',
-        [id],
-      ]),
-      ['outbox'],
-    );
+  private isStopped(): boolean {
+    return this.state === 'stopped';
   }
 
-  private async pull(): Promise<void> {
-    const { api, database, records } = this.options;
-    const [state] = await database.query<{ value: string }>(
-      "SELECT value FROM sync_state WHERE key = 'cursor'",
-    );
-    const page = await api.get('/sync/pull', {
-      query: { since: state?.value },
-    });
-    await records.transact(async transaction => {
-      const pending = await database.query<OutboxRow>(
-        'SELECT record_id FROM outbox',
-      );
-      for (const { entity, recordId, payload, version } of page.changes) {
-        if (!pending.some(row => row.record_id === recordId)) {
-          transaction.execute(
-            RECORD_TABLES[entity].name,
-            payload
-              ? buildUpsertStatement(
-                  entity,
-                  payload as RecordsByEntity[Entity],
-                  version,
-                )
-              : buildDeleteStatement(entity, recordId),
-          );
+  private async synchronize(): Promise<void> {
+    const { records, services } = this.options;
+    let pushError: unknown;
+    let pullOutcome;
+    do {
+      pushError = await pushOutbox(this.context).catch(error => {
+        // A server that refused the push can still serve a pull, which also learns a new epoch.
+        if (error instanceof ApiError && error.status && error.status !== 401) {
+          return error;
         }
+        throw error;
+      });
+      pullOutcome = await pullChanges(this.context, {
+        onPageStored: download =>
+          this.setStatus({ downloadProgress: getProgress(download) }),
+        onScopeRevoked: this.revokedEmitter.emit,
+      });
+    } while (pullOutcome === 'requeued');
+    await finishPurges(this.context, this.purgedEmitter.emit);
+    if (pushError) {
+      throw pushError;
+    }
+    await records.transact(transaction =>
+      writeSyncState(transaction, { lastSyncedAt: services.clock.getTime() }),
+    );
+    if (!this.isStopped()) {
+      this.syncedEmitter.emit();
+    }
+  }
+
+  private send<Reply>(request: (api: ApiClient) => Promise<Reply>) {
+    return new Promise<Reply>((resolve, reject) => {
+      const abandon = () => reject(new ApiError(null, 'unreachable'));
+      // After a sign-out the client may already hold another user's token.
+      if (this.isStopped()) {
+        abandon();
+      } else {
+        const unsubscribe = this.stopEmitter.subscribe(abandon);
+        request(this.options.api).then(resolve, reject).finally(unsubscribe);
       }
-      transaction.execute('sync_state', [
-        "INSERT OR REPLACE INTO sync_state VALUES ('cursor', ?)",
-        [page.cursor],
-      ]);
     });
-    if (page.hasMore) {
-      await this.pull();
+  }
+
+  private readonly refreshStatus = createSerialTask(async () => {
+    if (this.isStopped()) {
+      return;
+    }
+    try {
+      const [counts, { lastSyncedAt, download }] = await Promise.all([
+        countOutbox(this.options.database),
+        loadSyncState(this.options.database),
+      ]);
+      const downloadProgress = getProgress(download);
+      this.setStatus({ ...counts, lastSyncedAt, downloadProgress });
+    } catch (error) {
+      this.reportUnexpected(error);
+    }
+  });
+
+  private setStatus(status: Partial<SyncStatus>): void {
+    if (!this.isStopped()) {
+      this.options.onStatusChange(status);
+    }
+  }
+
+  private reportUnexpected(error: unknown): void {
+    if (!(error instanceof ApiError)) {
+      this.options.services.crashReporter.report(error);
     }
   }
 }

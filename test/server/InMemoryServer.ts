@@ -5,13 +5,14 @@ import type {
   RequestBody,
   ResponseBody,
 } from '../../src/api/operations';
-import type { Schemas, User } from '../../src/domain/records';
+import type { User } from '../../src/domain/records';
+import { HttpError } from './HttpError';
+import { PushHandler } from './PushHandler';
+import { RecordLog } from './RecordLog';
 
-export class HttpError extends Error {
-  constructor(readonly status: number, readonly code: string) {
-    super(`status=${status} code=${code}`);
-  }
-}
+export { HttpError };
+
+const MAX_BODY_BYTES = 5 * 1024 * 1024;
 
 export interface HandlerRequest<Body> {
   body: Body;
@@ -28,32 +29,22 @@ export class InMemoryServer {
   readonly requests: { method: string; path: string; body: unknown }[] = [];
   private readonly handlers = new Map<string, Handler<never, unknown>>();
   private readonly usersByToken = new Map<string, User>();
-  private readonly changes: Schemas['Change'][] = [];
+  readonly records = new RecordLog();
+  readonly pushHandler = new PushHandler(this.records);
 
   constructor() {
     this.setHandler('get', '/me', ({ user }) => user);
-    this.setHandler('post', '/sync/push', ({ body }) => ({
-      results: body.items.map(({ id, entity, recordId, op, payload }) => {
-        const version = this.changes.length + 1;
-        this.changes.push({
-          entity: entity as Schemas['Change']['entity'],
-          recordId,
-          op,
-          version,
-          payload: payload ?? null,
-        });
-        return { id, status: 200, version, payload: null, error: null };
-      }),
-    }));
-    this.setHandler('get', '/sync/pull', ({ query }) => ({
-      changes: this.changes.slice(Number(query.since ?? 0)),
-      cursor: String(this.changes.length),
-      hasMore: false,
-    }));
+    this.setHandler('post', '/sync/push', ({ user, body }) =>
+      this.pushHandler.push(user, body),
+    );
+    this.setHandler('get', '/sync/pull', ({ user, query }) =>
+      this.records.pull(user, query.since),
+    );
   }
 
-  /** Registers `user` and returns a session token. */
+  /** Registers `user` and returns a session token. Call it again to change their membership. */
   createToken(user: User): string {
+    this.records.setUser(user);
     this.usersByToken.set(`token-${user.id}`, user);
     return `token-${user.id}`;
   }
@@ -90,6 +81,9 @@ export class InMemoryServer {
       if (!route) {
         throw new HttpError(503, 'service_unavailable');
       }
+      if (Buffer.byteLength(config.data ?? '') > MAX_BODY_BYTES) {
+        throw new HttpError(413, 'payload_too_large');
+      }
       if (!user && !path.startsWith('/auth/')) {
         throw new HttpError(401, 'token_invalid');
       }
@@ -101,11 +95,7 @@ export class InMemoryServer {
       return reply(data === undefined ? 204 : 200, data);
     } catch (error) {
       if (error instanceof HttpError) {
-        return reply(error.status, {
-          code: error.code,
-          message: error.message,
-          fields: [],
-        });
+        return reply(error.status, error.body);
       }
       throw error;
     }

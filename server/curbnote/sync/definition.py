@@ -36,7 +36,10 @@ class RecordPayload(ApiModel):
 
 @dataclass(frozen=True)
 class PushedWrite:
-    """A validated write that is about to be stored. Payload keys are camelCase."""
+    """A validated write that is about to be stored. Payload keys are camelCase.
+
+    Earlier items of the same push are not yet visible to queries on `session`.
+    """
 
     session: Session
     user: User
@@ -57,6 +60,7 @@ class EntityDefinition:
 
     name: Entity
     schema: type[RecordPayload]
+    # Whether push accepts an upsert. `is_deletable` decides for a delete.
     is_pushable: bool = True
     parent: ParentLink | None = None
     org_field: str | None = None
@@ -68,3 +72,5 @@ class EntityDefinition:
     server_fields: frozenset[str] = frozenset()
     # May change `write.payload`, or raise ApiError to reject the item.
     prepare_write: Callable[[PushedWrite], None] | None = None
+    # Receives the stored payload when push deletes a record or an admin discards a held one.
+    on_delete: Callable[[Session, Payload], None] | None = None

@@ -9,7 +9,9 @@ class ReplacedEdit(RecordPayload):
 
     entity: Entity
     record_id: UUID
+    # The scope of the edited record. A user who loses access to it loses this copy too.
+    scope_id: UUID
     payload: Payload
 
 
-REPLACED_EDIT = EntityDefinition("replacedEdit", ReplacedEdit, is_pushable=False)
+REPLACED_EDIT = EntityDefinition("replacedEdit", ReplacedEdit, is_pushable=False, is_deletable=True)

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import literal_column, select
 from sqlalchemy.orm import Session
 
 from curbnote.errors import NotFoundError
@@ -21,6 +21,16 @@ def list_scope_ids(user: User) -> list[UUID]:
     return [user.id] if user.org_id is None else [user.id, user.org_id]
 
 
+def list_former_org_ids(session: Session, user: User) -> set[UUID]:
+    """The organizations that `user` left or was removed from."""
+    # Literals, so that a prepared statement matches the partial index.
+    query = select(Record.scope_id).where(
+        Record.entity == literal_column("'member'"),
+        literal_column("payload ->> 'userId'") == str(user.id),
+    )
+    return {org_id for org_id in session.scalars(query) if org_id != user.org_id}
+
+
 def lock_scopes(session: Session, scope_ids: Iterable[UUID]) -> dict[UUID, Scope]:
     """Lock counters until commit, in id order. Call before reading a record to change it."""
     query = select(Scope).where(Scope.id.in_(set(scope_ids))).order_by(Scope.id)
@@ -30,13 +40,22 @@ def lock_scopes(session: Session, scope_ids: Iterable[UUID]) -> dict[UUID, Scope
     return {scope.id: scope for scope in scopes}
 
 
+def mark_scopes_changed(session: Session, scope_ids: Iterable[UUID]) -> None:
+    """Name the scopes whose sockets are signalled after the commit."""
+    session.info.setdefault("changed_scope_ids", set()).update(scope_ids)
+
+
 def save_records(session: Session, records: Sequence[Record]) -> None:
-    """Give each new or changed record the next version of its scope, and store it."""
+    """Give each new or changed record the next version of its scope, and store it.
+
+    This is an automatic write: a pushed edit with an earlier baseVersion is no conflict.
+    """
     scopes = lock_scopes(session, (record.scope_id for record in records))
     for record in records:
         scope = scopes[record.scope_id]
         scope.version += 1
         record.version = scope.version
+    mark_scopes_changed(session, scopes)
     session.add_all(records)
     session.flush()
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from curbnote.auth.dependencies import CurrentUser
 from curbnote.database import DatabaseSession
@@ -9,11 +9,11 @@ from curbnote.sync.schemas import PullResponse, PushRequest, PushResponse
 router = APIRouter(tags=["sync"])
 
 
-@router.post("/sync/push")
-def push_outbox(body: PushRequest, session: DatabaseSession, user: CurrentUser) -> PushResponse:
-    return PushResponse(results=push_items(session, user, body.items))
+@router.post("/sync/push", response_model=PushResponse)
+def push_outbox(body: PushRequest, session: DatabaseSession, user: CurrentUser) -> Response:
+    return Response(push_items(session, user, body), media_type="application/json")
 
 
-@router.get("/sync/pull")
-def pull_records(session: DatabaseSession, user: CurrentUser, since: str = "") -> PullResponse:
-    return pull_changes(session, user, since)
+@router.get("/sync/pull", response_model=PullResponse)
+def pull_records(session: DatabaseSession, user: CurrentUser, since: str = "") -> Response:
+    return Response(pull_changes(session, user, since), media_type="application/json")

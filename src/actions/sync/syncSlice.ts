@@ -5,7 +5,9 @@ const initialState: SyncStatus = {
   isSyncing: false,
   pendingCount: 0,
   failedCount: 0,
+  isRetrying: false,
   lastSyncedAt: null,
+  downloadProgress: null,
 };
 
 export const syncSlice = createSlice({

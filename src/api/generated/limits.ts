@@ -229,6 +229,10 @@ export const LIMITS = {
   "PushItem": {
     "entity": {
       "maxLength": 40
+    },
+    "baseVersion": {
+      "maximum": 9007199254740992,
+      "minimum": 0
     }
   },
   "PushRequest": {

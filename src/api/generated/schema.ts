@@ -731,10 +731,17 @@ export interface components {
             op: "upsert" | "delete";
             /** Version */
             version: number;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
             /** Payload */
             payload: {
                 [key: string]: unknown;
             } | null;
+            /** Deletedat */
+            deletedAt: string | null;
         };
         /** CodeRequest */
         CodeRequest: {
@@ -1442,6 +1449,18 @@ export interface components {
             cursor: string;
             /** Hasmore */
             hasMore: boolean;
+            /**
+             * Epoch
+             * Format: uuid
+             */
+            epoch: string;
+            /** Revokedscopes */
+            revokedScopes: string[];
+            /**
+             * Remainingcount
+             * @description An upper bound on the changes after this page.
+             */
+            remainingCount: number;
         };
         /** PushItem */
         PushItem: {
@@ -1466,20 +1485,46 @@ export interface components {
             payload?: {
                 [key: string]: unknown;
             } | null;
-            /** Baseversion */
+            /**
+             * Baseversion
+             * @description The edited version; 0 for a new record.
+             */
             baseVersion?: number | null;
+            /**
+             * Ispartial
+             * @description The payload holds only the fields changed since baseVersion. If the record has been edited since, the result is 412 and the client sends the whole payload.
+             */
+            isPartial?: boolean | null;
+            /**
+             * Isrecovery
+             * @description A copy of a record acknowledged in an earlier epoch.
+             */
+            isRecovery?: boolean | null;
+            /**
+             * Orgid
+             * @description The revoked organization that the record belongs to.
+             */
+            orgId?: string | null;
         };
         /** PushRequest */
         PushRequest: {
             /** Items */
             items: components["schemas"]["PushItem"][];
+            /**
+             * Epoch
+             * @description The epoch of the base versions.
+             */
+            epoch?: string | null;
         };
         /** PushResponse */
         PushResponse: {
             /** Results */
             results: components["schemas"]["PushResult"][];
         };
-        /** PushResult */
+        /**
+         * PushResult
+         * @description An item that lost has the current `payload`, or `deletedAt` if the record is deleted.
+         */
         PushResult: {
             /**
              * Id
@@ -1490,10 +1535,14 @@ export interface components {
             status: number;
             /** Version */
             version: number | null;
+            /** Scopeid */
+            scopeId: string | null;
             /** Payload */
             payload: {
                 [key: string]: unknown;
             } | null;
+            /** Deletedat */
+            deletedAt: string | null;
             error: components["schemas"]["ErrorResponse"] | null;
         };
         /** RenewedToken */
@@ -1526,6 +1575,11 @@ export interface components {
              * Format: uuid
              */
             recordId: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
             /** Payload */
             payload: {
                 [key: string]: unknown;

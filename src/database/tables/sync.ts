@@ -3,5 +3,8 @@ import type { RecordTable } from './RecordTable';
 
 export const REPLACED_EDIT_TABLE: RecordTable<ReplacedEdit> = {
   name: 'replaced_edits',
-  columns: {},
+  columns: {
+    source_scope_id: edit => edit.scopeId,
+    replaced_at: edit => edit.updatedAt,
+  },
 };
