@@ -3,6 +3,7 @@ import type { ApiClient } from '../api/client';
 import type { Database } from '../database/Database';
 import { countOutbox, type OutboxCounts } from '../database/outboxRepository';
 import type { RecordStore } from '../database/RecordStore';
+import { countReplacedEdits } from '../database/syncOverviewRepository';
 import {
   loadSyncState,
   writeSyncState,
@@ -18,6 +19,7 @@ import { finishPurges } from './revocation';
 import { SyncTimer } from './SyncTimer';
 
 export interface SyncStatus extends OutboxCounts {
+  replacedCount: number;
   isSyncing: boolean;
   /** The last attempt failed, and another is scheduled. */
   isRetrying: boolean;
@@ -97,7 +99,7 @@ export class SyncEngine {
     const { database, records, services } = this.options;
     this.state = 'started';
     this.subscriptions = [
-      database.subscribe(['outbox'], this.refreshStatus),
+      database.subscribe(['outbox', 'replaced_edits'], this.refreshStatus),
       records.onEdit(() => {
         // Timers do not fire while Android has the app in the background.
         if (services.appState.getStatus() === 'background') {
@@ -178,12 +180,19 @@ export class SyncEngine {
       return;
     }
     try {
-      const [counts, { lastSyncedAt, download }] = await Promise.all([
-        countOutbox(this.options.database),
-        loadSyncState(this.options.database),
-      ]);
+      const [counts, replacedCount, { lastSyncedAt, download }] =
+        await Promise.all([
+          countOutbox(this.options.database),
+          countReplacedEdits(this.options.database),
+          loadSyncState(this.options.database),
+        ]);
       const downloadProgress = getProgress(download);
-      this.setStatus({ ...counts, lastSyncedAt, downloadProgress });
+      this.setStatus({
+        ...counts,
+        replacedCount,
+        lastSyncedAt,
+        downloadProgress,
+      });
     } catch (error) {
       this.reportUnexpected(error);
     }

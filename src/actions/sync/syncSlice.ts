@@ -5,6 +5,7 @@ const initialState: SyncStatus = {
   isSyncing: false,
   pendingCount: 0,
   failedCount: 0,
+  replacedCount: 0,
   isRetrying: false,
   lastSyncedAt: null,
   downloadProgress: null,

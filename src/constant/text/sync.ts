@@ -118,7 +118,6 @@ export const sync = {
   failed: 'Failed',
   queued: 'Queued',
   blocked: 'On hold',
-  review: 'Review',
   retryAll: 'Try all again',
   entities: {
     patient: 'Patient',
@@ -143,7 +142,7 @@ export const sync = {
   formatFailure(code: string, field?: { field: string; code: string }) {
     const label = field && fieldLabels[field.field.split('.')[0]];
     const reason = label
-      ? `${label} ${fieldProblems[field.code] ?? 'isn’t valid'}`
+      ? `“${label}” ${fieldProblems[field.code] ?? 'isn’t valid'}`
       : reasons[code];
     return reason
       ? `This change wasn’t accepted because ${reason}.`

@@ -1,0 +1,68 @@
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { AppText, Banner } from '../../components';
+import { TEXT } from '../../constant/text';
+import type { ListedChange } from '../../database/syncOverviewRepository';
+import type { Units } from '../../domain/records';
+import { isSigned, readField } from '../../domain/syncRules';
+import { createStyles, radius, spacing } from '../../utils/theme';
+import { formatFieldValue, listDifferences } from './describeChange';
+
+interface EditComparisonProps {
+  change: ListedChange;
+  units: Units;
+}
+
+function selectNotice({ otherState }: ListedChange, differenceCount: number) {
+  const text = TEXT.sync.replaced;
+  if (!otherState) {
+    return text.deleted;
+  }
+  if (isSigned(otherState)) {
+    return text.signed;
+  }
+  return differenceCount === 0 ? text.noDifference : null;
+}
+
+/** Each field that Restore would change: the user's value over the current one. */
+export default function EditComparison({ change, units }: EditComparisonProps) {
+  const styles = useStyles();
+  const fields = listDifferences(change);
+  const notice = selectNotice(change, fields.length);
+  const renderValue = (field: string, label: string, record: object) => (
+    <View style={[styles.value, record === change.payload && styles.ownValue]}>
+      <AppText variant="captionSmall" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText selectable>
+        {formatFieldValue(field, readField(record, field), units)}
+      </AppText>
+    </View>
+  );
+  return (
+    <>
+      {notice && <Banner tone="neutral" icon={Info} title={notice} />}
+      {fields.map(field => (
+        <View key={field} style={styles.field}>
+          <AppText role="heading" variant="label">
+            {TEXT.sync.fieldLabels[field]}
+          </AppText>
+          {renderValue(field, TEXT.sync.replaced.yours, change.payload)}
+          {change.otherState &&
+            renderValue(field, TEXT.sync.replaced.current, change.otherState)}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  field: { gap: spacing.sm },
+  value: {
+    gap: spacing.xxs,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+  ownValue: { backgroundColor: colors.warningTint },
+}));

@@ -1,0 +1,90 @@
+import { retryFailedChanges } from '../../actions/sync/syncActions';
+import {
+  AppText,
+  LinkButton,
+  ListGroup,
+  ScreenScroll,
+  SectionHeader,
+} from '../../components';
+import { TEXT } from '../../constant/text';
+import type { SyncOverview } from '../../database/syncOverviewRepository';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSession } from '../../hooks/useSession';
+import type { SyncStatus } from '../../sync/SyncEngine';
+import FailedChangeCard from './FailedChangeCard';
+import ReplacedEditRow from './ReplacedEditRow';
+import SyncStatusBanner from './SyncStatusBanner';
+import WaitingChangeRow from './WaitingChangeRow';
+
+interface SyncOverviewListProps {
+  overview: SyncOverview;
+  status: SyncStatus;
+}
+
+function UnlistedCount({ count }: { count: number }) {
+  return count > 0 ? (
+    <AppText variant="caption" color="textSecondary" isCentered>
+      {TEXT.sync.formatMore(count)}
+    </AppText>
+  ) : null;
+}
+
+export default function SyncOverviewList({
+  overview: { failed, waiting, replaced },
+  status,
+}: SyncOverviewListProps) {
+  const session = useSession();
+  const [retryAll] = useAsyncAction(() => retryFailedChanges(session));
+  return (
+    <ScreenScroll>
+      <SyncStatusBanner status={status} />
+      {failed.length > 0 && (
+        <>
+          <SectionHeader
+            title={TEXT.sync.needsAttention}
+            trailing={
+              failed.length > 1 && (
+                <LinkButton label={TEXT.sync.retryAll} onPress={retryAll} />
+              )
+            }
+          />
+          {failed.map(change => (
+            <FailedChangeCard key={change.id} change={change} />
+          ))}
+          <UnlistedCount count={status.failedCount - failed.length} />
+        </>
+      )}
+      {replaced.length > 0 && (
+        <>
+          <SectionHeader
+            title={TEXT.sync.replacedEdits}
+            value={status.replacedCount.toLocaleString('en-US')}
+          />
+          <ListGroup>
+            {replaced.map(change => (
+              <ReplacedEditRow key={change.replacedEditId} change={change} />
+            ))}
+          </ListGroup>
+          <UnlistedCount count={status.replacedCount - replaced.length} />
+          <AppText variant="caption" color="textSecondary">
+            {TEXT.sync.replacedHelp}
+          </AppText>
+        </>
+      )}
+      {waiting.length > 0 && (
+        <>
+          <SectionHeader
+            title={TEXT.sync.waitingToSync}
+            value={status.pendingCount.toLocaleString('en-US')}
+          />
+          <ListGroup>
+            {waiting.map(change => (
+              <WaitingChangeRow key={change.id} change={change} />
+            ))}
+          </ListGroup>
+          <UnlistedCount count={status.pendingCount - waiting.length} />
+        </>
+      )}
+    </ScreenScroll>
+  );
+}
