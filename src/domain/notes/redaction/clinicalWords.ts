@@ -9,16 +9,23 @@ export const UNIT_WORDS: ReadonlySet<string> = new Set(
   ),
 );
 
-const DRAFTER_WORDS = `left right bilateral no not none never without denies denied
+const GRAMMAR_WORDS = `left right bilateral no not none never without denies denied
   over out of to per by point half once twice daily
-  subjective objective assessment plan goal goals period comma colon paragraph
-  sorry correction scratch mean rather actually
-  pain gait cane walk walks walked walker fall falls knee hand heart rate pulse weight wound
   a an and the he she her his in on at was has had will`;
 
-/** Words that the drafter needs in order to write a value, a side or a negation, or to pick a section. */
-export const CLINICAL_WORDS: ReadonlySet<string> = new Set([
+const CONTEXT_WORDS = `subjective objective assessment plan goal goals period comma colon paragraph
+  sorry correction scratch mean rather actually
+  pain gait cane walk walks walked walker fall falls knee hand heart rate pulse weight wound`;
+
+/** The words of a value, a side or a negation. They count as a name only where the context says so. */
+export const VALUE_WORDS: ReadonlySet<string> = new Set([
   ...DIGITS_BY_NUMBER_WORD.keys(),
   ...UNIT_WORDS,
-  ...DRAFTER_WORDS.split(/\s+/),
+  ...GRAMMAR_WORDS.split(/\s+/),
+]);
+
+/** Words that the drafter relies on. They count as a near spelling only after a title. */
+export const CLINICAL_WORDS: ReadonlySet<string> = new Set([
+  ...VALUE_WORDS,
+  ...CONTEXT_WORDS.split(/\s+/),
 ]);

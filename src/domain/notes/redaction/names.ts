@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Patient } from '../../records';
-import { CLINICAL_WORDS } from './clinicalWords';
+import { CLINICAL_WORDS, VALUE_WORDS } from './clinicalWords';
 import { tokenizeText, type TextSpan, type Token } from './tokens';
 
 const TITLES = new Set('mr mrs ms mx miss mister missus'.split(' '));
@@ -47,12 +47,14 @@ function isNameToken(tokens: Token[], index: number, parts: string[]): boolean {
     (token.gap === ' ' && parts.includes(previous?.word)) ||
     (next?.gap === ' ' && parts.includes(next.word));
   const isLikelyName = isCapitalized(token) || followsTitle || adjoinsName;
-  const isClinical = CLINICAL_WORDS.has(token.word);
   if (parts.includes(token.word)) {
-    return !isClinical || isLikelyName;
+    return !VALUE_WORDS.has(token.word) || isLikelyName;
   }
   // "seven" is one edit from Steven, and "right" from Wright.
-  if (isClinical && !(followsTitle && isCapitalized(token))) {
+  if (
+    CLINICAL_WORDS.has(token.word) &&
+    !(followsTitle && isCapitalized(token))
+  ) {
     return false;
   }
   return parts.some(part => isNearSpelling(token.word, part, isLikelyName));

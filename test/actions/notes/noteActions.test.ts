@@ -1,0 +1,180 @@
+import {
+  buildNotePdf,
+  buildNoteText,
+} from '../../../src/actions/notes/noteExport';
+import { saveTyping, signNote } from '../../../src/actions/notes/noteActions';
+import { createSectionAutosave } from '../../../src/actions/notes/sectionAutosave';
+import {
+  getLastPlan,
+  listAddenda,
+  listUnsignedNotes,
+} from '../../../src/database/noteRepository';
+import { createId } from '../../../src/domain/ids';
+import { createDevice } from '../../support/device';
+import { buildUser } from '../../support/factories';
+import {
+  buildVisitNote,
+  saveVisitNote,
+  SECTION_TEXTS,
+} from '../../support/notes';
+
+const SIGNED_NOTE = { ...SECTION_TEXTS, status: 'signed' };
+
+describe('on a device', () => {
+  let device;
+  let session;
+
+  beforeEach(async () => {
+    device = await createDevice();
+    device.fakes.environment.isAirplaneMode.set(true);
+    session = device.session;
+  });
+
+  test('signNote records the signer', async () => {
+    const { note } = await saveVisitNote(device, { note: SECTION_TEXTS });
+
+    await signNote(session, device.user, note.visitId, SECTION_TEXTS);
+
+    expect(await session.records.get('note', note.id)).toMatchObject({
+      status: 'signed',
+      signerName: 'Dana Whitfield',
+      signerCredentials: 'PT, DPT',
+    });
+  });
+
+  test('signNote refuses text that differs from what the user reviewed', async () => {
+    const { note } = await saveVisitNote(device, {
+      note: { ...SECTION_TEXTS, plan: 'Discharge.' },
+    });
+
+    expect(
+      await signNote(session, device.user, note.visitId, SECTION_TEXTS),
+    ).toBe(false);
+  });
+
+  test('signNote refuses a colleague’s note', async () => {
+    const { note } = await saveVisitNote(device, {
+      visit: { clinicianId: createId() },
+      note: SECTION_TEXTS,
+    });
+
+    await expect(
+      signNote(session, device.user, note.visitId, SECTION_TEXTS),
+    ).rejects.toThrow('no note that the user can write');
+  });
+
+  test('typing for a signed note becomes an unsigned addendum', async () => {
+    const { note } = await saveVisitNote(device, { note: SIGNED_NOTE });
+
+    await saveTyping(session, note.visitId, 'plan', {
+      text: 'Discharge.',
+      baseText: note.plan,
+    });
+
+    expect(
+      await listAddenda(session.database, note.id, session.userId),
+    ).toMatchObject([{ body: 'Plan: Discharge.', status: 'draft' }]);
+  });
+
+  test('autosave keeps keystrokes that arrive during a failed or running save', async () => {
+    const { note } = await saveVisitNote(device, { note: {} });
+    const autosave = createSectionAutosave(session, note.visitId, () => {});
+    jest
+      .spyOn(session.database, 'write')
+      .mockRejectedValueOnce(new Error('disk full'));
+    autosave.queue('plan', { text: 'C', baseText: '' });
+    await expect(autosave.flush()).rejects.toThrow('disk full');
+
+    const runningSave = autosave.flush();
+    await Promise.resolve();
+    autosave.queue('plan', { text: 'Call', baseText: 'C' });
+    await runningSave;
+    await autosave.flush();
+
+    expect(await session.records.get('note', note.id)).toMatchObject({
+      plan: 'Call',
+      suggestions: [],
+    });
+  });
+
+  test('listUnsignedNotes has the user’s unsigned notes of visible patients, oldest first', async () => {
+    const newer = await saveVisitNote(device, { note: {} });
+    const older = await saveVisitNote(device, {
+      appointment: { start: '2026-01-05T15:00:00.000Z' },
+      note: {},
+    });
+    await saveVisitNote(device, { note: SIGNED_NOTE });
+    await saveVisitNote(device, { note: { authorId: createId() } });
+    await saveVisitNote(device, {
+      patient: { deletedAt: '2026-01-06T15:00:00.000Z' },
+      note: {},
+    });
+
+    const notes = await listUnsignedNotes(session.database, session.userId);
+
+    expect(notes.map(({ visitId }) => visitId)).toEqual([
+      older.visit.id,
+      newer.visit.id,
+    ]);
+  });
+
+  test('getLastPlan takes the latest signed note of another visit', async () => {
+    const patient = { id: createId() };
+    const saveNote = (day, note) =>
+      saveVisitNote(device, {
+        patient,
+        appointment: { start: `2026-01-0${day}T15:00:00.000Z` },
+        note,
+      });
+    await saveNote(1, { ...SIGNED_NOTE, plan: 'Older' });
+    await saveNote(2, { ...SIGNED_NOTE, plan: 'Latest' });
+    await saveNote(3, { plan: 'Unsigned' });
+    const { visit } = await saveNote(4, SIGNED_NOTE);
+
+    expect(
+      (await getLastPlan(session.database, patient.id, visit.id)).plan,
+    ).toBe('Latest');
+  });
+});
+
+describe('export', () => {
+  const signature = {
+    signedAt: '2026-12-31T23:30:00.000Z',
+    signerName: 'Dana Whitfield',
+    signerCredentials: 'PT',
+  };
+  const exported = {
+    ...buildVisitNote(buildUser(), {
+      patient: { firstName: '<script>' },
+      visit: {
+        arrivedAt: '2027-01-01T01:30:00.000Z',
+        departedAt: null,
+        timeZone: 'America/Chicago',
+      },
+      note: { ...SIGNED_NOTE, ...signature, icdCodes: ['M17.11'] },
+    }),
+    addenda: [{ status: 'draft', body: 'Unreviewed' }],
+    isBillingEnabled: false,
+  };
+
+  test('times are in the visit’s time zone', () => {
+    expect(buildNoteText(exported)).toContain(
+      'Visit date: Dec 31, 2026\nTime in: 7:30 PM CST\nTime out: Not recorded',
+    );
+  });
+
+  test('codes are exported only while billing is on', () => {
+    expect(buildNoteText(exported)).not.toContain('M17.11');
+    expect(buildNoteText({ ...exported, isBillingEnabled: true })).toContain(
+      'ICD-10: M17.11',
+    );
+  });
+
+  test('an unsigned addendum is left out', () => {
+    expect(buildNoteText(exported)).not.toContain('Unreviewed');
+  });
+
+  test('markup in a name is escaped in the PDF', () => {
+    expect(buildNotePdf(exported).html).not.toContain('<script');
+  });
+});
