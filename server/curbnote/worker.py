@@ -13,6 +13,7 @@ HOURLY_TASKS = [
     "curbnote.auth.tasks.remove_expired_sign_in_data",
     "curbnote.drafting.tasks.delete_expired_draft_jobs",
     "curbnote.health.tasks.delete_consumed_messages",
+    "curbnote.sync.tasks.remove_expired_sync_data",
 ]
 
 
