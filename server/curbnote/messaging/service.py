@@ -110,6 +110,7 @@ def send_message(session: Session, user: User, request: MessageSend) -> Delivery
             select(DeviceSession.id, User.id)
             .join(User)
             .where(User.id.in_(thread_record.payload["memberIds"]), User.org_id == org_id)
+            .where(DeviceSession.revoked_at.is_(None))
         ).all()
     )
     if user.id not in user_ids_by_device.values():

@@ -5,12 +5,19 @@ from fastapi import APIRouter, Path
 
 from curbnote.auth.dependencies import CurrentUser, OrgAdmin
 from curbnote.database import DatabaseSession
-from curbnote.organizations import service
+from curbnote.organizations import review, service
 from curbnote.organizations.entities import OrganizationRecord
-from curbnote.organizations.schemas import MemberUpdate, OrganizationCreate, OrganizationUpdate
+from curbnote.organizations.schemas import (
+    MemberUpdate,
+    OrganizationCreate,
+    OrganizationUpdate,
+    QuarantineList,
+)
+from curbnote.sync import quarantine
 from curbnote.users.schemas import UserProfile
 
 UserId = Annotated[UUID, Path(alias="userId")]
+ItemId = Annotated[UUID, Path(alias="itemId")]
 
 router = APIRouter(tags=["organizations"])
 
@@ -46,3 +53,19 @@ def change_member_role(
 @router.delete("/organizations/members/{userId}", status_code=204)
 def remove_member(user_id: UserId, session: DatabaseSession, admin: OrgAdmin) -> None:
     service.remove_member(session, admin, user_id=user_id)
+
+
+@router.get("/organizations/quarantine")
+def list_quarantine(session: DatabaseSession, admin: OrgAdmin) -> QuarantineList:
+    return review.list_entries(session, service.require_org_id(admin))
+
+
+@router.post("/organizations/quarantine/{itemId}/accept", status_code=204)
+def accept_quarantined_item(item_id: ItemId, session: DatabaseSession, admin: OrgAdmin) -> None:
+    quarantine.accept_item(session, admin, item_id)
+
+
+@router.delete("/organizations/quarantine/{itemId}", status_code=204)
+def discard_quarantined_item(item_id: ItemId, session: DatabaseSession, admin: OrgAdmin) -> None:
+    review.require_no_held_children(session, quarantine.get_item(session, admin, item_id))
+    quarantine.discard_item(session, admin, item_id)

@@ -1,9 +1,11 @@
 from typing import Literal
+from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
 from curbnote.organizations.entities import OrganizationKind
-from curbnote.schemas import ApiModel, Text
+from curbnote.schemas import ApiModel, Instant, Text
+from curbnote.sync.models import Payload
 
 MemberRole = Literal["admin", "member"]
 
@@ -27,3 +29,19 @@ class OrganizationUpdate(ApiModel):
 
 class MemberUpdate(ApiModel):
     role: MemberRole
+
+
+class QuarantineEntry(ApiModel):
+    id: UUID
+    entity: str
+    author_name: str
+    patient_name: str | None
+    payload: Payload
+    created_at: Instant
+
+
+class QuarantineList(ApiModel):
+    """The oldest entries. Later ones appear as these are reviewed."""
+
+    entries: list[QuarantineEntry]
+    total_count: int

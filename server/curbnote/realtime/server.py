@@ -3,16 +3,16 @@
 import asyncio
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
 
 import jwt
 import socketio
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.concurrency import run_in_threadpool
 from starlette.types import ASGIApp
 
 from curbnote import clock
-from curbnote.auth.tokens import authenticate_token
+from curbnote.auth.tokens import authenticate_device, authenticate_token
 from curbnote.database import open_transaction
 from curbnote.errors import ApiError, UnauthorizedError, build_validation_error
 from curbnote.messaging.schemas import MessageAck, MessageSend
@@ -33,9 +33,9 @@ def authorize_connection(token: object) -> tuple[list[str], float]:
     if not isinstance(token, str) or not token.isascii():
         raise UnauthorizedError("token_missing", "auth.token is not an ASCII string")
     with open_transaction() as session:
-        scope_ids = list_scope_ids(authenticate_token(session, token))
+        user, device_session = authenticate_device(session, token)
     claims = jwt.decode(token, options={"verify_signature": False})
-    rooms = [get_device_room(UUID(claims["sid"])), *map(get_scope_room, scope_ids)]
+    rooms = [get_device_room(device_session.id), *map(get_scope_room, list_scope_ids(user))]
     return rooms, claims["exp"] - clock.get_current_time().timestamp()
 
 
@@ -68,6 +68,9 @@ class SocketHandlers:
             rooms, lifetime_seconds = await run_in_threadpool(authorize_connection, token)
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.body.code) from None
+        except SQLAlchemyError:
+            # Any other exception would leave the client waiting on an open transport.
+            raise socketio.exceptions.ConnectionRefusedError("service_unavailable") from None
         loop = asyncio.get_running_loop()
         local_publisher.target = (self.server.manager, loop)
         timer = loop.call_later(

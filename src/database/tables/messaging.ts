@@ -14,12 +14,12 @@ export const ORGANIZATION_TABLE: RecordTable<Organization> = {
 
 export const MEMBER_TABLE: RecordTable<Member> = {
   name: 'members',
-  columns: {},
+  columns: { org_id: member => member.orgId, user_id: member => member.userId },
 };
 
 export const THREAD_TABLE: RecordTable<Thread> = {
   name: 'threads',
-  columns: {},
+  columns: { org_id: thread => thread.orgId },
 };
 
 export const MESSAGE_TABLE: RecordTable<Message> = {
@@ -27,10 +27,14 @@ export const MESSAGE_TABLE: RecordTable<Message> = {
   columns: {
     thread_id: message => message.threadId,
     sent_at: message => message.sentAt,
+    sender_id: message => message.senderId,
   },
 };
 
 export const THREAD_READ_TABLE: RecordTable<ThreadRead> = {
   name: 'thread_reads',
-  columns: {},
+  columns: {
+    thread_id: read => read.threadId,
+    last_read_at: read => read.lastReadAt,
+  },
 };
