@@ -1,9 +1,9 @@
 import type { Coordinate } from './distance';
 
 const MIN_SPAN_DEGREES = 0.012;
-const FIT_MARGIN_FACTOR = 1.45;
+const FIT_MARGIN_FACTOR = 1.5;
 // Pins stand above their coordinate, so a fitted region has more room at the top.
-const FIT_NORTH_SHIFT = 0.06;
+const FIT_NORTH_SHIFT = 0.1;
 const OFFSCREEN_MARGIN = 0.4;
 const MAX_UNCLUSTERED_COUNT = 40;
 const MAX_CELLS_PER_SIDE = 7;

@@ -42,7 +42,7 @@ test('today', async ({ openPhone, account }) => {
   await captureScreen(page, 'schedule-offline');
   await setAirplaneMode(page, false);
   await tapButton(page, 'Start route');
-  await page.getByRole('button', { name: /^(Close|Back)$/ }).click();
+  await tapButton(page, 'Close');
   await captureScreen(page, 'schedule-active');
 });
 

@@ -6,7 +6,7 @@ from functools import lru_cache
 
 import usaddress
 
-from curbnote.geocoding.gazetteer import Locality, build_city_key, load_gazetteer, normalize_text
+from curbnote.geocoding.gazetteer import Locality, build_name_key, load_gazetteer, normalize_text
 from curbnote.geocoding.schemas import GeocodedPin
 from curbnote.geocoding.states import STATE_CODES
 
@@ -19,8 +19,9 @@ UNIT_PATTERN = re.compile(
     r"(?:[a-z]?-?\d[\w-]*|[a-z])\b",
     re.IGNORECASE,
 )
-# The last five-digit group, with an optional +4, that no other digit follows.
-ZIP_PATTERN = re.compile(r"(?<!\d)(\d{5})(?:[-–\s]?\d{4})?(?!\d)(\D*)$")
+ZIP_PATTERN = re.compile(r"(?<!\d)(\d{5})(?:[-–\s]?\d{4})?(?!\d)")
+# State codes that also end a street name: "12 Fairfield Ct", "400 Lincoln NE".
+STREET_ENDINGS = ("ct", "ne")
 
 
 @dataclass(frozen=True)
@@ -33,33 +34,40 @@ class ParsedAddress:
     centroid: GeocodedPin | None
 
 
-def split_zip(text: str) -> tuple[str, str]:
-    """Return the text before the ZIP code, and the code. A house number is not a ZIP code."""
-    match = ZIP_PATTERN.search(text)
-    if match is None:
-        return text, ""
-    prefix, suffix = text[: match.start()], match[2].strip()
-    # Words after the code are a remark only if punctuation sets them off from a whole address.
-    if re.search(r"[^\W_]", suffix) and (not re.search(r"\d", prefix) or suffix[0].isalpha()):
-        return text, ""
-    return prefix, match[1]
-
-
-def find_city(words: list[str], state: str) -> tuple[list[str], Locality] | None:
-    """Match the longest suffix of `words` that is a city of `state`; also return the rest."""
+def find_city(words: list[str], state: str) -> Locality | None:
+    """Match the longest suffix of `words` that is a city of `state`."""
     for word_count in range(min(MAX_CITY_WORD_COUNT, len(words)), 0, -1):
-        key = build_city_key(" ".join(words[-word_count:]))
+        key = build_name_key(" ".join(words[-word_count:]))
         if locality := load_gazetteer().by_city.get(key, {}).get(state):
-            return words[:-word_count], locality
+            return locality
     return None
 
 
-def find_city_and_state(words: list[str]) -> tuple[list[str], Locality] | None:
+def find_city_and_state(words: list[str]) -> Locality | None:
     for word_count in range(MAX_STATE_WORD_COUNT, 0, -1):
         state = STATE_CODES.get(normalize_text(" ".join(words[-word_count:])))
-        if state and (match := find_city(words[:-word_count], state)):
-            return match
+        if state and (city := find_city(words[:-word_count], state)):
+            return city
     return None
+
+
+def split_zip(text: str) -> tuple[str, str]:
+    """Return the text before the ZIP code, and the code. A house number is not a ZIP code."""
+    for match in ZIP_PATTERN.finditer(text):
+        prefix, suffix = text[: match.start()], normalize_text(text[match.end() :])
+        is_before_remark = (
+            suffix[:1].isalpha()
+            and re.search(r"\d.*[a-z]", normalize_text(prefix))
+            and not find_city_and_state(re.findall(r"[a-z]+", suffix))
+        )
+        if not suffix or is_before_remark:
+            return prefix, match[1]
+    return text, ""
+
+
+def ends_with_street(labeled_words: list[tuple[str, str]]) -> bool:
+    word, label = labeled_words[-1] if labeled_words else ("", "")
+    return normalize_text(word) in STREET_ENDINGS and label.startswith(STREET_LABEL_PREFIXES)
 
 
 def find_unique_city(labeled_words: list[tuple[str, str]]) -> Locality | None:
@@ -67,7 +75,7 @@ def find_unique_city(labeled_words: list[tuple[str, str]]) -> Locality | None:
     if any(label == "StateName" for _, label in labeled_words):
         return None
     name = " ".join(word for word, label in labeled_words if label == "PlaceName")
-    localities = list(load_gazetteer().by_city.get(build_city_key(name), {}).values())
+    localities = list(load_gazetteer().by_city.get(build_name_key(name), {}).values())
     return localities[0] if len(localities) == 1 else None
 
 
@@ -82,25 +90,21 @@ def build_centroid(city: Locality | None, zip_area: Locality | None) -> Geocoded
 @lru_cache(maxsize=256)
 def parse_address(address: str) -> ParsedAddress:
     text, zip_code = split_zip(UNIT_PATTERN.sub(" ", COUNTRY_PATTERN.sub("", address)))
+    labeled_words = usaddress.parse(text)
     words = text.replace(",", " ").split()
-    labeled_words = usaddress.parse(f"{text} {zip_code}")
+    city = None if ends_with_street(labeled_words) else find_city_and_state(words)
     zip_area = load_gazetteer().by_zip.get(zip_code)
-    match = find_city_and_state(words)
-    # Without a state, the last words may be the street's: "12 Fairfield Ct 21231".
-    if match and zip_area and match[1].state != zip_area.state:
-        if len(match[0]) > 1:
-            zip_area = None
-        else:
-            match = None
-    elif match and len(match[0]) == 1 and match[0][0].isdigit():
-        match = None
-    city = match[1] if match else None if zip_area else find_unique_city(labeled_words)
+    if city and zip_area and city.state != zip_area.state:
+        # A ZIP code of another state is a typing error.
+        zip_area = None
+    if not city and not zip_area:
+        city = find_unique_city(labeled_words)
     locality = city or zip_area
     street_words = (
         word for word, label in labeled_words if label.startswith(STREET_LABEL_PREFIXES)
     )
     return ParsedAddress(
-        street=" ".join(street_words).replace(",", "").replace(".", "").lower(),
+        street=" ".join(re.sub(r"[,.\s]", "", word) for word in street_words).lower(),
         city=locality.city if locality else "",
         state=locality.state if locality else "",
         zip=zip_code if zip_area else "",

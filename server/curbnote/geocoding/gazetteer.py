@@ -19,6 +19,18 @@ ABBREVIATIONS = {
     "east": "e",
     "west": "w",
     "heights": "hts",
+    "street": "st",
+    "avenue": "ave",
+    "road": "rd",
+    "drive": "dr",
+    "lane": "ln",
+    "court": "ct",
+    "place": "pl",
+    "boulevard": "blvd",
+    "circle": "cir",
+    "terrace": "ter",
+    "parkway": "pkwy",
+    "highway": "hwy",
 }
 
 
@@ -32,7 +44,7 @@ class Locality:
 @dataclass(frozen=True)
 class Gazetteer:
     by_zip: dict[str, Locality]
-    # Keyed by `build_city_key`, then by state code.
+    # Keyed by `build_name_key`, then by state code.
     by_city: dict[str, dict[str, Locality]]
 
 
@@ -42,8 +54,8 @@ def normalize_text(text: str) -> str:
     return " ".join(re.findall(r"[a-z0-9]+", re.sub(r"['.]", "", ascii_text.lower())))
 
 
-def build_city_key(name: str) -> str:
-    """The same key for "St. Louis" and "saint louis", or "McLean" and "Mc Lean"."""
+def build_name_key(name: str) -> str:
+    """The same key for "St. Louis" and "saint louis", or "S Ann St" and "South Ann Street"."""
     return "".join(ABBREVIATIONS.get(word, word) for word in normalize_text(name).split())
 
 
@@ -62,5 +74,5 @@ def load_gazetteer() -> Gazetteer:
     for (city, state), points in centroids.items():
         lats, lngs = zip(*points, strict=True)
         center = (round(median(lats), 5), round(median(lngs), 5))
-        by_city[build_city_key(city)].setdefault(state, Locality(city, state, center))
+        by_city[build_name_key(city)].setdefault(state, Locality(city, state, center))
     return Gazetteer(by_zip, dict(by_city))

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from curbnote.database import run_after_commit
 from curbnote.geocoding.addresses import ParsedAddress, parse_address
+from curbnote.geocoding.gazetteer import build_name_key
 from curbnote.geocoding.settings import get_geocoding_settings
 from curbnote.geocoding.tasks import APPROXIMATE_PRECISIONS, refine_pins
 from curbnote.sync.definition import PushedWrite
@@ -37,13 +38,13 @@ def find_centroid(address: str) -> Pin:
 
 
 def is_same_house(first: ParsedAddress, second: ParsedAddress) -> bool:
-    """Whether two addresses differ only in unit, punctuation, or an added ZIP code or city."""
+    """Whether two addresses differ only in unit, spelling, or an added ZIP code or city."""
     pairs = [(first.zip, second.zip), (first.state, second.state)]
     if not (first.zip and second.zip):
         pairs.append((first.city, second.city))
     return (
         first.street != ""
-        and first.street == second.street
+        and build_name_key(first.street) == build_name_key(second.street)
         and all(left == right for left, right in pairs if left and right)
     )
 

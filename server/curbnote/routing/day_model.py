@@ -88,6 +88,17 @@ def build_day_model(request: RouteRequest, drives: list[list[Drive]]) -> DayMode
     )
 
 
+def time_legs(
+    model: DayModel, departures: Integers, sources: Integers, targets: Integers
+) -> tuple[Integers, Integers]:
+    """Return the duration of each drive, and the start of the visit that it leads to."""
+    multipliers = model.hourly_multipliers[departures // HOUR_SECONDS % HOURS_PER_WEEK]
+    legs = np.rint(model.free_flow_seconds[sources, targets] * multipliers).astype(np.int64)
+    arrivals, earliest = departures + legs, model.earliest_starts[targets]
+    delayed_starts = np.where(model.is_fixed[targets], arrivals, round_up_to_slot(arrivals))
+    return legs, np.where(arrivals <= earliest, earliest, delayed_starts)
+
+
 def time_orders(model: DayModel, orders: Integers) -> Timing:
     """Drive each row of `orders`, with the traffic of the hour in which each leg departs."""
     order_count = len(orders)
@@ -96,16 +107,13 @@ def time_orders(model: DayModel, orders: Integers) -> Timing:
     previous, inversions, lateness, driving = np.zeros((4, order_count), dtype=np.int64)
     starts = []
     for nodes in np.ascontiguousarray(orders.T):
-        multipliers = model.hourly_multipliers[clock // HOUR_SECONDS % HOURS_PER_WEEK]
-        legs = np.rint(model.free_flow_seconds[previous, nodes] * multipliers).astype(np.int64)
-        arrival = clock + legs
         earliest, durations = model.earliest_starts[nodes], model.durations[nodes]
-        start = np.where(arrival <= earliest, earliest, round_up_to_slot(arrival))
-        for blocked_start, blocked_end in model.blocked_intervals:
-            is_blocked = (start < blocked_end) & (start + durations > blocked_start)
-            start = np.where(is_blocked, blocked_end, start)
         is_fixed = model.is_fixed[nodes]
-        start = np.where(is_fixed, np.maximum(arrival, earliest), start)
+        legs, start = time_legs(model, clock, previous, nodes)
+        for blocked_start, blocked_end in model.blocked_intervals:
+            is_after = np.where(is_fixed, earliest, start + durations) > blocked_start
+            clock = np.where(is_after, np.maximum(clock, blocked_end), clock)
+            legs, start = time_legs(model, clock, previous, nodes)
         inversions += is_fixed & (earliest < last_fixed_start)
         last_fixed_start = np.where(is_fixed, earliest, last_fixed_start)
         lateness += is_fixed * (start - earliest)

@@ -21,19 +21,19 @@ import {
   useTheme,
 } from '../../../utils/theme';
 import StopNumber from '../StopNumber';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 
 const ROW_HEIGHT = 46;
 const ROW_GAP = 6;
-const MIN_WIDTH_FOR_WIDE_CONNECTORS = 360;
 
 const text = TEXT.schedule.optimize;
 
 function useGeometry() {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   return {
     rowHeight:
       ROW_HEIGHT * Math.min(Math.max(1, fontScale), COMPACT_FONT_SCALE),
-    connectorWidth: width / fontScale < MIN_WIDTH_FOR_WIDE_CONNECTORS ? 20 : 44,
+    connectorWidth: useIsNarrowScreen() ? 20 : 44,
   };
 }
 

@@ -26,6 +26,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSubscriptionGate } from '../../../hooks/useSubscriptionGate';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../utils/theme';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { useStartRoute } from '../useStartRoute';
 import DaySummary from './DaySummary';
 import RouteLegRow from './RouteLegRow';
@@ -67,6 +68,7 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
   const currentDate = useCurrentDate();
   const isOnline = useIsOnline();
   const hasActiveVisit = Boolean(useActiveVisit());
+  const isNarrowScreen = useIsNarrowScreen();
   const [startRoute, isStarting] = useStartRoute();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -76,6 +78,7 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
   const canOptimize =
     date >= currentDate &&
     stops.filter(stop => stop.appointment.status === 'scheduled').length > 1;
+  const isOptimizeInList = hasActiveVisit || (isNarrowScreen && currentStop);
   const optimizeProps = {
     label: text.optimize.title,
     icon: isOnline ? Sparkles : CloudOff,
@@ -93,7 +96,7 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
     <>
       <ScreenScroll>
         <DaySummary totals={totals} drivenMeters={drivenMeters} />
-        {hasActiveVisit && canOptimize && (
+        {canOptimize && isOptimizeInList && (
           <View style={styles.listHeader}>
             <SectionHeader
               title={text.formatVisitsLeft(
@@ -124,7 +127,7 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
       {!hasActiveVisit && (canOptimize || currentStop) && (
         <ActionBar>
           <ButtonRow>
-            {canOptimize && (
+            {canOptimize && !isOptimizeInList && (
               <Button
                 {...optimizeProps}
                 variant={isOnline ? 'secondary' : 'outline'}

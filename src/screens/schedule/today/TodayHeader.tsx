@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import moment from 'moment';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   BottomSheet,
@@ -25,6 +25,7 @@ import {
   formatWeekdayDate,
 } from '../../../utils/format';
 import { MIN_TOUCH_SIZE, spacing } from '../../../utils/theme';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { useVisitDates } from './useDay';
 
 export type DayViewKind = 'list' | 'map';
@@ -33,7 +34,6 @@ const VIEW_OPTIONS = [
   { value: 'list', label: TEXT.schedule.view.list, icon: List },
   { value: 'map', label: TEXT.schedule.view.map, icon: MapIcon },
 ] as const;
-const MIN_WIDTH_FOR_LABEL = 360;
 const MAX_DAYS_PER_MONTH = 31;
 
 interface DateChooserProps {
@@ -77,7 +77,7 @@ export default function TodayHeader({
   onAddVisit,
 }: TodayHeaderProps) {
   const currentDate = useCurrentDate();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const dateLabel = moment(date).isSame(currentDate, 'year')
     ? formatWeekdayDate(date)
@@ -108,7 +108,7 @@ export default function TodayHeader({
               onChange={onViewKindChange}
               style={styles.viewControl}
             />
-            {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+            {isNarrowScreen ? (
               <IconButton icon={Plus} label={newVisit} onPress={onAddVisit} />
             ) : (
               <Button

@@ -23,6 +23,7 @@ import { TEXT } from '../../../constant/text';
 import { hasDriveAhead, type DayStop } from '../../../domain/dayPlan';
 import { formatShortAddress, getPinState } from '../../../domain/pins';
 import type { Units } from '../../../domain/records';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDrive } from '../formatDrive';
 
@@ -93,8 +94,24 @@ interface VisitActionsProps {
 
 export default function VisitActions({ stop, onAction }: VisitActionsProps) {
   const units = useSetting('units');
+  // On a short screen, buttons under the list would be out of view.
+  const isShortScreen = useIsShortScreen();
   const { rows, buttons } = listActions(stop);
   const address = formatShortAddress(stop.patient);
+  const buttonRow = (
+    <ButtonRow>
+      {buttons.map(action => (
+        <Button
+          key={action}
+          icon={ACTION_ICONS[action]}
+          label={ACTION_LABELS[action]}
+          variant={action === buttons.at(-1) ? 'primary' : 'secondary'}
+          isFlexible
+          onPress={() => onAction(action)}
+        />
+      ))}
+    </ButtonRow>
+  );
   return (
     <>
       <ListRow
@@ -104,6 +121,7 @@ export default function VisitActions({ stop, onAction }: VisitActionsProps) {
         subtitle={address && describeLocation(stop, units)}
         style={styles.address}
       />
+      {isShortScreen && buttonRow}
       {stop.appointment.notes !== '' && (
         <Banner
           tone="neutral"
@@ -123,18 +141,7 @@ export default function VisitActions({ stop, onAction }: VisitActionsProps) {
           />
         ))}
       </ListGroup>
-      <ButtonRow>
-        {buttons.map(action => (
-          <Button
-            key={action}
-            icon={ACTION_ICONS[action]}
-            label={ACTION_LABELS[action]}
-            variant={action === buttons.at(-1) ? 'primary' : 'secondary'}
-            isFlexible
-            onPress={() => onAction(action)}
-          />
-        ))}
-      </ButtonRow>
+      {!isShortScreen && buttonRow}
     </>
   );
 }
