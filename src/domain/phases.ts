@@ -36,7 +36,10 @@ export function getPreviousPhase(visit: Visit): TimedPhase | null {
 /** The timed phases that the visit has been in. */
 export function listEnteredPhases(visit: Visit): TimedPhase[] {
   const phaseIndex = PHASES.indexOf(visit.phase);
-  return TIMED_PHASES.slice(visit.hasTravel ? 0 : 1, phaseIndex + 1);
+  return TIMED_PHASES.slice(visit.hasTravel ? 0 : 1, phaseIndex + 1).filter(
+    (phase, index) =>
+      index === 0 || !visit.notSeenReason || visit[COUNTER_FIELDS[phase]] > 0,
+  );
 }
 
 /** The stored counter plus, for the running phase, the time since `phaseStartedAt`. */

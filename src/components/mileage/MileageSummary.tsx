@@ -12,6 +12,7 @@ import {
 } from '../../domain/months';
 import { formatMiles } from '../../domain/trips';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSetting } from '../../hooks/useSession';
 import { createStyles, spacing } from '../../utils/theme';
 
@@ -29,6 +30,7 @@ export default function MileageSummary({
   const styles = useStyles();
   const units = useSetting('units');
   const currentDate = useCurrentDate();
+  const figureVariant = useIsNarrowScreen() ? 'title' : 'display';
   const year = getYear(month);
   const totals = sumRange(days, getMonthRange(month));
   const yearTotals = sumRange(days, getYearToDateRange(year, currentDate));
@@ -41,7 +43,7 @@ export default function MileageSummary({
           <AppText variant="label" color="onEmphasisSecondary">
             {moment(month).format('MMMM')}
           </AppText>
-          <AppText variant="display" color="onEmphasis" isTabular>
+          <AppText variant={figureVariant} color="onEmphasis" isTabular>
             {formatDistanceValue(
               (totals.centimiles / 100) * METERS_PER_MILE,
               units,
@@ -56,7 +58,7 @@ export default function MileageSummary({
             {LABELS.deduction}
           </AppText>
           {hasRate ? (
-            <AppText variant="display" color="accent" isTabular>
+            <AppText variant={figureVariant} color="accent" isTabular>
               {formatMoney(totals.amountCents)}
             </AppText>
           ) : (
@@ -121,6 +123,6 @@ const useStyles = createStyles(colors => ({
     borderTopColor: colors.borderEmphasis,
   },
   column: { flexGrow: 1 },
-  deduction: { alignItems: 'flex-end', gap: spacing.xxs },
+  deduction: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xxs },
   excluded: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

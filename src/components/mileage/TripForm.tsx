@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
@@ -18,9 +17,9 @@ import { getTripStatus, TRIP_CATEGORIES } from '../../domain/trips';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useSetting } from '../../hooks/useSession';
-import { spacing } from '../../utils/theme';
 import { formatMilesInput } from './fieldSchemas';
 import SuggestedTextField from './SuggestedTextField';
+import TripDetailFields from './TripDetailFields';
 import { buildTripSchema, type TripFormValues } from './tripSchema';
 
 const LABELS = TEXT.mileage.trip;
@@ -62,33 +61,7 @@ export default function TripForm({
           message={LABELS.reviewMessage}
         />
       )}
-      {!trip?.visitId && (
-        <>
-          <SuggestedTextField
-            control={control}
-            name="purpose"
-            label={LABELS.purpose}
-            help={LABELS.purposeHelp}
-            suggestions={LABELS.purposeSuggestions}
-          />
-          <View style={styles.row}>
-            <FormTextField
-              control={control}
-              name="destinationCity"
-              label={LABELS.city}
-              autoCapitalize="words"
-              style={styles.city}
-            />
-            <FormTextField
-              control={control}
-              name="destinationZip"
-              label={LABELS.zip}
-              keyboardType="number-pad"
-              style={styles.zip}
-            />
-          </View>
-        </>
-      )}
+      {!trip && <TripDetailFields control={control} />}
       {!isTracked && !trip?.visitId && !trip?.startedAt && (
         <Controller
           control={control}
@@ -129,6 +102,7 @@ export default function TripForm({
           />
         </>
       )}
+      {trip && !trip.visitId && <TripDetailFields control={control} />}
       <Controller
         control={control}
         name="category"
@@ -154,9 +128,3 @@ export default function TripForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  city: { flexGrow: 3, flexBasis: 150 },
-  zip: { flexGrow: 1, flexBasis: 100 },
-});

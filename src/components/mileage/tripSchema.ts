@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
@@ -43,4 +44,11 @@ export function buildTripSchema(
     );
 }
 
-export type TripFormValues = z.input<ReturnType<typeof buildTripSchema>>;
+type TripSchema = ReturnType<typeof buildTripSchema>;
+
+export type TripFormValues = z.input<TripSchema>;
+export type TripFormControl = Control<
+  TripFormValues,
+  unknown,
+  z.output<TripSchema>
+>;

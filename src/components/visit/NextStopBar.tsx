@@ -7,7 +7,6 @@ import type { Database } from '../../database/Database';
 import { getNextStop } from '../../database/visitRepository';
 import { getDayRange } from '../../domain/dates';
 import { formatPatientName } from '../../domain/names';
-import { formatShortAddress } from '../../domain/pins';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -57,10 +56,7 @@ export default function NextStopBar() {
                   color="textSecondary"
                   numberOfLines={1}
                 >
-                  {[
-                    formatTime(stop.appointment.start),
-                    formatShortAddress(stop.patient),
-                  ]
+                  {[formatTime(stop.appointment.start), stop.patient.city]
                     .filter(Boolean)
                     .join(' · ')}
                 </AppText>

@@ -1,15 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Card, Circle, Icon, Pulse, type IconSource } from '..';
 import { TEXT } from '../../constant/text';
 import { formatDistance } from '../../domain/distance';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRecording } from '../../hooks/useRecording';
 import { useSetting } from '../../hooks/useSession';
 import { createStyles, spacing } from '../../utils/theme';
 import TimerText from './TimerText';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface StatisticProps {
   value: string;
@@ -61,7 +60,7 @@ export default function TimerCard({
   statistics,
 }: TimerCardProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card isEmphasis isPadded={false}>
       <View style={styles.timer}>

@@ -30,7 +30,7 @@ export const mileage = {
     yearToDate: 'Year to date',
     formatYearTotal: (year: number) => `All of ${year}`,
     formatExcluded: (distance: string) =>
-      `${distance} of commute and personal driving isn’t deducted.`,
+      `Not deducted: ${distance} commute or personal`,
   },
   chart: {
     titles: { mi: 'Miles by month', km: 'Kilometers by month' },
@@ -58,13 +58,12 @@ export const mileage = {
     distance: 'Distance',
     reason: 'Reason',
     reasonHelp: 'Required. It appears in your export.',
-    editReasonHelp:
-      'Required when you change the distance. It appears in your export.',
+    editReasonHelp: 'Needed for a new distance. It appears in your export.',
     reasons: ['Location was off', 'No signal', 'Detour'],
     typedReasons: ['Not tracked', 'Odometer', 'Map distance'],
     purpose: 'Purpose',
-    purposeHelp: 'It appears in your export, so leave out patient names.',
-    purposeSuggestions: ['Office', 'Pharmacy', 'Supplies', 'Home'],
+    purposeHelp: 'Exported, so leave out patient names.',
+    purposeSuggestions: ['Office', 'Pharmacy', 'Home'],
     city: 'Destination city',
     zip: 'ZIP',
     category: 'Category',
@@ -122,9 +121,6 @@ export const mileage = {
     save: 'Save rate',
     explanation:
       'Each year has its own rate, and none carries over. Deductions are estimates, not tax advice.',
-    firstDrive: 'First drive is a commute',
-    firstDriveHelp:
-      'From now on, each day’s first drive is left out of the deduction.',
   },
   export: {
     action: 'Export',

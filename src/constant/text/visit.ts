@@ -34,6 +34,10 @@ export const visit = {
     title: 'This visit isn’t here',
     message: 'It was undone, or its patient is no longer on your caseload.',
   },
+  colleague: {
+    title: 'Visit in progress',
+    message: 'Its times appear here once your colleague finishes it.',
+  },
   problems: {
     denied: 'Location is off, so miles aren’t tracked',
     approximate: 'Precise location is off, so miles aren’t tracked',
@@ -47,7 +51,7 @@ export const visit = {
   notSeen: {
     action: 'Patient not seen',
     title: 'Not seen',
-    subtitle: 'The visit is marked missed. Your miles are kept.',
+    subtitle: 'Marks it missed and keeps your miles.',
     reasons: ['Not home', 'Declined', 'In the hospital'],
     reasonRequired: 'Say why the patient wasn’t seen.',
     submit: 'Mark as not seen',
@@ -65,7 +69,7 @@ export const visit = {
     action: 'Correct times',
     subtitle: 'The original times stay on record.',
     unit: 'min',
-    reasons: ['Forgot to tap', 'Timer left running', 'Took a break'],
+    reasons: ['Forgot to tap', 'Timer left running'],
     reasonRequired: 'Add a reason for the correction.',
     invalidMinutes: 'Enter whole minutes, such as 45.',
     tooLong: 'A phase can’t be longer than 24 hours (1,440 minutes).',

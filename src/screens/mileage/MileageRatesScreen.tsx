@@ -1,6 +1,4 @@
-import moment from 'moment';
 import { useState } from 'react';
-import { updateSettings } from '../../actions/settings/settingsActions';
 import {
   AppText,
   ListGroup,
@@ -9,23 +7,20 @@ import {
   ScreenHeader,
   ScreenLayout,
   ScreenScroll,
-  SelectionRow,
 } from '../../components';
 import RateSheet from '../../components/mileage/RateSheet';
 import { TEXT } from '../../constant/text';
 import { findRate } from '../../domain/deduction';
+import { getYear } from '../../domain/months';
 import type { MileageRate } from '../../domain/records';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useMileageRates } from '../../hooks/useMileageRates';
-import { useSetting } from '../../hooks/useSession';
-import { useAppDispatch } from '../../redux/hooks';
 import { formatShortDate } from '../../utils/format';
 
 const LABELS = TEXT.mileage.rates;
 
 function YearList({ rates }: { rates: MileageRate[] }) {
-  const currentYear = moment(useCurrentDate()).year();
+  const currentYear = getYear(useCurrentDate());
   const [sheet, setSheet] = useState({ year: currentYear, isOpen: false });
   const years = [
     ...new Set([currentYear, currentYear - 1, ...rates.map(rate => rate.year)]),
@@ -69,11 +64,6 @@ function YearList({ rates }: { rates: MileageRate[] }) {
 }
 
 export default function MileageRatesScreen() {
-  const dispatch = useAppDispatch();
-  const isFirstDriveCommute = useSetting('isFirstDriveCommute');
-  const [setFirstDriveCommute] = useAsyncAction((isOn: boolean) =>
-    dispatch(updateSettings({ isFirstDriveCommute: isOn })),
-  );
   return (
     <ScreenLayout>
       <ScreenHeader title={LABELS.screenTitle} />
@@ -84,15 +74,6 @@ export default function MileageRatesScreen() {
             <AppText variant="caption" color="textSecondary">
               {LABELS.explanation}
             </AppText>
-            <ListGroup>
-              <SelectionRow
-                kind="switch"
-                title={LABELS.firstDrive}
-                subtitle={LABELS.firstDriveHelp}
-                isSelected={isFirstDriveCommute}
-                onChange={setFirstDriveCommute}
-              />
-            </ListGroup>
           </ScreenScroll>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Timer from 'lucide-react-native/icons/timer';
 import { useCallback, useState } from 'react';
 import {
   EmptyState,
@@ -13,11 +14,13 @@ import {
   VISIT_DETAIL_TABLES,
 } from '../../database/visitRepository';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
 import { useRouteParams } from '../../navigation/routes';
 import RunningVisit from './RunningVisit';
 import VisitSummary from './VisitSummary';
 
 function VisitContent({ visitId }: { visitId: string }) {
+  const { userId } = useSession();
   const load = useCallback(
     (database: Database) => getVisitDetail(database, visitId),
     [visitId],
@@ -26,12 +29,22 @@ function VisitContent({ visitId }: { visitId: string }) {
   const [hasRunHere, setHasRunHere] = useState(false);
   const detail = query.data;
 
-  if (!detail) {
+  const isColleagueVisitRunning =
+    detail &&
+    detail.visit.clinicianId !== userId &&
+    detail.visit.phase !== 'done';
+
+  if (!detail || isColleagueVisitRunning) {
     return (
       <>
         <ScreenHeader backKind="close" />
         <QueryView query={query} skeleton={null}>
-          {() => <EmptyState icon={CalendarX} {...TEXT.visit.missing} />}
+          {() => (
+            <EmptyState
+              icon={detail ? Timer : CalendarX}
+              {...(detail ? TEXT.visit.colleague : TEXT.visit.missing)}
+            />
+          )}
         </QueryView>
       </>
     );

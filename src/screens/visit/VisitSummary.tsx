@@ -39,6 +39,7 @@ import { formatShortDate, formatTime } from '../../utils/format';
 import { spacing } from '../../utils/theme';
 
 const CHECK_ANIMATION_MS = 240;
+const NO_BREAK_SPACE = '\u00A0';
 const LABELS = TEXT.visit.summary;
 
 interface VisitSummaryProps {
@@ -64,7 +65,7 @@ function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
     LABELS.formatTimeRange(
       formatTime(startMs),
       formatTime(startMs + getTotalSeconds(visit) * 1000),
-    ),
+    ).replace(/ /g, NO_BREAK_SPACE),
   ];
   return (
     <View style={styles.heading}>
