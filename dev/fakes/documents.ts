@@ -1,6 +1,7 @@
 import axios from 'axios';
 import {
   FileError,
+  NoViewerError,
   type DocumentService,
   type TemporaryFile,
 } from '../../src/services/documents';
@@ -145,7 +146,7 @@ export function createFakeDocumentService(environment: FakeEnvironment) {
     },
     async viewFile({ uri, mime }, title) {
       if (!controls.hasViewer.get()) {
-        throw new FileError('no_viewer');
+        throw new NoViewerError(mime);
       }
       // Only a PDF or a photo is shown: the browser would run the scripts of other types.
       const isInert = mime === 'application/pdf' || mime === 'image/jpeg';

@@ -24,14 +24,20 @@ export type FileErrorCode =
   | 'camera_unavailable'
   | 'unreadable'
   | 'empty'
-  | 'too_large'
-  | 'no_viewer';
+  | 'too_large';
 
-/** A failure that the user can act on. Unlike a library's error, it never holds a file name. */
+/** Why a picked file was refused. Unlike a library's error, it never holds a file name. */
 export class FileError extends Error {
   constructor(readonly code: FileErrorCode, readonly sizeBytes = 0) {
     super(`file operation failed: code=${code} sizeBytes=${sizeBytes}`);
     this.name = 'FileError';
+  }
+}
+
+export class NoViewerError extends Error {
+  constructor(mime: string) {
+    super(`no installed viewer opens mime=${mime}`);
+    this.name = 'NoViewerError';
   }
 }
 
@@ -70,6 +76,6 @@ export interface DocumentService {
 
   /** A multipart body with the file as its one part, which is named "file". */
   buildUploadForm(uri: string): Promise<FormData>;
-  /** Opens the system's viewer. */
+  /** Opens the system's viewer, or rejects with a NoViewerError. */
   viewFile(file: LocalFile, title: string): Promise<void>;
 }

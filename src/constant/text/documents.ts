@@ -23,6 +23,7 @@ export const documents = {
     formatDownloading: (percentage: number) => `Downloading ${percentage}%`,
   },
   formatOptions: (fileName: string) => `Options for ${fileName}`,
+  optionsTitle: 'Document',
   open: 'Open',
   openInViewer: 'Open in the phone’s viewer',
   retryUpload: 'Upload again',
@@ -39,6 +40,11 @@ export const documents = {
     formatMessage: (fileName: string) =>
       `“${fileName}” will be removed from this chart on every device. This can’t be undone.`,
     deleted: 'Document deleted',
+  },
+  noViewer: 'No app on this phone can open that kind of file.',
+  photoError: {
+    title: 'This photo can’t be shown',
+    message: 'It may have been deleted from the chart.',
   },
   downloadErrors: {
     unreachable: 'This document isn’t on your phone yet. Connect to get it.',
@@ -60,10 +66,6 @@ export const documents = {
     empty: {
       title: 'That file is empty',
       message: 'Choose another one.',
-    },
-    no_viewer: {
-      title: 'No app on this phone can open that file',
-      message: 'Install a viewer for it, then try again.',
     },
   },
   formatTooLarge: (size: string, limit: string) => ({

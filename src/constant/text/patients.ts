@@ -74,7 +74,6 @@ export const patients = {
   },
   chart: {
     call: 'Call',
-    cannotCall: 'This device can’t place calls.',
     directions: 'Directions',
     newVisit: 'New visit',
     notEntered: 'Not entered',

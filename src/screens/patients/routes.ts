@@ -1,4 +1,8 @@
+import type { VisitPeriod } from '../../database/chartRepository';
 import { SLIDE_UP, type ScreenTable } from '../../navigation/screenTable';
+import PatientChartScreen from './chart/PatientChartScreen';
+import PatientVisitsScreen from './chart/PatientVisitsScreen';
+import PhotoScreen from './chart/PhotoScreen';
 import PatientFormScreen from './form/PatientFormScreen';
 
 export type PatientParamList = {
@@ -6,9 +10,13 @@ export type PatientParamList = {
   /** `newPatientId` is the id to give the added patient, so that the caller can select it. */
   PatientForm: { patientId?: string; newPatientId?: string } | undefined;
   PatientImport: undefined;
-  PatientVisits: { patientId: string; period: 'upcoming' | 'history' };
+  PatientVisits: { patientId: string; period: VisitPeriod };
+  Photo: { documentId: string; uri: string };
 };
 
 export const PATIENT_SCREENS: ScreenTable<PatientParamList> = {
+  PatientChart: { component: PatientChartScreen },
   PatientForm: { component: PatientFormScreen, options: SLIDE_UP },
+  PatientVisits: { component: PatientVisitsScreen },
+  Photo: { component: PhotoScreen, options: SLIDE_UP },
 };

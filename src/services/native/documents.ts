@@ -14,6 +14,7 @@ import {
   FileError,
   IMAGE_JPEG_QUALITY,
   IMAGE_MAX_SIDE_PIXELS,
+  NoViewerError,
   type DocumentService,
   type DownloadRequest,
   type TemporaryFile,
@@ -218,7 +219,7 @@ export function createNativeDocumentService(): DocumentService {
     },
     async viewFile({ uri, mime }, title) {
       await viewDocument({ uri, mimeType: mime, headerTitle: title }).catch(
-        () => Promise.reject(new FileError('no_viewer')),
+        () => Promise.reject(new NoViewerError(mime)),
       );
     },
   };
