@@ -4,6 +4,7 @@ import PatientChartScreen from './chart/PatientChartScreen';
 import PatientVisitsScreen from './chart/PatientVisitsScreen';
 import PhotoScreen from './chart/PhotoScreen';
 import PatientFormScreen from './form/PatientFormScreen';
+import ImportScreen from './import/ImportScreen';
 
 export type PatientParamList = {
   PatientChart: { patientId: string };
@@ -17,6 +18,7 @@ export type PatientParamList = {
 export const PATIENT_SCREENS: ScreenTable<PatientParamList> = {
   PatientChart: { component: PatientChartScreen },
   PatientForm: { component: PatientFormScreen, options: SLIDE_UP },
+  PatientImport: { component: ImportScreen },
   PatientVisits: { component: PatientVisitsScreen },
   Photo: { component: PhotoScreen, options: SLIDE_UP },
 };

@@ -54,7 +54,9 @@ export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
   const { appointment, visitId, phase, clinicianId, note } = visit;
   const start = moment(appointment.start);
   const isOwn = clinicianId === userId;
-  const canOpen = isOwn ? !!visitId || appointment.status === 'scheduled' : !!note;
+  const canOpen = isOwn
+    ? !!visitId || appointment.status === 'scheduled'
+    : !!note;
 
   function openVisit() {
     if (!visitId) {
