@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import unicodedata
 from collections import Counter
 from collections.abc import Iterator
@@ -39,7 +40,9 @@ class Table(NamedTuple):
 def decode_text(content: bytes) -> str:
     import charset_normalizer
 
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    # By our order, not the library's score, which can prefer cp1252 for valid UTF-8.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None or content.startswith(BINARY_SIGNATURES) or "\0" in str(match):
         raise InvalidInputError("not_csv", f"file is not text in one of encodings={ENCODINGS}")
     return unicodedata.normalize("NFC", str(match))

@@ -74,6 +74,7 @@ export const patients = {
   },
   chart: {
     call: 'Call',
+    cannotCall: 'That number can’t be called from this device.',
     directions: 'Directions',
     newVisit: 'New visit',
     notEntered: 'Not entered',
