@@ -3,7 +3,11 @@ from uuid import UUID
 from pydantic import Field
 
 from curbnote.schemas import Instant, Text
-from curbnote.sync.definition import EntityDefinition, ParentLink, RecordPayload
+from curbnote.sync.definition import EntityDefinition, ParentLink, PushedWrite, RecordPayload
+from curbnote.sync.models import Payload
+from sqlalchemy.orm import Session
+from curbnote.database import run_after_commit
+from curbnote.documents.storage import delete_files
 
 MAX_DOCUMENT_BYTES = 25 * 1024 * 1024
 
@@ -19,6 +23,16 @@ class Document(RecordPayload):
     uploaded_at: Instant
 
 
+def keep_stored_size(write: PushedWrite) -> None:
+    if write.stored_payload and write.stored_payload["storageId"]:
+        write.payload["sizeBytes"] = write.stored_payload["sizeBytes"]
+
+
+def remove_file(session: Session, payload: Payload) -> None:
+    if storage_id := payload["storageId"]:
+        run_after_commit(session, lambda: delete_files([storage_id]))
+
+
 DOCUMENT = EntityDefinition(
     "document",
     Document,
@@ -26,4 +40,6 @@ DOCUMENT = EntityDefinition(
     owner_field="ownerId",
     is_deletable=True,
     server_fields=frozenset({"storageId"}),
+    prepare_write=keep_stored_size,
+    on_delete=remove_file,
 )

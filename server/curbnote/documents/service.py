@@ -7,16 +7,21 @@ from sqlalchemy.orm import Session
 from curbnote.audit.events import Event, record_events
 from curbnote.documents.storage import delete_files, open_file
 from curbnote.errors import ForbiddenError, InvalidInputError, NotFoundError
-from curbnote.sync.models import Payload, Record
-from curbnote.sync.records import get_record_in_scope, list_scope_ids, lock_scopes, save_records
+from curbnote.sync.models import Payload, QuarantinedItem, Record
+from curbnote.sync.quarantine import find_quarantined
+from curbnote.sync.records import get_record_in_scope, list_former_org_ids, list_scope_ids, lock_scopes, save_records
 from curbnote.users.models import User
 
 
-def get_own_document(session: Session, user: User, document_id: UUID) -> Record:
-    record = get_record_in_scope(session, user, "document", document_id)
-    if record.owner_id != user.id:
-        raise ForbiddenError("record_forbidden", f"documentId={document_id} is another user's")
-    return record
+def get_own_document(session: Session, user: User, document_id: UUID) -> Record | QuarantinedItem:
+    """A former member still finishes an upload, since their phone has the only copy."""
+    record = session.get(Record, (document_id, "document"), populate_existing=True)
+    if record and record.owner_id == user.id and not record.is_deleted:
+        return record
+    if record is None and (held := find_quarantined(session, user.id, "document", document_id)):
+        return held
+    get_record_in_scope(session, user, "document", document_id)
+    raise ForbiddenError("record_forbidden", f"documentId={document_id} is another user's")
 
 
 def store_file(
@@ -44,13 +49,13 @@ def store_file(
 
 def link_file(session: Session, user: User, document_id: UUID, storage_id: str) -> bool:
     """Return False if a concurrent upload linked its file first."""
-    lock_scopes(session, list_scope_ids(user))
-    session.expire_all()
-    record = get_own_document(session, user, document_id)
-    if record.payload["storageId"]:
+    lock_scopes(session, [*list_scope_ids(user), *list_former_org_ids(session, user)])
+    document = get_own_document(session, user, document_id)
+    if document.payload["storageId"]:
         return False
-    record.payload = {**record.payload, "storageId": storage_id}
-    save_records(session, [record])
+    document.payload = {**document.payload, "storageId": storage_id}
+    if isinstance(document, Record):
+        save_records(session, [document])
     return True
 
 

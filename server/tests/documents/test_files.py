@@ -197,3 +197,14 @@ def test_a_removed_members_pending_file_reaches_the_chart_once_accepted(
         quarantine.accept_item(session, session.get(User, UUID(admin.id)), held.id)
 
     assert download_file(client, admin, item["recordId"]).content == CONTENT
+
+
+def test_a_removed_member_finishes_the_upload_of_an_accepted_record(
+    client, factory, admin, member, patient_id
+):
+    document_id = factory.create_record(member, "document", patientId=patient_id, **PAYLOAD)
+    remove_member(client, admin, member)
+
+    upload_file(client, member, document_id)
+
+    assert download_file(client, admin, document_id).content == CONTENT
