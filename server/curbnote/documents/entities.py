@@ -1,13 +1,13 @@
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy.orm import Session
 
+from curbnote.database import run_after_commit
+from curbnote.documents.storage import delete_files
 from curbnote.schemas import Instant, Text
 from curbnote.sync.definition import EntityDefinition, ParentLink, PushedWrite, RecordPayload
 from curbnote.sync.models import Payload
-from sqlalchemy.orm import Session
-from curbnote.database import run_after_commit
-from curbnote.documents.storage import delete_files
 
 MAX_DOCUMENT_BYTES = 25 * 1024 * 1024
 

@@ -9,7 +9,13 @@ from curbnote.documents.storage import delete_files, open_file
 from curbnote.errors import ForbiddenError, InvalidInputError, NotFoundError
 from curbnote.sync.models import Payload, QuarantinedItem, Record
 from curbnote.sync.quarantine import find_quarantined
-from curbnote.sync.records import get_record_in_scope, list_former_org_ids, list_scope_ids, lock_scopes, save_records
+from curbnote.sync.records import (
+    get_record_in_scope,
+    list_former_org_ids,
+    list_scope_ids,
+    lock_scopes,
+    save_records,
+)
 from curbnote.users.models import User
 
 

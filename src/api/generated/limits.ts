@@ -211,6 +211,12 @@ export const LIMITS = {
     "zip": {
       "maxLength": 10
     },
+    "phone": {
+      "maxLength": 40
+    },
+    "payer": {
+      "maxLength": 100
+    },
     "lat": {
       "maximum": 90,
       "minimum": -90
@@ -218,6 +224,34 @@ export const LIMITS = {
     "lng": {
       "maximum": 180,
       "minimum": -180
+    }
+  },
+  "PatientDetails": {
+    "firstName": {
+      "maxLength": 100,
+      "minLength": 1
+    },
+    "lastName": {
+      "maxLength": 100,
+      "minLength": 1
+    },
+    "mrn": {
+      "maxLength": 40
+    },
+    "diagnosis": {
+      "maxLength": 300
+    },
+    "precautions": {
+      "maxLength": 500
+    },
+    "address": {
+      "maxLength": 300
+    },
+    "city": {
+      "maxLength": 100
+    },
+    "zip": {
+      "maxLength": 10
     },
     "phone": {
       "maxLength": 40

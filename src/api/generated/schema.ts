@@ -286,6 +286,43 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/imports/patients/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Preview Patient Import
+         * @description Stores nothing: the import sends the file again.
+         */
+        post: operations["preview_patient_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/patients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Import Patients */
+        post: operations["import_patients"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/invite": {
         parameters: {
             query?: never;
@@ -1003,6 +1040,57 @@ export interface components {
             /** Status */
             status: string;
         };
+        /** ImportColumn */
+        ImportColumn: {
+            /** Header */
+            header: string;
+            /** Field */
+            field: ("fullName" | "firstName" | "lastName" | "dob" | "mrn" | "diagnosis" | "precautions" | "address" | "unit" | "city" | "state" | "zip" | "phone" | "payer") | null;
+            /** Example */
+            example: string;
+        };
+        /**
+         * ImportPreview
+         * @description Rows are read only when no field is missing and the date order is settled.
+         */
+        ImportPreview: {
+            /** Columns */
+            columns: components["schemas"]["ImportColumn"][];
+            /**
+             * Missingfields
+             * @default []
+             */
+            missingFields: ("fullName" | "firstName" | "lastName" | "dob" | "mrn" | "diagnosis" | "precautions" | "address" | "unit" | "city" | "state" | "zip" | "phone" | "payer")[];
+            /** Ambiguousdate */
+            ambiguousDate: string | null;
+            /** Dateorder */
+            dateOrder: ("month_first" | "day_first") | null;
+            /**
+             * Newcount
+             * @default 0
+             */
+            newCount: number;
+            /**
+             * Firstpatients
+             * @default []
+             */
+            firstPatients: components["schemas"]["PatientDetails"][];
+            /**
+             * Problems
+             * @default []
+             */
+            problems: components["schemas"]["SkippedRow"][];
+            /**
+             * Duplicates
+             * @default []
+             */
+            duplicates: components["schemas"]["SkippedRow"][];
+        };
+        /** ImportResult */
+        ImportResult: {
+            /** Addedcount */
+            addedCount: number;
+        };
         /** InviteAccept */
         InviteAccept: {
             /** Code */
@@ -1388,26 +1476,6 @@ export interface components {
         };
         /** Patient */
         Patient: {
-            /**
-             * Id
-             * Format: uuid
-             */
-            id: string;
-            /**
-             * Updatedat
-             * Format: date-time
-             */
-            updatedAt: string;
-            /**
-             * Orgid
-             * @default null
-             */
-            orgId: string | null;
-            /**
-             * Ownerid
-             * Format: uuid
-             */
-            ownerId: string;
             /** Firstname */
             firstName: string;
             /** Lastname */
@@ -1448,6 +1516,36 @@ export interface components {
              */
             zip: string;
             /**
+             * Phone
+             * @default null
+             */
+            phone: string | null;
+            /**
+             * Payer
+             * @default null
+             */
+            payer: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * @default null
+             */
+            orgId: string | null;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /**
              * Lat
              * @default null
              */
@@ -1463,20 +1561,53 @@ export interface components {
              */
             pinPrecision: ("manual" | "house" | "street" | "zip" | "city" | "not_found") | null;
             /**
-             * Phone
-             * @default null
-             */
-            phone: string | null;
-            /**
-             * Payer
-             * @default null
-             */
-            payer: string | null;
-            /**
              * Deletedat
              * @default null
              */
             deletedAt: string | null;
+        };
+        /** PatientDetails */
+        PatientDetails: {
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            /** Mrn */
+            mrn: string | null;
+            /**
+             * Dob
+             * Format: date
+             */
+            dob: string;
+            /**
+             * Diagnosis
+             * @default
+             */
+            diagnosis: string;
+            /**
+             * Precautions
+             * @default
+             */
+            precautions: string;
+            /**
+             * Address
+             * @default
+             */
+            address: string;
+            /**
+             * City
+             * @default
+             */
+            city: string;
+            /**
+             * Zip
+             * @default
+             */
+            zip: string;
+            /** Phone */
+            phone: string | null;
+            /** Payer */
+            payer: string | null;
         };
         /** PlanOffer */
         PlanOffer: {
@@ -1788,6 +1919,22 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserProfile"];
+        };
+        /** SkippedRow */
+        SkippedRow: {
+            /** Rownumber */
+            rowNumber: number;
+            /** Name */
+            name: string;
+            /** Reason */
+            reason: ("missing" | "too_long" | "extra_cells" | "incomplete_name" | "rounded_number" | "date_unreadable" | "date_impossible" | "date_future" | "date_too_old" | "year_ambiguous" | "mrn_conflict") | ("duplicate_in_caseload" | "duplicate_in_file");
+            /** Field */
+            field: ("fullName" | "firstName" | "lastName" | "dob" | "mrn" | "diagnosis" | "precautions" | "address" | "unit" | "city" | "state" | "zip" | "phone" | "payer") | null;
+            /**
+             * Value
+             * @default
+             */
+            value: string;
         };
         /** Subscription */
         Subscription: {
@@ -2765,6 +2912,87 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_patient_import: {
+        parameters: {
+            query?: {
+                /** @description Each column's field, separated by commas; empty for a column to leave out. */
+                fields?: string | null;
+                dateOrder?: ("month_first" | "day_first") | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportPreview"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    import_patients: {
+        parameters: {
+            query?: {
+                isShared?: boolean;
+                /** @description Each column's field, separated by commas; empty for a column to leave out. */
+                fields?: string | null;
+                dateOrder?: ("month_first" | "day_first") | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportResult"];
                 };
             };
             /** @description Client Error */

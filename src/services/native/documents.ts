@@ -128,7 +128,8 @@ function downloadToPath(
     const { jobId, promise } = RNFS.downloadFile({
       fromUrl: url,
       toFile: path,
-      headers,
+      // Photos and PDFs are compressed already.
+      headers: { ...headers, 'Accept-Encoding': 'identity' },
       connectionTimeout: DOWNLOAD_TIMEOUT_MS,
       readTimeout: DOWNLOAD_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
