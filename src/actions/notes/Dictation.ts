@@ -13,6 +13,9 @@ import { commitSegments, saveSegments } from './transcriptActions';
 
 const LIMIT_CHECK_INTERVAL_MS = 1000;
 
+// A recorder that opens waits until the previous one has stored its last words.
+const microphoneMutex = new Mutex();
+
 export type PauseReason =
   | 'interrupted'
   | 'network_failed'
@@ -48,14 +51,13 @@ export class Dictation {
   readonly transcriptChanges = createEmitter();
   readonly levels = createEmitter<number>();
 
-  private readonly mutex = new Mutex();
   private state: DictationState = { status: 'starting' };
-  private utterances: readonly string[];
+  private utterances: readonly string[] = [];
   private readonly unsavedSegments = new Map<number, StoredSegment>();
   private speechSession: SpeechSession | null = null;
   private stopWatching: Unsubscribe = () => {};
   private isNetworkAllowed = false;
-  private previousMs: number;
+  private previousMs = 0;
   private resumedAtMs: number | null = null;
 
   /** `note` need not be stored yet. */
@@ -63,8 +65,7 @@ export class Dictation {
     private readonly session: SessionContext,
     private readonly note: NoteContent,
   ) {
-    this.utterances = note.transcript.split('\n').filter(Boolean);
-    this.previousMs = note.recordedSec * 1000;
+    this.showStoredNote(note);
   }
 
   readonly getState = (): DictationState => this.state;
@@ -78,7 +79,7 @@ export class Dictation {
 
   /** Starts or resumes. When it cannot, the state says why. */
   start(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+    return microphoneMutex.runExclusive(async () => {
       if (this.speechSession) {
         return;
       }
@@ -99,7 +100,7 @@ export class Dictation {
 
   /** Releases the microphone and moves the words into the note. False when they could not be saved. */
   pause(nextState: DictationState = { status: 'paused' }): Promise<boolean> {
-    return this.mutex.runExclusive(async () => {
+    return microphoneMutex.runExclusive(async () => {
       this.stopWatching();
       this.previousMs = this.getRecordedMs();
       this.resumedAtMs = null;
@@ -115,6 +116,12 @@ export class Dictation {
     return this.previousMs + Math.max(0, timeMs - (this.resumedAtMs ?? timeMs));
   }
 
+  private showStoredNote({ transcript, recordedSec }: NoteContent): void {
+    this.utterances = transcript.split('\n').filter(Boolean);
+    this.previousMs = Math.max(this.previousMs, recordedSec * 1000);
+    this.transcriptChanges.emit();
+  }
+
   private setState(state: DictationState): void {
     this.state = state;
     this.stateChanges.emit();
@@ -128,6 +135,7 @@ export class Dictation {
     if (!(await this.commitTranscript())) {
       return this.state;
     }
+    this.showStoredNote((await this.session.records.get('note', this.note.id)) ?? this.note);
     if (!(await speech.requestPermission())) {
       return { status: 'blocked', reason: 'permission_denied' };
     }

@@ -31,7 +31,7 @@ export interface DraftQueue extends SessionWorker {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-/** Drafts the notes that this phone recorded: at once, after each sync, and on a timer after a failure. */
+/** Drafts the notes that this phone recorded: at once, after each sync, and on a timer while any waits. */
 export function createDraftQueue(context: SessionContext): DraftQueue {
   const { api, database, records, services, sync } = context;
   const changes = createEmitter();
@@ -129,8 +129,8 @@ export function createDraftQueue(context: SessionContext): DraftQueue {
 
   const runJobs = createSerialTask(async () => {
     clearTimeout(retryTimer);
-    let hasFailure = false;
-    for (const job of isStopped ? [] : await listDraftJobs(database)) {
+    const jobs = isStopped ? [] : await listDraftJobs(database);
+    for (const job of jobs) {
       try {
         if (!isStopped) {
           await runJob(job);
@@ -139,11 +139,10 @@ export function createDraftQueue(context: SessionContext): DraftQueue {
       } catch (error) {
         reportError(error);
         failedNoteIds.add(job.noteId);
-        hasFailure = true;
       }
       changes.emit();
     }
-    if (hasFailure && !isStopped) {
+    if (jobs.length > 0 && !isStopped) {
       retryTimer = setTimeout(run, RETRY_DELAY_MS);
     }
   });
@@ -162,6 +161,7 @@ export function createDraftQueue(context: SessionContext): DraftQueue {
         sync.onSynced(run),
         database.subscribe([DRAFT_JOB_TABLE], run),
       ];
+      retryTimer = setTimeout(run, RETRY_DELAY_MS);
       recovery = recoverSegments(context).catch(reportError);
     },
     // A request in flight is abandoned: its job stays in the database.

@@ -135,6 +135,16 @@ export function buildNoteText(exported: ExportedNote): string {
   ].join('\n\n');
 }
 
+/** Names the patient on each page, where the renderer supports page margin boxes. */
+function buildFooterStyle({ patient }: ExportedNote): string {
+  const identifiers = [formatPatientName(patient), formatLongDate(patient.dob), patient.mrn];
+  const cssText = [...identifiers.filter(Boolean).join(' · ')]
+    .map(character => `\\${character.codePointAt(0)?.toString(16)} `)
+    .join('');
+  const font = 'font: 8.5pt sans-serif; color: #526270;';
+  return `@page { @bottom-left { content: "${cssText}"; ${font} } @bottom-right { content: counter(page) " / " counter(pages); ${font} } }`;
+}
+
 /** The file name has no patient identifier, since share targets show it in lists and notifications. */
 export function buildNotePdf(exported: ExportedNote): {
   fileName: string;
@@ -157,7 +167,7 @@ export function buildNotePdf(exported: ExportedNote): {
   const visitDate = formatDate(visit.arrivedAt ?? appointment.start, exported);
   return {
     fileName: LABELS.formatFileName(visitDate.replace(/\W+/g, '-')),
-    html: `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}</style></head><body><h1>${title}</h1><dl>${details.join(
+    html: `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}${buildFooterStyle(exported)}</style></head><body><h1>${title}</h1><dl>${details.join(
       '',
     )}</dl>${blocks.join('')}</body></html>`,
   };

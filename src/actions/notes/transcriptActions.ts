@@ -6,7 +6,8 @@ import {
   SEGMENT_TABLE,
   type StoredSegment,
 } from '../../database/dictationRepository';
-import { appendUtterances, type NoteContent } from '../../domain/notes/note';
+import type { NoteContent } from '../../domain/notes/note';
+import { appendUtterances } from '../../domain/notes/transcript';
 import type { SessionContext } from '../../session/types';
 import { buildUnsignedAddendum } from './addendumActions';
 
@@ -58,6 +59,7 @@ export function commitSegments(
       transaction.save('note', {
         ...note,
         status: 'recording',
+ draftedLength: note.status === 'draft' ? note.transcript.length : note.draftedLength,
         transcript: appendUtterances(note.transcript, utterances),
         recordedSec: segments[segments.length - 1].recordedSec,
       });

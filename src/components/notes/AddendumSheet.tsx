@@ -59,7 +59,6 @@ function AddendumForm({ noteId, addendum, onClose }: AddendumFormProps) {
         label={labels.field}
         help={labels.formatHelp(formatSigner(getSigner(user)))}
         multiline
-        numberOfLines={6}
         autoFocus={!addendum}
       />
       <Button

@@ -5,7 +5,7 @@ import type { SectionAutosave } from '../../actions/notes/sectionAutosave';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
 import type { NoteContent, Section } from '../../domain/notes/note';
-import type { TextSpan } from '../../domain/notes/redaction/tokens';
+import type { TextSpan } from '../../domain/notes/tokens';
 import type { Sentence } from '../../domain/notes/sentences';
 import {
   createStyles,
@@ -50,7 +50,6 @@ export default function EditableSection({
 }: EditableSectionProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [contentHeight, setContentHeight] = useState(0);
   const [selectedSentence, setSelectedSentence] = useState<Sentence | null>(
     null,
   );
@@ -105,12 +104,7 @@ export default function EditableSection({
               autosave.saveNow();
               onBlur();
             }}
-            onContentSizeChange={event =>
-              setContentHeight(event.nativeEvent.contentSize.height)
-            }
-            style={{
-              minHeight: Math.max(MIN_TOUCH_SIZE, text ? contentHeight : 0),
-            }}
+            style={styles.input}
           />
         ) : (
           <SentenceText
@@ -142,6 +136,7 @@ const useStyles = createStyles(colors => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  input: { minHeight: MIN_TOUCH_SIZE },
   outline: {
     position: 'absolute',
     inset: 0,

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { changeNote, loadOwnNote } from '../../actions/notes/noteActions';
 import { TEXT } from '../../constant/text';
 import type { VisitNote } from '../../database/noteRepository';
@@ -19,8 +19,8 @@ import {
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOpenedFromVisit } from '../../hooks/useIsOpenedFromVisit';
 import { useNoteSharing } from '../../hooks/useNoteSharing';
-import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useSectionAutosave } from '../../hooks/useSectionAutosave';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
@@ -44,15 +44,13 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
   const { visit, note: storedNote } = visitNote;
   const navigation = useAppNavigation();
   const session = useSession();
-  const isMotionReduced = useReduceMotion();
   const isOpenedFromVisit = useIsOpenedFromVisit();
   const autosave = useSectionAutosave(visit.id);
   const { copyNote } = useNoteSharing(visit.id, autosave.flush);
-  const scrollRef = useRef<ScrollView>(null);
-  const sectionOffsets = useRef(new Map<Section, number>());
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [noteToSign, setNoteToSign] = useState<NoteContent | null>(null);
   const [isSigningBlocked, setIsSigningBlocked] = useState(false);
+  const { scrollRef, sectionLayouts, scrollToSection } = useSectionScroll(editTarget?.section);
 
   const note = useMemo(
     () => storedNote ?? buildEmptyNote(visit),
@@ -68,11 +66,6 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
   async function finishTyping() {
     Keyboard.dismiss();
     await autosave.flush();
-  }
-
-  function scrollToSection(section: Section) {
-    const y = (sectionOffsets.current.get(section) ?? 0) - spacing.sm;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   const [applyChange] = useAsyncAction(
@@ -124,7 +117,7 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
         key={section}
         style={styles.section}
         onLayout={event =>
-          sectionOffsets.current.set(section, event.nativeEvent.layout.y)
+          sectionLayouts.set(section, event.nativeEvent.layout)
         }
       >
         <EditableSection

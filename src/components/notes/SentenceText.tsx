@@ -1,6 +1,6 @@
 import { Fragment, useMemo } from 'react';
 import { TEXT } from '../../constant/text';
-import type { TextSpan } from '../../domain/notes/redaction/tokens';
+import type { TextSpan } from '../../domain/notes/tokens';
 import { splitSentences, type Sentence } from '../../domain/notes/sentences';
 import AppText from '../AppText';
 import Highlight from './Highlight';

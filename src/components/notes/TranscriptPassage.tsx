@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TEXT } from '../../constant/text';
-import type { TextSpan } from '../../domain/notes/redaction/tokens';
+import type { TextSpan } from '../../domain/notes/tokens';
 import { createStyles, radius, spacing } from '../../utils/theme';
 import AppText from '../AppText';
 import LinkButton from '../LinkButton';

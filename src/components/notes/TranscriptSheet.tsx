@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TEXT } from '../../constant/text';
 import type { NoteContent } from '../../domain/notes/note';
-import type { TextSpan } from '../../domain/notes/redaction/tokens';
+import type { TextSpan } from '../../domain/notes/tokens';
 import { formatTimer } from '../../utils/format';
 import BottomSheet from '../BottomSheet';
 import TranscriptPassage from './TranscriptPassage';

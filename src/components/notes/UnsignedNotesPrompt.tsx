@@ -59,7 +59,7 @@ export default function UnsignedNotesPrompt() {
         key={note.visitId}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={`${date}, ${formatTime(note.start)}`}
+        subtitle={`${date}, ${formatTime(note.start).replace(' ', '\u00a0')}`}
         trailing={
           note.status === 'signed' ? (
             <Badge label={TEXT.notes.addendum.title} tone="warning" />

@@ -1,5 +1,5 @@
 import type { NoteContent, Section } from '../../domain/notes/note';
-import type { TextSpan } from '../../domain/notes/redaction/tokens';
+import type { TextSpan } from '../../domain/notes/tokens';
 
 /** Saves the typing so far, then applies `change` to the stored note. */
 export type ChangeNote = (change: (note: NoteContent) => NoteContent) => void;

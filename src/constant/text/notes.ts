@@ -92,7 +92,7 @@ export const notes = {
   },
   paused: {
     title: 'Dictation paused',
-    message: 'What you said is saved, but isn’t in the note yet.',
+    message: 'It’s saved, but not in the note yet.',
     resume: 'Resume',
     writeDraft: 'Write the draft',
   },

@@ -48,9 +48,9 @@ export const recorder = {
         'Curbnote needs the microphone and speech recognition to write down what you say. You can also type this note.',
     },
     consent_required: {
-      title: 'Send audio to transcribe it?',
+      title: 'Transcribe online?',
       message:
-        'This phone can’t transcribe on its own right now. Dictating would send what you say, names included, to its speech service (Apple, Google or the phone’s maker).',
+        'Your voice, names included, would go to Apple, Google or the phone’s maker, because this phone can’t transcribe on its own right now.',
     },
     unavailable: {
       title: 'Dictation is off on this phone',

@@ -4,7 +4,7 @@ import {
   type ReviewFlag,
   type Section,
 } from './note';
-import type { TextSpan } from './redaction/tokens';
+import type { TextSpan } from './tokens';
 import { findSource, findSpan, splitSentences } from './sentences';
 import { computeSimilarity } from './similarity';
 

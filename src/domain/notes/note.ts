@@ -55,21 +55,13 @@ export function hasSectionText(note: SectionTexts): boolean {
 }
 
 export function getUndraftedTranscript(note: NoteContent): string {
-  return note.transcript.slice(note.draftedLength).trim();
+  return note.status === 'draft' ? '' : note.transcript.slice(note.draftedLength).trim();
 }
 
 /** Text that does not end a sentence gets a line break, so that it does not run into `addition`. */
 export function appendText(text: string, addition: string): string {
   const separator = /[.!?]\s*$/.test(text) ? ' ' : '\n';
   return [text.trimEnd(), addition.trim()].filter(Boolean).join(separator);
-}
-
-/** One utterance a line: the drafter reads a line break as the end of a statement. */
-export function appendUtterances(
-  transcript: string,
-  utterances: string[],
-): string {
-  return [transcript, ...utterances].filter(Boolean).join('\n');
 }
 
 /**

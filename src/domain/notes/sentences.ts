@@ -1,5 +1,5 @@
 import { appendText, type NoteContent, type Section } from './note';
-import type { TextSpan } from './redaction/tokens';
+import type { TextSpan } from './tokens';
 import { computeSimilarity } from './similarity';
 
 const SENTENCE_BREAK = /[.!?]+["”’)]*[^\S\n]+\s*|\n\s*/g;

@@ -1,7 +1,7 @@
 import type { Patient } from '../../records';
 import { findNames } from './names';
 import { findDatesOfBirth, findMrns } from './numbers';
-import { tokenizeText, type TextSpan } from './tokens';
+import { tokenizeText, type TextSpan } from '../tokens';
 
 const PLACEHOLDER = /\[(?:NAME|DOB|MRN)_\d+\]/g;
 

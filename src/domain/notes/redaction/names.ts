@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Patient } from '../../records';
-import { CLINICAL_WORDS, VALUE_WORDS } from './clinicalWords';
-import { tokenizeText, type TextSpan, type Token } from './tokens';
+import { CLINICAL_WORDS, VALUE_WORDS } from '../clinicalWords';
+import { tokenizeText, type TextSpan, type Token } from '../tokens';
 
 const TITLES = new Set('mr mrs ms mx miss mister missus'.split(' '));
 

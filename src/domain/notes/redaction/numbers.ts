@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { DIGITS_BY_NUMBER_WORD } from '../numberWords';
-import { UNIT_WORDS } from './clinicalWords';
-import { tokenizeText, type TextSpan, type Token } from './tokens';
+import { UNIT_WORDS } from '../clinicalWords';
+import { tokenizeText, type TextSpan, type Token } from '../tokens';
 
 const DOB_CUE =
   /\b(born|birth|birthday|birthdate|dob|d o b)( is| was| on| the| of)*$/;

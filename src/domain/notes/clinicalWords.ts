@@ -1,4 +1,4 @@
-import { DIGITS_BY_NUMBER_WORD } from '../numberWords';
+import { DIGITS_BY_NUMBER_WORD } from './numberWords';
 
 export const UNIT_WORDS: ReadonlySet<string> = new Set(
   `feet foot ft inch inches yards meters cm mm centimeters millimeters degree degrees percent
