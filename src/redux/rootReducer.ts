@@ -1,9 +1,10 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { subscriptionSlice } from '../actions/account/subscriptionSlice';
 import { authSlice, signedOut } from '../actions/auth/authSlice';
 import { settingsSlice } from '../actions/settings/settingsSlice';
 import { syncSlice } from '../actions/sync/syncSlice';
 
-const combinedReducer = combineSlices(authSlice, settingsSlice, syncSlice);
+const combinedReducer = combineSlices(authSlice, settingsSlice, subscriptionSlice, syncSlice);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 

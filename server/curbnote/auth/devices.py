@@ -8,7 +8,9 @@ from curbnote.audit.events import Event, record_events
 from curbnote.auth.models import DeviceSession
 from curbnote.auth.schemas import Device
 from curbnote.auth.tokens import TOKEN_LIFETIMES, SignedInDevice
+from curbnote.database import run_after_commit
 from curbnote.errors import NotFoundError
+from curbnote.realtime.signals import disconnect_user
 from curbnote.users.models import User
 
 MAX_LISTED_DEVICE_COUNT = 100
@@ -43,3 +45,4 @@ def revoke_device(session: Session, user: User, device_id: UUID) -> None:
     if device_session.revoked_at is None:
         device_session.revoked_at = clock.get_current_time()
         record_events(session, user.id, [Event(user.org_id, "device_revoked", "user", user.id)])
+        run_after_commit(session, lambda: disconnect_user(user.id))

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from starlette.datastructures import URL
 
 from curbnote import clock
+from curbnote.organizations.members import lock_user
 from curbnote.subscriptions.models import PlanGrant
 from curbnote.subscriptions.schemas import Plan, PlanOffer, Subscription, SubscriptionStatus
 from curbnote.subscriptions.settings import get_subscription_settings
@@ -57,7 +58,7 @@ def get_subscription(session: Session, user: User) -> Subscription:
 
 def grant_plan(session: Session, user: User, plan: Plan) -> datetime:
     """Add one period after any trial or paid time that remains, and return its end."""
-    session.refresh(user, with_for_update={"key_share": True})
+    lock_user(session, user)
     grant = session.get(PlanGrant, user.id)
     starts_at = max(clock.get_current_time(), user.created_at + TRIAL_DURATION)
     if grant:

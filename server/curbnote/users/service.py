@@ -23,8 +23,6 @@ def create_user(session: Session, *, email: str) -> User:
 
 
 def update_user(session: Session, user: User, update: UserUpdate) -> None:
-    # The lock keeps a concurrent removal or role change from being published over.
-    session.refresh(user, with_for_update={"key_share": True})
     changes = update.model_dump(exclude_none=True, by_alias=False)
     for name, value in changes.items():
         setattr(user, name, value)

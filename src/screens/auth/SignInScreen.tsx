@@ -12,6 +12,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../utils/theme';
 import { EMAIL_FIELD_PROPS, emailSchema } from './signInForm';
 import SignInIllustration from './SignInIllustration';
+import { useRevocationCheck } from './useRevocationCheck';
 import { useSendCode } from './useSendCode';
 
 const resolver = zodResolver(z.object({ email: emailSchema }));
@@ -57,6 +58,7 @@ export default function SignInScreen() {
   const [sendCode, isSending] = useSendCode(message =>
     setError('email', { message }),
   );
+  useRevocationCheck(notice?.reason === 'expired');
   const submitForm = handleSubmit(values => sendCode(values));
   return (
     <HeroLayout hero={<Hero hasNotice={!!notice} />}>

@@ -1,5 +1,5 @@
 import { updateProfile } from '../../actions/account/profileActions';
-import { endSession } from '../../actions/auth/sessionActions';
+import { signOut } from '../../actions/auth/sessionActions';
 import {
   ActionBar,
   Button,
@@ -38,7 +38,7 @@ export default function AboutYouScreen() {
       }
     }),
   );
-  const [returnToSignIn] = useAsyncAction(() => dispatch(endSession()));
+  const [returnToSignIn] = useAsyncAction(() => dispatch(signOut()));
   return (
     <ScreenLayout>
       <OnboardingHeader step={1} onBack={returnToSignIn} />
