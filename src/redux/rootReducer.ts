@@ -4,7 +4,12 @@ import { authSlice, signedOut } from '../actions/auth/authSlice';
 import { settingsSlice } from '../actions/settings/settingsSlice';
 import { syncSlice } from '../actions/sync/syncSlice';
 
-const combinedReducer = combineSlices(authSlice, settingsSlice, subscriptionSlice, syncSlice);
+const combinedReducer = combineSlices(
+  authSlice,
+  settingsSlice,
+  subscriptionSlice,
+  syncSlice,
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 

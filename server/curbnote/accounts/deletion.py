@@ -38,7 +38,9 @@ def list_member_records(session: Session, user: User) -> list[Record]:
     """The user's entries in the member lists of present and past organizations."""
     org_ids = session.scalars(select(Organization.id))
     member_ids = [derive_member_id(org_id, user.id) for org_id in org_ids]
-    query = select(Record).where(Record.entity == "member", Record.id == any_(literal(member_ids, ARRAY(Uuid))))
+    query = select(Record).where(
+        Record.entity == "member", Record.id == any_(literal(member_ids, ARRAY(Uuid)))
+    )
     return list(session.scalars(query))
 
 

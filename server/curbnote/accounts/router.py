@@ -1,7 +1,6 @@
-from collections.abc import Iterator
 from datetime import timedelta
 from tempfile import TemporaryFile
-from typing import IO, Annotated
+from typing import Annotated
 
 from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
@@ -14,19 +13,12 @@ from curbnote.auth.codes import consume_code
 from curbnote.auth.dependencies import CurrentDevice, CurrentUser
 from curbnote.auth.tokens import authenticate_device, create_token
 from curbnote.database import DatabaseSession
+from curbnote.documents.router import read_chunks
 from curbnote.rate_limits.service import enforce_rate_limit
 
 HOURLY_EXPORT_LIMIT = 10
-CHUNK_BYTES = 256 * 1024
 
 router = APIRouter(tags=["accounts"])
-
-
-def stream_file(file: IO[bytes]) -> Iterator[bytes]:
-    with file:
-        file.seek(0)
-        while chunk := file.read(CHUNK_BYTES):
-            yield chunk
 
 
 @router.post("/me/export")
@@ -45,14 +37,15 @@ def download_export(
 ) -> StreamingResponse:
     user = authenticate_device(session, token, "export").user
     enforce_rate_limit(f"export:{user.id}", limit=HOURLY_EXPORT_LIMIT, window=timedelta(hours=1))
-    file = TemporaryFile()  # noqa: SIM115 (stream_file closes it)
+    file = TemporaryFile()  # noqa: SIM115 (read_chunks closes it)
     write_export(session, user, file)
+    file.seek(0)
     record_events(session, user.id, [Event(user.org_id, "account_exported", "user", user.id)])
     headers = {
         "Content-Disposition": 'attachment; filename="curbnote-export.zip"',
         "Cache-Control": "no-store",
     }
-    return StreamingResponse(stream_file(file), media_type="application/zip", headers=headers)
+    return StreamingResponse(read_chunks(file), media_type="application/zip", headers=headers)
 
 
 @router.get("/me/deletion")

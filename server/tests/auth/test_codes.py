@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from curbnote import clock
 from curbnote.auth.models import SignInCode
 from curbnote.database import open_transaction
+from tests.account_support import advance_clock, list_audit_actions, sign_in
 from tests.factory import build_email
 
 
@@ -49,8 +49,7 @@ def test_code_works_once(client, mailbox, email):
 
 
 def test_code_expires_after_ten_minutes(client, mailbox, email, monkeypatch):
-    later = clock.get_current_time() + timedelta(minutes=10)
-    monkeypatch.setattr(clock, "get_current_time", lambda: later)
+    advance_clock(monkeypatch, timedelta(minutes=10))
 
     assert (
         verify_code(client, email, mailbox.get_latest_code(email)).json()["code"] == "code_expired"
@@ -83,3 +82,29 @@ def test_invalid_address_names_the_field(client):
     response = client.post("/auth/code", json={"email": "dana@"})
 
     assert response.json()["fields"] == [{"field": "email", "code": "value_error"}]
+
+
+@pytest.mark.parametrize("is_code_requested", [True, False])
+def test_verify_fails_alike_for_known_and_unknown_addresses(client, factory, is_code_requested):
+    def collect_replies(address):
+        if is_code_requested:
+            client.post("/auth/code", json={"email": address})
+        responses = [verify_code(client, address, "0") for _ in range(6)]
+        return [(response.status_code, response.content) for response in responses]
+
+    assert collect_replies(factory.create_account().email) == collect_replies(build_email())
+
+
+def test_new_code_replaces_the_previous_one(client, mailbox, email):
+    previous_code = mailbox.get_latest_code(email)
+    client.post("/auth/code", json={"email": email})
+
+    assert verify_code(client, email, previous_code).json()["code"] == "code_invalid"
+
+
+def test_sign_in_is_audited(client, mailbox, factory):
+    account = factory.create_account()
+
+    sign_in(client, mailbox, account.email)
+
+    assert list_audit_actions(account) == ["signed_in"]

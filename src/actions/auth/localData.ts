@@ -20,7 +20,12 @@ export interface UnsyncedWork {
   hasActiveVisit: boolean;
 }
 
-export const UNSYNCED_WORK_TABLES = ['outbox', 'unsent_messages', 'document_files', 'visits'];
+export const UNSYNCED_WORK_TABLES = [
+  'outbox',
+  'unsent_messages',
+  'document_files',
+  'visits',
+];
 
 export async function getUnsyncedWork(
   database: Database,

@@ -68,7 +68,9 @@ function startSession(token: string, user: User): AppThunk {
       getToken: () => runtime.token,
     });
     runtime.token = token;
-    dispatch(signedIn({ ...user, ...getState().settings.pendingProfileChanges }));
+    dispatch(
+      signedIn({ ...user, ...getState().settings.pendingProfileChanges }),
+    );
     runtime.session.start();
   };
 }

@@ -10,7 +10,11 @@ import BrandCover from './BrandCover';
 
 const text = TEXT.security.lock;
 
-export default function LockScreen({ onUnlock }: { onUnlock(): Promise<void> }) {
+export default function LockScreen({
+  onUnlock,
+}: {
+  onUnlock(): Promise<void>;
+}) {
   const { appState } = useServices();
   const [unlock, isUnlocking] = useAsyncAction(onUnlock);
   const showPrompt = useEffectEvent(() => unlock());

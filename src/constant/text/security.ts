@@ -65,7 +65,8 @@ export const security = {
     message:
       'Your browser downloads one ZIP file with your patients, visits, notes, trips and documents. It holds patient information, so keep it somewhere safe.',
     confirm: 'Download export',
-    formatUnsynced: (work: string) => `Not in the export until synced: ${work}.`,
+    formatUnsynced: (work: string) =>
+      `Not in the export until synced: ${work}.`,
   },
   deletion: {
     title: 'Delete account',

@@ -8,7 +8,10 @@ function sanitizeException({
 }: Sentry.Exception): Sentry.Exception {
   return {
     type: type?.match(/^[\w.]*(Error|Exception)$/)?.[0] ?? 'Error',
-    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+    mechanism: mechanism && {
+      type: mechanism.type,
+      handled: mechanism.handled,
+    },
     stacktrace: {
       frames: stacktrace?.frames
         // A line of a multi-line message can parse as a frame, but one without a line number.

@@ -26,7 +26,8 @@ export function useSubscription() {
 export function useRestore() {
   const dispatch = useAppDispatch();
   return useAsyncAction(async () => {
-    const isActive = (await dispatch(restoreSubscription())).status === 'active';
+    const isActive =
+      (await dispatch(restoreSubscription())).status === 'active';
     showToast({
       message: TEXT.subscription[isActive ? 'restored' : 'nothingToRestore'],
       isError: !isActive,
