@@ -18,7 +18,12 @@ function buildCheck(status, hours) {
 test.each([
   ['an active status 72 hours old', buildCheck('active', 500), 572, 'active'],
   ['an older active status', buildCheck('active', 500), 572.01, 'unverified'],
-  ['a trial status that outlasts the trial', buildCheck('trial', 160), 200, 'trial'],
+  [
+    'a trial status that outlasts the trial',
+    buildCheck('trial', 160),
+    200,
+    'trial',
+  ],
   ['an old status during the trial', buildCheck('trial', 0), 167, 'trial'],
   ['an old status after the trial', buildCheck('trial', 0), 168, 'unverified'],
   ['no status during the trial', null, 1, 'trial'],
@@ -33,7 +38,9 @@ test('an expired status blocks new work whatever the clock says', () => {
     fc.property(fc.integer({ min: -10_000, max: 10_000 }), hours => {
       const check = buildCheck('expired', 200);
 
-      expect(canStartNewWork(getAccess(user, check, getTimeAt(hours)))).toBe(false);
+      expect(canStartNewWork(getAccess(user, check, getTimeAt(hours)))).toBe(
+        false,
+      );
     }),
     { seed: 1 },
   );

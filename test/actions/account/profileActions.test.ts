@@ -11,7 +11,9 @@ async function createAccountDevice() {
   const serverUser = buildUser();
   const server = new InMemoryServer();
   server.setHandler('get', '/me', () => serverUser);
-  server.setHandler('patch', '/me', ({ body }) => Object.assign(serverUser, body));
+  server.setHandler('patch', '/me', ({ body }) =>
+    Object.assign(serverUser, body),
+  );
   const device = await createDevice({ server, user: { ...serverUser } });
   return { device, server, serverUser };
 }
@@ -34,7 +36,9 @@ test('a setting changed offline reaches the server on reconnect', async () => {
 
   device.fakes.environment.isAirplaneMode.set(false);
 
-  expect(await waitUntil('units=km', () => serverUser.units === 'km')).toBe(true);
+  expect(await waitUntil('units=km', () => serverUser.units === 'km')).toBe(
+    true,
+  );
 });
 
 test("the server's billingEnabled replaces an earlier choice on this phone", async () => {

@@ -43,7 +43,9 @@ async function receiveUnauthorized(device, code) {
 async function countStoredPatients(device, user) {
   const connection = await device.fakes.sqlite.open(getDatabaseName(user.id));
   const tables = await connection.query('SELECT name FROM sqlite_master');
-  const rows = tables.length ? await connection.query('SELECT id FROM patients') : [];
+  const rows = tables.length
+    ? await connection.query('SELECT id FROM patients')
+    : [];
   await connection.close();
   return rows.length;
 }
@@ -97,7 +99,9 @@ describe.each(['token_expired', 'token_invalid'])('a 401 with %s', code => {
     await receiveUnauthorized(device, code);
     await signIn(device, user);
 
-    expect(await device.session.database.query('SELECT id FROM outbox')).toHaveLength(1);
+    expect(
+      await device.session.database.query('SELECT id FROM outbox'),
+    ).toHaveLength(1);
   });
 });
 
@@ -192,17 +196,23 @@ test("a second user neither sees, sends nor erases the first user's work", async
 
   await signIn(device, buildUser());
   await device.session.sync.syncNow();
-  const patients = await device.session.database.query('SELECT id FROM patients');
+  const patients = await device.session.database.query(
+    'SELECT id FROM patients',
+  );
   await device.dispatch(signOut());
 
   expect(patients).toEqual([]);
-  expect(device.server.requests.map(({ path }) => path)).not.toContain('/sync/push');
+  expect(device.server.requests.map(({ path }) => path)).not.toContain(
+    '/sync/push',
+  );
   expect(await countStoredPatients(device, firstUser)).toBe(1);
 });
 
 test('a renewed token replaces the one in the keychain', async () => {
   const device = await createDevice();
-  device.server.setHandler('post', '/me/session/renew', () => ({ token: 'renewed' }));
+  device.server.setHandler('post', '/me/session/renew', () => ({
+    token: 'renewed',
+  }));
 
   await device.dispatch(renewToken());
 

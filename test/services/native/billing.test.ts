@@ -45,5 +45,7 @@ test('getStatus rejects offline', async () => {
   const { billing, fakes } = await createBilling(null);
   fakes.environment.isAirplaneMode.set(true);
 
-  await expect(billing.getStatus()).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(billing.getStatus()).rejects.toMatchObject({
+    code: 'unreachable',
+  });
 });

@@ -6,7 +6,9 @@ const nativeModule = {
 };
 NativeModules.ReactNativeBiometrics = nativeModule;
 
-const { createNativeBiometricsService } = require('../../../src/services/native/biometrics');
+const {
+  createNativeBiometricsService,
+} = require('../../../src/services/native/biometrics');
 
 const biometrics = createNativeBiometricsService();
 const prompt = { title: 'Unlock', subtitle: 'Private records' };
@@ -14,7 +16,10 @@ const prompt = { title: 'Unlock', subtitle: 'Private records' };
 test.each([true, false])(
   'hasPasscode is %s from isDeviceSecure on a phone without biometrics',
   async isDeviceSecure => {
-    nativeModule.isSensorAvailable.mockResolvedValue({ available: false, isDeviceSecure });
+    nativeModule.isSensorAvailable.mockResolvedValue({
+      available: false,
+      isDeviceSecure,
+    });
 
     expect(await biometrics.hasPasscode()).toBe(isDeviceSecure);
   },
@@ -32,7 +37,9 @@ test('authenticate offers the passcode as a fallback', async () => {
 
 test('a cancelled prompt resolves to false', async () => {
   jest.spyOn(console, 'error').mockImplementation();
-  nativeModule.authenticateWithOptions.mockRejectedValue({ code: 'USER_CANCEL' });
+  nativeModule.authenticateWithOptions.mockRejectedValue({
+    code: 'USER_CANCEL',
+  });
 
   expect(await biometrics.authenticate(prompt)).toBe(false);
 });

@@ -25,7 +25,9 @@ NativeModules.RNSentry = nativeModule;
 global.__DEV__ = false;
 
 const Sentry = require('@sentry/react-native');
-const { createNativeCrashReporter } = require('../../../src/services/native/crashReporter');
+const {
+  createNativeCrashReporter,
+} = require('../../../src/services/native/crashReporter');
 
 async function captureEnvelopes(reportError) {
   nativeModule.captureEnvelope.mockClear();
