@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, exists, literal, select, update
+from sqlalchemy import delete, exists, select, union, update
 from sqlalchemy.orm import Session
 
 from curbnote import clock
@@ -17,8 +17,8 @@ from curbnote.organizations.members import derive_member_id, lock_user
 from curbnote.organizations.models import Organization
 from curbnote.organizations.service import has_colleagues, leave_organization, lock_organization
 from curbnote.realtime.signals import disconnect_user
-from curbnote.sync.models import Record, Scope
-from curbnote.sync.records import lock_scopes, save_records
+from curbnote.sync.models import QuarantinedItem, Record, Scope
+from curbnote.sync.records import list_former_org_ids, lock_scopes, save_records
 from curbnote.users.models import User
 
 
@@ -36,11 +36,9 @@ def get_organization_outcome(session: Session, user: User) -> OrganizationOutcom
 
 def list_member_records(session: Session, user: User) -> list[Record]:
     """The user's entries in the member lists of present and past organizations."""
-    org_ids = session.scalars(select(Organization.id))
+    org_ids = filter(None, [user.org_id, *list_former_org_ids(session, user)])
     member_ids = [derive_member_id(org_id, user.id) for org_id in org_ids]
-    query = select(Record).where(
-        Record.entity == "member", Record.id == any_(literal(member_ids, ARRAY(Uuid)))
-    )
+    query = select(Record).where(Record.entity == "member", Record.id.in_(member_ids))
     return list(session.scalars(query))
 
 
@@ -53,9 +51,13 @@ def remove_member_emails(session: Session, member_records: list[Record]) -> None
 
 
 def delete_scopes(session: Session, scope_ids: list[UUID]) -> None:
-    storage_id = Record.payload["storageId"].as_string()
-    query = select(storage_id).where(Record.scope_id.in_(scope_ids), storage_id.is_not(None))
-    if storage_ids := list(session.scalars(query)):
+    query = union(
+        select(Record.payload["storageId"].astext).where(Record.scope_id.in_(scope_ids)),
+        select(QuarantinedItem.payload["storageId"].astext).where(
+            QuarantinedItem.org_id.in_(scope_ids)
+        ),
+    )
+    if storage_ids := list(filter(None, session.scalars(query))):
         run_after_commit(session, lambda: delete_account_files.delay(storage_ids))
     session.execute(delete(Scope).where(Scope.id.in_(scope_ids)))
 

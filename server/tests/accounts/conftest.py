@@ -1,4 +1,8 @@
+import os
+
 import pytest
+
+os.environ.setdefault("STORAGE_URL", "memory://curbnote")
 
 CONTENT = b"%PDF-1.7 wound care protocol"
 

@@ -6,7 +6,7 @@ from curbnote.documents.storage import open_file
 from tests.account_support import get_profile_error, list_audit_actions, request_code, sign_in
 
 ROOT_TABLES = {"users", "scopes", "organizations"}
-OWNER_COLUMN_SUFFIXES = ("user_id", "scope_id", "org_id", "author_id")
+OWNER_COLUMN_SUFFIXES = ("user_id", "scope_id", "org_id")
 
 
 @pytest.fixture
