@@ -42,7 +42,7 @@ test('the lock hides the app and keeps what was typed', async ({
   account,
 }) => {
   const page = await openGuardedPhone(openPhone, account);
-  await openSettingsRow(page, 'DW');
+  await openSettingsRow(page, 'Dana Whitfield');
   await fillField(page, 'Credentials', 'DPT');
 
   await leaveApp(page, 5 * MINUTE_MS);

@@ -62,7 +62,7 @@ test('settings changed offline survive a relaunch and reach a second phone', asy
 
 test('credentials appear after the name', async ({ openPhone, account }) => {
   const page = await openPhone(account);
-  await openSettingsRow(page, 'DW');
+  await openSettingsRow(page, 'Dana Whitfield');
 
   await fillField(page, 'Credentials', ' PT, DPT ');
   await tapButton(page, 'Save profile');

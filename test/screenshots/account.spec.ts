@@ -56,7 +56,7 @@ test('settings', async ({ openPhone, account }) => {
   await findText(page, 'Curbnote 1.0').scrollIntoViewIfNeeded();
   await captureScreen(page, 'account-settings-end');
   for (const [row, name, dismissLabel] of [
-    ['DW', 'profile', 'Back'],
+    ['Dana Whitfield', 'profile', 'Back'],
     ['Organization', 'organization-choice', 'Close'],
     ['Navigation app', 'navigation-app', 'Close'],
     ['App lock', 'lock-timeout', 'Close'],

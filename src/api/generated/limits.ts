@@ -39,6 +39,11 @@ export const LIMITS = {
       "minimum": -180
     }
   },
+  "DeletionRequest": {
+    "code": {
+      "maxLength": 32
+    }
+  },
   "Document": {
     "fileName": {
       "maxLength": 255,

@@ -16,6 +16,7 @@ const nativeModule = {
     breadcrumbs: [{ message: PATIENT_TEXT }],
   }),
   addBreadcrumb: jest.fn(),
+  disableNativeFramesTracking() {},
   setContext() {},
   setExtra() {},
   setTag() {},
