@@ -19,13 +19,14 @@ body {
   display: flex;
   height: 100vh;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 #phone {
   display: flex;
   flex: 1;
   min-width: 0;
-  overflow: hidden;
+  min-height: 0;
+  overflow: clip;
 }
 /* A multiline input grows with its text on a phone. */
 #phone textarea {

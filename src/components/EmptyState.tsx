@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { spacing, TONES, type Tone } from '../utils/theme';
 import AppText from './AppText';
 import Circle from './Circle';
@@ -22,14 +23,15 @@ export default function EmptyState({
   children,
 }: EmptyStateProps) {
   const { color, tint } = TONES[tone];
+  const scale = useIsShortScreen() ? 0.6 : 1;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Circle size={128} color={tint}>
-        <Circle size={80} color="surface">
-          <Icon source={icon} color={color} size={36} />
+      <Circle size={128 * scale} color={tint}>
+        <Circle size={80 * scale} color="surface">
+          <Icon source={icon} color={color} size={36 * scale} />
         </Circle>
       </Circle>
       <AppText role="heading" variant="title" isCentered style={styles.title}>
@@ -49,7 +51,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
   },
   title: { marginTop: spacing.lg },
   message: { maxWidth: 300, marginBottom: spacing.sm },

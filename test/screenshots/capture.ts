@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { setPhoneSize } from '../e2e/support/fixtures';
 
 const ANIMATION_MS = 350;
 const TALL_PHONE = { width: 390, height: 844 };
@@ -8,7 +9,7 @@ const SHORT_PHONE = { width: 320, height: 568 };
 export async function captureScreen(page, name) {
   await setTimeout(ANIMATION_MS);
   for (const size of [SHORT_PHONE, TALL_PHONE]) {
-    await page.setViewportSize(size);
+    await setPhoneSize(page, size);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await setTimeout(100);

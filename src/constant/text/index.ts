@@ -1,3 +1,4 @@
+import { audit } from './audit';
 import { common } from './common';
 import { auth } from './auth';
 import { billing } from './billing';
@@ -20,6 +21,7 @@ import { visit } from './visit';
 /** Everything that users read, by feature. */
 export const TEXT = {
   common,
+  audit,
   auth,
   billing,
   documents,

@@ -7,6 +7,20 @@ export { expect };
 const TALL_PHONE_INSETS = { top: 47, bottom: 34 };
 const SHORT_PHONE_INSETS = { top: 20, bottom: 0 };
 
+const devToolsByPage = new WeakMap();
+
+/** Resizes the phone, with the status bar and home bar that a phone of that height has. */
+export async function setPhoneSize(page, size) {
+  if (!devToolsByPage.has(page)) {
+    devToolsByPage.set(page, await page.context().newCDPSession(page));
+  }
+  const insets = size.height > 700 ? TALL_PHONE_INSETS : SHORT_PHONE_INSETS;
+  await devToolsByPage
+    .get(page)
+    .send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(size);
+}
+
 function storeSignIn({ token, user }) {
   if (!localStorage.getItem('isSeeded')) {
     localStorage.setItem('isSeeded', 'true');
@@ -48,10 +62,7 @@ export const test = baseTest.extend({
           errors.push(message.text()),
       );
       page.on('console', appendToSqlLog);
-      const devTools = await context.newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-        insets: viewport.height > 700 ? TALL_PHONE_INSETS : SHORT_PHONE_INSETS,
-      });
+      await setPhoneSize(page, viewport);
       if (account) {
         await page.addInitScript(storeSignIn, {
           token: account.token,
