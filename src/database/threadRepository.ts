@@ -139,14 +139,14 @@ export function deleteUnsentThread(
 }
 
 /** Deletes what this phone alone held for the threads of a purged organization. */
-export function deleteOrphanedThreadData(database: Database): Promise<void> {
+export function deleteUnsentThreadData(
+  database: Database,
+  orgId: string,
+): Promise<void> {
   const isOrphaned = `thread_id NOT IN (SELECT id FROM ${ALL_THREADS_SQL})`;
   return database.write(
     [
-      [
-        'DELETE FROM unsent_threads WHERE org_id NOT IN (SELECT org_id FROM members)',
-        [],
-      ],
+      ['DELETE FROM unsent_threads WHERE org_id = ?', [orgId]],
       [`DELETE FROM unsent_messages WHERE ${isOrphaned}`, []],
       [`DELETE FROM message_drafts WHERE ${isOrphaned}`, []],
     ],

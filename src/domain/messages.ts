@@ -30,7 +30,9 @@ export function deriveDirectThreadId(
   return v5(`thread:${[...memberIds].sort().join(',')}`, orgId);
 }
 
-export function isDirectThread(thread: Thread): boolean {
+export function isDirectThread(
+  thread: Pick<Thread, 'memberIds' | 'title'>,
+): boolean {
   return thread.memberIds.length === 2 && thread.title === '';
 }
 

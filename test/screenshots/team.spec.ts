@@ -86,7 +86,7 @@ test('messages', async ({ openPhone, server }) => {
   await page.getByRole('checkbox', { name: 'Priya' }).click();
   await fillField(page, 'Group name', 'Delgado care team');
   await captureScreen(page, 'messages-new');
-  await tapButton(page, 'Start conversation');
+  await tapButton(page, 'Start conversation with 2');
   await captureScreen(page, 'messages-thread-empty');
   await page.route('**/threads', route =>
     route.fulfill({ status: 422, json: { code: 'members_invalid' } }),

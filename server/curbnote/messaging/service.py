@@ -13,9 +13,9 @@ from curbnote.messaging.entities import Message, Thread
 from curbnote.messaging.schemas import MessageSend, ThreadCreate, VersionedMessage, VersionedThread
 from curbnote.organizations.members import derive_member_id
 from curbnote.organizations.service import require_org_id
-from curbnote.realtime.signals import get_changed_scope_ids
+from curbnote.realtime.signals import suppress_signal
 from curbnote.sync.models import Record
-from curbnote.sync.records import lock_scopes, publish_record, save_records
+from curbnote.sync.records import lock_scopes, mark_scopes_changed, publish_record, save_records
 from curbnote.users.models import User
 
 
@@ -66,8 +66,8 @@ def create_thread(session: Session, user: User, request: ThreadCreate) -> Versio
         )
         validate_new_thread(session, thread)
         record = publish_record(session, "thread", thread, scope_id=org_id)
-        get_changed_scope_ids(session).discard(org_id)
-        get_changed_scope_ids(session).update(thread.member_ids)
+        suppress_signal(session, org_id)
+        mark_scopes_changed(session, thread.member_ids)
     elif not is_thread_member(record, user):
         raise build_not_found_error(request.id)
     return VersionedThread(**record.payload, version=record.version)
@@ -93,7 +93,7 @@ def append_message(session: Session, thread_record: Record, message: Message) ->
         }
         save_records(session, [thread_record, record])
     # The thread's members get `message:new`, and nobody else has anything to pull.
-    get_changed_scope_ids(session).discard(record.scope_id)
+    suppress_signal(session, record.scope_id)
     return record
 
 

@@ -9,8 +9,8 @@ from curbnote import clock
 from curbnote.database import run_after_commit
 from curbnote.errors import ConflictError, NotFoundError
 from curbnote.organizations.entities import Member
-from curbnote.realtime.signals import disconnect_user, get_changed_scope_ids
-from curbnote.sync.records import publish_record
+from curbnote.realtime.signals import disconnect_user
+from curbnote.sync.records import mark_scopes_changed, publish_record
 from curbnote.users.models import User
 from curbnote.users.schemas import Role
 
@@ -60,7 +60,7 @@ def publish_member(session: Session, user: User, *, is_active: bool = True) -> N
 def signal_membership_change(session: Session, user: User) -> None:
     """A socket subscribes to its scopes when it connects, so the user's sockets must reconnect."""
     user_id = user.id
-    get_changed_scope_ids(session).add(user_id)
+    mark_scopes_changed(session, [user_id])
     run_after_commit(session, lambda: disconnect_user(user_id))
 
 

@@ -63,10 +63,9 @@ def get_device_room(device_session_id: UUID) -> str:
     return f"device:{device_session_id}"
 
 
-def get_changed_scope_ids(session: Session) -> set[UUID]:
-    """The scopes whose sockets get `sync:changed` when `session` commits."""
-    scope_ids: set[UUID] = session.info.setdefault("changed_scope_ids", set())
-    return scope_ids
+def suppress_signal(session: Session, scope_id: UUID) -> None:
+    """Send no `sync:changed` for the changes that `session` has made to the scope so far."""
+    session.info["changed_scope_ids"].discard(scope_id)
 
 
 def signal_scopes(scope_ids: Iterable[UUID]) -> None:

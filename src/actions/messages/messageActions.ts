@@ -10,7 +10,11 @@ import {
 } from '../../database/threadRepository';
 import { toInstant } from '../../domain/dates';
 import { createId, deriveId } from '../../domain/ids';
-import { deriveDirectThreadId, normalizeBody } from '../../domain/messages';
+import {
+  deriveDirectThreadId,
+  isDirectThread,
+  normalizeBody,
+} from '../../domain/messages';
 import type { Message } from '../../domain/records';
 import type { SessionContext } from '../../session/types';
 
@@ -26,14 +30,15 @@ export async function startThread(
   { orgId, colleagueIds, title = '' }: NewThread,
 ): Promise<string> {
   const memberIds = [userId, ...colleagueIds];
-  const isDirect = colleagueIds.length === 1;
+  const groupName = normalizeBody(title);
+  const isDirect = isDirectThread({ memberIds, title: groupName });
   const id = isDirect ? deriveDirectThreadId(orgId, memberIds) : createId();
   if (!(await findThread(database, orgId, id))) {
     await insertUnsentThread(database, {
       id,
       orgId,
       memberIds,
-      title: isDirect ? '' : normalizeBody(title),
+      title: groupName,
       lastMessageAt: null,
       updatedAt: toInstant(services.clock.getTime()),
     });

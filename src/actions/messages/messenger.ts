@@ -1,4 +1,4 @@
-import { deleteOrphanedThreadData } from '../../database/threadRepository';
+import { deleteUnsentThreadData } from '../../database/threadRepository';
 import type { VersionedMessage } from '../../services/sockets';
 import type { SessionContext, SessionWorker } from '../../session/types';
 import type { Unsubscribe } from '../../utils/emitter';
@@ -93,8 +93,8 @@ export function createMessenger(context: SessionContext) {
         database.subscribe(['unsent_messages'], () => runTask(flushQueue)),
         sync.onSynced(handleSynced),
         sync.onScopeRevoked(() => runTask(membershipMonitor.handleRevocation)),
-        sync.onScopePurged(() =>
-          runTask(() => deleteOrphanedThreadData(database)),
+        sync.onScopePurged(orgId =>
+          runTask(() => deleteUnsentThreadData(database, orgId)),
         ),
       ];
       updateConnection();

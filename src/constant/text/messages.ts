@@ -36,9 +36,9 @@ export const messages = {
   newThread: {
     title: 'New message',
     hint: 'Choose one colleague or several',
-    formatSelected: (count: number) => `${count} selected`,
     groupName: 'Group name',
-    start: 'Start conversation',
+    formatStart: (count: number) =>
+      count > 1 ? `Start conversation with ${count}` : 'Start conversation',
     noneSelected: 'Choose at least one colleague.',
     formatTooMany: (count: number) => `A group can have up to ${count} people.`,
   },

@@ -41,10 +41,9 @@ function NewThreadForm({ colleagues, onStart }: NewThreadFormProps) {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [title, setTitle] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isGroup = selectedIds.length > 1;
   const selectionError = validateSelection(selectedIds.length);
   const titleError =
-    isGroup && title.trim().length > titleLimit.maxLength
+    title.trim().length > titleLimit.maxLength
       ? TEXT.common.errors.formatTooLong(titleLimit.maxLength)
       : undefined;
   useSheetDiscardGuard(title !== '');
@@ -75,13 +74,12 @@ function NewThreadForm({ colleagues, onStart }: NewThreadFormProps) {
           />
         )}
       />
-      {isGroup && (
+      {colleagues.length > 1 && (
         <TextField
           label={text.groupName}
           isOptional
           value={title}
           onChangeText={setTitle}
-          help={text.formatSelected(selectedIds.length)}
           error={titleError}
           returnKeyType="done"
         />
@@ -89,7 +87,10 @@ function NewThreadForm({ colleagues, onStart }: NewThreadFormProps) {
       {isSubmitted && selectionError && (
         <FieldMessage message={selectionError} />
       )}
-      <Button label={text.start} onPress={submitForm} />
+      <Button
+        label={text.formatStart(selectedIds.length)}
+        onPress={submitForm}
+      />
     </>
   );
 }
