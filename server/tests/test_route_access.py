@@ -92,8 +92,8 @@ ROUTES = {
     "POST /routes/legs": Route(OWN_DATA, ROUTE_REQUEST),
     "POST /routes/optimize": Route(OWN_DATA, ROUTE_REQUEST),
     "POST /codes/icd10/search": Route(OWN_DATA, {"text": "knee"}),
-    "GET /documents/{documentId}/file": Route((401, 404, 404, 404, 200), is_open_to_members=True),
-    "PUT /documents/{documentId}/file": Route((401, 404, 404, 404, 403), files={"file": b"x"}),
+    "GET /documents/{document_id}/file": Route((401, 404, 404, 404, 200), is_open_to_members=True),
+    "PUT /documents/{document_id}/file": Route((401, 404, 404, 404, 403), files={"file": b"x"}),
     "POST /imports/patients/preview": Route(OWN_DATA, files=CSV_FILE),
     "POST /imports/patients": Route(OWN_DATA, files=CSV_FILE, is_open_to_members=True),
     "POST /organizations": Route((401, 200, 409, 200, 409), {"name": "Other", "kind": "clinic"}),
@@ -157,7 +157,7 @@ def create_target(client, factory):
             "inviteId": invite["id"],
             "itemId": entry["id"],
             "deviceId": device["id"],
-            "documentId": document_id,
+            "document_id": document_id,
         },
     )
 
