@@ -155,7 +155,7 @@ function enqueueEdit(
       ...content,
       changedFields: null,
     });
-  } else if (isMergeable(lastItem)) {
+  } else if (isMergeable(lastItem, row)) {
     deleteItem(sink, lastItem);
     insertItem(sink, reference, lastItem.baseVersion, {
       ...content,
@@ -169,8 +169,10 @@ function enqueueEdit(
   }
 }
 
-function isMergeable(item: OutboxItem): boolean {
-  return item.attempts === 0 && !item.isRecovery && !isSigned(item.payload);
+/** Nothing replaces a signature, and edits after one are not built on each other. */
+function isMergeable(item: OutboxItem, row: StoredRow | undefined): boolean {
+  const isRowSigned = !!row && isSigned(row.record);
+  return item.attempts === 0 && !item.isRecovery && !isRowSigned;
 }
 
 function insertItem(

@@ -5,11 +5,12 @@ from contextlib import suppress
 from dataclasses import dataclass, field, fields
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from curbnote import clock
 from curbnote.audit.events import AuditAction, Event
+from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import Payload, Record, Scope
 from curbnote.sync.records import list_scope_ids, lock_scopes
 from curbnote.sync.registry import DEFINITIONS
@@ -37,6 +38,11 @@ class RecordState:
     @property
     def key(self) -> RecordKey:
         return self.entity, self.id
+
+
+SELECT_RECORDS = select(*(getattr(Record, column.name) for column in fields(RecordState))).where(
+    Record.id == ANY_ID
+)
 
 
 @dataclass
@@ -118,9 +124,8 @@ def list_referenced_ids(item: PushItem) -> Iterable[UUID | None]:
 
 def load_records(session: Session, items: Sequence[PushItem]) -> dict[RecordKey, RecordState]:
     ids = {record_id for item in items for record_id in list_referenced_ids(item) if record_id}
-    columns = (getattr(Record, column.name) for column in fields(RecordState))
-    query = select(*columns).where(Record.id == any_(bindparam("ids", list(ids), ARRAY(Uuid))))
-    records = (RecordState(*row) for row in session.connection().execute(query))
+    rows = session.connection().execute(SELECT_RECORDS, {"ids": format_id_array(ids)}).all()
+    records = (RecordState(*row) for row in rows)
     return {record.key: record for record in records}
 
 

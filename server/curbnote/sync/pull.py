@@ -2,12 +2,13 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 import orjson
-from sqlalchemy import Text, case, cast, func, or_, select
+from sqlalchemy import Text, bindparam, case, cast, or_, select, text
 from sqlalchemy.orm import Session
 
 from curbnote.messaging.visibility import build_visibility_filter
 from curbnote.sync.cursor import decode_cursor, encode_cursor
 from curbnote.sync.epoch import get_epoch
+from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import Record, Scope
 from curbnote.sync.records import list_former_org_ids, list_scope_ids
 from curbnote.users.models import User
@@ -15,6 +16,33 @@ from curbnote.users.models import User
 # Both limits count hidden rows too, so they bound the work of a request as well as its reply.
 PAGE_ROW_COUNT = 1000
 PAGE_STORED_BYTES = 2_000_000
+
+MEASURE_PAGE = text("""
+    SELECT min(version) FILTER (WHERE is_excess), count(*) FILTER (WHERE NOT is_excess)
+    FROM (
+        SELECT version, row_number() OVER running > :max_row_count
+            OR sum(size) OVER running - size >= :max_bytes AS is_excess
+        FROM (
+            SELECT version, pg_column_size(payload) AS size FROM records
+            WHERE scope_id = :scope_id AND version > :start AND version <= :end
+            ORDER BY version LIMIT :max_row_count + 1
+        ) AS candidates
+        WINDOW running AS (ORDER BY version)
+    ) AS measured
+""")
+SELECT_CHANGES = (
+    select(
+        Record.entity,
+        cast(Record.id, Text),
+        Record.version,
+        case((~Record.is_deleted, cast(Record.payload, Text))),
+        case((Record.is_deleted, Record.payload["updatedAt"].astext)),
+    )
+    .where(Record.scope_id == bindparam("scope_id"))
+    .where(Record.version > bindparam("start"), Record.version <= bindparam("end"))
+    .where(or_(Record.entity != "replacedEdit", Record.root_id == ANY_ID))
+    .order_by(Record.version)
+)
 
 
 class VersionRange(NamedTuple):
@@ -64,40 +92,18 @@ def limit_range(
     session: Session, unread: VersionRange, max_row_count: int
 ) -> tuple[VersionRange, int]:
     """Return the longest prefix of `unread` that fits a page, and its row count."""
-    size = func.pg_column_size(Record.payload)
-    rows = (
-        select(Record.version, (func.sum(size).over(order_by=Record.version) - size).label("start"))
-        .where(Record.scope_id == unread.scope_id)
-        .where(Record.version > unread.start, Record.version <= unread.end)
-        .order_by(Record.version)
-        .limit(max_row_count + 1)
-        .subquery()
-    )
-    numbered = select(rows, func.row_number().over(order_by=rows.c.version).label("number"))
-    columns = numbered.subquery().c
-    is_excess = or_(columns.number > max_row_count, columns.start >= PAGE_STORED_BYTES)
-    first_excess_version, row_count = session.execute(
-        select(func.min(columns.version).filter(is_excess), func.count().filter(~is_excess))
-    ).one()
+    limits = {"max_row_count": max_row_count, "max_bytes": PAGE_STORED_BYTES}
+    first_excess_version, row_count = session.execute(MEASURE_PAGE, unread._asdict() | limits).one()
     end = unread.end if first_excess_version is None else first_excess_version - 1
     return unread._replace(end=end), row_count
 
 
 def list_changes(session: Session, user: User, page: VersionRange) -> list[dict[str, Any]]:
-    query = (
-        select(
-            Record.entity,
-            cast(Record.id, Text),
-            Record.version,
-            case((~Record.is_deleted, cast(Record.payload, Text))),
-            case((Record.is_deleted, Record.payload["updatedAt"].astext)),
-        )
-        .where(Record.scope_id == page.scope_id)
-        .where(Record.version > page.start, Record.version <= page.end)
-        .where(build_visibility_filter(user))
-        .where(or_(Record.entity != "replacedEdit", Record.root_id.in_(list_scope_ids(user))))
-        .order_by(Record.version)
-    )
+    # Threads and messages exist only in an organization's scope.
+    is_private = page.scope_id == user.id
+    query = SELECT_CHANGES if is_private else SELECT_CHANGES.where(build_visibility_filter(user))
+    parameters = page._asdict() | {"ids": format_id_array(list_scope_ids(user))}
+    rows = session.connection().execute(query, parameters).all()
     return [
         {
             "entity": entity,
@@ -108,5 +114,5 @@ def list_changes(session: Session, user: User, page: VersionRange) -> list[dict[
             "payload": orjson.Fragment(payload) if payload else None,
             "deletedAt": deleted_at,
         }
-        for entity, record_id, version, payload, deleted_at in session.connection().execute(query)
+        for entity, record_id, version, payload, deleted_at in rows
     ]

@@ -5,15 +5,19 @@ from datetime import timedelta
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, text
+from sqlalchemy import bindparam, delete, select, text
 from sqlalchemy.orm import Session
 
 from curbnote import clock
+from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import PushReceipt
 
 # A later repeat is applied as a concurrent edit, which loses nothing either.
 RECEIPT_LIFETIME = timedelta(days=90)
 
+SELECT_RECEIPTS = select(PushReceipt.item_id, PushReceipt.result).where(
+    PushReceipt.user_id == bindparam("user_id"), PushReceipt.item_id == ANY_ID
+)
 INSERT_RECEIPTS = text("""
     INSERT INTO push_receipts (user_id, item_id, result, created_at)
     SELECT :user_id, CAST(key AS uuid), value, :now FROM json_each_text(CAST(:results AS json))
@@ -22,11 +26,8 @@ INSERT_RECEIPTS = text("""
 
 def load_receipts(session: Session, user_id: UUID, item_ids: Iterable[UUID]) -> dict[UUID, str]:
     """Return the PushResult, as JSON, of each item that has already been applied."""
-    query = select(PushReceipt.item_id, PushReceipt.result).where(
-        PushReceipt.user_id == user_id,
-        PushReceipt.item_id == any_(bindparam("ids", list(item_ids), ARRAY(Uuid))),
-    )
-    return {row.item_id: row.result for row in session.execute(query)}
+    parameters = {"user_id": user_id, "ids": format_id_array(item_ids)}
+    return {row.item_id: row.result for row in session.execute(SELECT_RECEIPTS, parameters)}
 
 
 def store_receipts(session: Session, user_id: UUID, results: dict[UUID, str]) -> None:

@@ -3,13 +3,17 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import literal_column, select
+from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
 from curbnote.errors import NotFoundError
 from curbnote.sync.definition import Entity, RecordPayload
 from curbnote.sync.models import Record, Scope
 from curbnote.users.models import User
+
+SELECT_JOINED_ORG_IDS = text(
+    "SELECT scope_id FROM records WHERE entity = 'member' AND payload ->> 'userId' = :user_id"
+)
 
 
 def create_scope(session: Session, scope_id: UUID) -> None:
@@ -23,12 +27,8 @@ def list_scope_ids(user: User) -> list[UUID]:
 
 def list_former_org_ids(session: Session, user: User) -> set[UUID]:
     """The organizations that `user` left or was removed from."""
-    # Literals, so that a prepared statement matches the partial index.
-    query = select(Record.scope_id).where(
-        Record.entity == literal_column("'member'"),
-        literal_column("payload ->> 'userId'") == str(user.id),
-    )
-    return {org_id for org_id in session.scalars(query) if org_id != user.org_id}
+    org_ids = session.scalars(SELECT_JOINED_ORG_IDS, {"user_id": str(user.id)})
+    return {org_id for org_id in org_ids if org_id != user.org_id}
 
 
 def lock_scopes(session: Session, scope_ids: Iterable[UUID]) -> dict[UUID, Scope]:
