@@ -129,7 +129,10 @@ notesTest(
     );
     await expect(findText(page, 'Recording paused')).toBeVisible();
     await waitUntil('the transcript on the server', async () =>
- JSON.stringify(await account.api.get('/sync/pull')).includes('BP 132 over 78'));
+      JSON.stringify(await account.api.get('/sync/pull')).includes(
+        'BP 132 over 78',
+      ),
+    );
 
     await page.reload();
     await openRunningVisit(page);

@@ -135,7 +135,9 @@ export class Dictation {
     if (!(await this.commitTranscript())) {
       return this.state;
     }
-    this.showStoredNote((await this.session.records.get('note', this.note.id)) ?? this.note);
+    this.showStoredNote(
+      (await this.session.records.get('note', this.note.id)) ?? this.note,
+    );
     if (!(await speech.requestPermission())) {
       return { status: 'blocked', reason: 'permission_denied' };
     }

@@ -137,7 +137,11 @@ export function buildNoteText(exported: ExportedNote): string {
 
 /** Names the patient on each page, where the renderer supports page margin boxes. */
 function buildFooterStyle({ patient }: ExportedNote): string {
-  const identifiers = [formatPatientName(patient), formatLongDate(patient.dob), patient.mrn];
+  const identifiers = [
+    formatPatientName(patient),
+    formatLongDate(patient.dob),
+    patient.mrn,
+  ];
   const cssText = [...identifiers.filter(Boolean).join(' · ')]
     .map(character => `\\${character.codePointAt(0)?.toString(16)} `)
     .join('');
@@ -167,7 +171,9 @@ export function buildNotePdf(exported: ExportedNote): {
   const visitDate = formatDate(visit.arrivedAt ?? appointment.start, exported);
   return {
     fileName: LABELS.formatFileName(visitDate.replace(/\W+/g, '-')),
-    html: `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}${buildFooterStyle(exported)}</style></head><body><h1>${title}</h1><dl>${details.join(
+    html: `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}${buildFooterStyle(
+      exported,
+    )}</style></head><body><h1>${title}</h1><dl>${details.join(
       '',
     )}</dl>${blocks.join('')}</body></html>`,
   };

@@ -59,7 +59,8 @@ export function commitSegments(
       transaction.save('note', {
         ...note,
         status: 'recording',
- draftedLength: note.status === 'draft' ? note.transcript.length : note.draftedLength,
+        draftedLength:
+          note.status === 'draft' ? note.transcript.length : note.draftedLength,
         transcript: appendUtterances(note.transcript, utterances),
         recordedSec: segments[segments.length - 1].recordedSec,
       });

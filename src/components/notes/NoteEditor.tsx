@@ -50,7 +50,9 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [noteToSign, setNoteToSign] = useState<NoteContent | null>(null);
   const [isSigningBlocked, setIsSigningBlocked] = useState(false);
-  const { scrollRef, sectionLayouts, scrollToSection } = useSectionScroll(editTarget?.section);
+  const { scrollRef, sectionLayouts, scrollToSection } = useSectionScroll(
+    editTarget?.section,
+  );
 
   const note = useMemo(
     () => storedNote ?? buildEmptyNote(visit),

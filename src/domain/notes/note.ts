@@ -55,7 +55,9 @@ export function hasSectionText(note: SectionTexts): boolean {
 }
 
 export function getUndraftedTranscript(note: NoteContent): string {
-  return note.status === 'draft' ? '' : note.transcript.slice(note.draftedLength).trim();
+  return note.status === 'draft'
+    ? ''
+    : note.transcript.slice(note.draftedLength).trim();
 }
 
 /** Text that does not end a sentence gets a line break, so that it does not run into `addition`. */

@@ -27,8 +27,14 @@ function isMidStatement(previous: string, next: string): boolean {
  * Puts each utterance on a line, which the drafter reads as the end of a statement. A pause inside
  * a statement ("denies", "chest pain") becomes a space, so that a negation or a value stays whole.
  */
-export function appendUtterances(transcript: string, utterances: string[]): string {
-  const pieces = [transcript.slice(transcript.lastIndexOf('\n') + 1), ...utterances];
+export function appendUtterances(
+  transcript: string,
+  utterances: string[],
+): string {
+  const pieces = [
+    transcript.slice(transcript.lastIndexOf('\n') + 1),
+    ...utterances,
+  ];
   return utterances.reduce((text, utterance, index) => {
     const separator = isMidStatement(pieces[index], utterance) ? ' ' : '\n';
     return text ? text + separator + utterance : utterance;

@@ -6,9 +6,12 @@ test.each([
   ['pressure is one thirty two', 'over seventy eight'],
   ['walked one hundred', 'fifty feet'],
   ['metoprolol 25', 'milligrams daily'],
-])('a pause between "%s" and "%s" does not end the statement', (first, second) => {
-  expect(appendUtterances('', [first, second])).toBe(`${first} ${second}`);
-});
+])(
+  'a pause between "%s" and "%s" does not end the statement',
+  (first, second) => {
+    expect(appendUtterances('', [first, second])).toBe(`${first} ${second}`);
+  },
+);
 
 test.each([
   ['pain is twenty', 'two falls last week'],

@@ -14,42 +14,58 @@ const REPEAT_COUNTS = new Map([
   ['triple', 3],
 ]);
 
+function listDigits(word = ''): string[] {
+  const digits = DIGITS_BY_NUMBER_WORD.get(word === 'o' ? 'oh' : word);
+  return digits ?? word.match(/^\d+/)?.slice() ?? [];
+}
+
 /** What a token can add to a spelled-out identifier. "" skips the token. */
 function listReadings(tokens: Token[], index: number): string[] {
   const { word } = tokens[index];
-  const repeatCount = REPEAT_COUNTS.get(tokens[index - 1]?.word) ?? 1;
-  if (CONNECTING_WORDS.has(word) || REPEAT_COUNTS.has(word)) {
-    return ['', word];
+  const repeatCount = REPEAT_COUNTS.get(word);
+  if (repeatCount) {
+    // The next token adds the last repetition.
+    return listDigits(tokens[index + 1]?.word).map(digit =>
+      digit.repeat(repeatCount - 1),
+    );
   }
-  const digits =
-    word.match(/^\d+/) ??
-    DIGITS_BY_NUMBER_WORD.get(word === 'o' ? 'oh' : word) ??
-    [];
-  return [...digits.map(value => value.repeat(repeatCount)), word];
+  return CONNECTING_WORDS.has(word) ? ['', word] : [...listDigits(word), word];
 }
 
-/** The longest run of tokens from `startIndex` that reads as one of `forms`. */
-function readForm(tokens: Token[], startIndex: number, forms: string[]) {
-  if (CONNECTING_WORDS.has(tokens[startIndex].word)) {
-    return [];
-  }
+/** Maps each non-empty prefix of `forms` to whether it is a whole form. */
+function indexPrefixes(forms: string[]): Map<string, boolean> {
+  const prefixes = forms.flatMap(form =>
+    [...form].map((_character, index) => form.slice(0, index + 1)),
+  );
+  return new Map(prefixes.map(prefix => [prefix, forms.includes(prefix)]));
+}
+
+/** The longest run of tokens from `startIndex` that reads as a whole form. */
+function readForm(
+  tokens: Token[],
+  startIndex: number,
+  formPrefixes: Map<string, boolean>,
+): Token[] {
   let endIndex = startIndex;
   let prefixes = [''];
-  for (let index = startIndex; index < tokens.length; index++) {
-    const readings = listReadings(tokens, index);
-    const incomplete = prefixes;
-    prefixes = incomplete
-      .flatMap(prefix => readings.map(reading => prefix + reading))
-      .filter(prefix => forms.some(form => form.startsWith(prefix)));
-    if (
-      prefixes.some(text => forms.includes(text) && !incomplete.includes(text))
-    ) {
-      endIndex = index + 1;
+  for (
+    let index = startIndex;
+    index < tokens.length && prefixes.length > 0;
+    index++
+  ) {
+    const nextPrefixes: string[] = [];
+    for (const reading of listReadings(tokens, index)) {
+      for (const prefix of prefixes) {
+        const text = prefix + reading;
+        if (formPrefixes.has(text) && !nextPrefixes.includes(text)) {
+          nextPrefixes.push(text);
+        }
+        if (reading && formPrefixes.get(text)) {
+          endIndex = index + 1;
+        }
+      }
     }
-    prefixes = [...new Set(prefixes)];
-    if (prefixes.length === 0) {
-      break;
-    }
+    prefixes = nextPrefixes;
   }
   return tokens.slice(startIndex, endIndex);
 }
@@ -78,8 +94,9 @@ function findForms(
   cue: RegExp,
   isDistinctive: (run: Token[]) => boolean,
 ): TextSpan[] {
+  const formPrefixes = indexPrefixes(forms);
   return tokens.flatMap(({ start }, index) => {
-    const run = readForm(tokens, index, forms);
+    const run = readForm(tokens, index, formPrefixes);
     if (run.length === 0) {
       return [];
     }
