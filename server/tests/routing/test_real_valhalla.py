@@ -10,8 +10,8 @@ VALHALLA_URL = os.environ.get("VALHALLA_URL")
 FELLS_POINT = {"lat": 39.2826, "lng": -76.5931}
 ACROSS_HARBOR = {"lat": 39.2683, "lng": -76.5908}
 PHILADELPHIA = {"lat": 39.95, "lng": -75.16}
-# A road fragment at the edge of the extract, connected to nothing.
-DISCONNECTED = {"lat": 39.2584, "lng": -76.6141}
+# A one-way road that enters the extract at its edge.
+UNREACHABLE = {"lat": 39.2511, "lng": -76.6109}
 
 pytestmark = pytest.mark.skipif(not VALHALLA_URL, reason="VALHALLA_URL is not set")
 
@@ -37,7 +37,7 @@ def test_route_goes_around_the_harbor(post_route):
     assert leg["shape"][-1] == pytest.approx(ACROSS_HARBOR, abs=0.002)
 
 
-@pytest.mark.parametrize("point", [PHILADELPHIA, DISCONNECTED])
+@pytest.mark.parametrize("point", [PHILADELPHIA, UNREACHABLE])
 def test_only_the_leg_without_a_road_is_estimated(post_route, point):
     request = build_night_request(ACROSS_HARBOR, point)
 

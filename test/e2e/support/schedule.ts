@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { pushRecords } from '../../../dev/stack/accounts';
 import { buildAppointment, buildPatient } from '../../support/factories';
-import { tapButton } from './fixtures';
+import { expect, tapButton } from './fixtures';
 
 /** Around the fake phone's position, in south-east Baltimore. */
 export const PATIENTS = {
@@ -104,4 +104,15 @@ export function buildCaseload(user, patientCount) {
     const details = [`Pat Doe${index}`, `${index + 1} Elm St`, lat, lng];
     return ['patient', buildLocatedPatient(user, details)];
   });
+}
+
+/** Each of `prefixes` is like "9:30 AM, Rosa". */
+export async function expectVisitOrder(page, prefixes) {
+  await expect
+    .poll(() =>
+      findVisitCards(page).evaluateAll(cards =>
+        cards.map(card => card.ariaLabel),
+      ),
+    )
+    .toEqual(prefixes.map(prefix => expect.stringMatching(`^${prefix}`)));
 }
