@@ -1,6 +1,11 @@
 import { pushRecords } from '../../dev/stack/accounts';
 import { buildPatient } from '../support/factories';
-import { attachFile, openChart, PDF_FILE } from './support/caseload';
+import {
+  attachFile,
+  attachOversizedFile,
+  openChart,
+  PDF_FILE,
+} from './support/caseload';
 import {
   expect,
   fillField,
@@ -58,7 +63,7 @@ test('a photo is stored as JPEG and shown in the app', async () => {
 });
 
 test('a file over 25 MB is refused with its size', async () => {
-  await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(26 * 2 ** 20) });
+  await attachOversizedFile(page);
 
   await expect(page.getByRole('alert')).toContainText('That file is 26 MB');
 });

@@ -1,6 +1,7 @@
 import { pushRecords } from '../../dev/stack/accounts';
 import {
   attachFile,
+  attachOversizedFile,
   buildCsvFile,
   chooseFile,
   createColleague,
@@ -82,7 +83,7 @@ async function addCaseload(account, overrides) {
 
 function scrollTo(page, text) {
   return findText(page, text, { exact: true }).evaluate(element =>
-    element.scrollIntoView(),
+    element.scrollIntoView({ container: 'nearest' }),
   );
 }
 
@@ -101,6 +102,7 @@ test('empty list and form', async ({ server, account, openPhone }) => {
   await captureScreen(page, 'patients-form-error');
   await fillField(page, 'Date of birth', '6/14/41');
   await fillField(page, 'Phone', '4105550142');
+  await findText(page, /map|pin/i).waitFor();
   await page.getByRole('switch').click();
   await captureScreen(page, 'patients-form-private');
 });
@@ -155,7 +157,7 @@ test('documents and codes', async ({ account, openPhone }) => {
   await addCaseload(account);
   const page = await openPhone(account);
   await openChart(page, 'Walter Okafor');
-  await attachFile(page, { ...PDF_FILE, buffer: Buffer.alloc(26 * 2 ** 20) });
+  await attachOversizedFile(page);
   await captureScreen(page, 'documents-too-large');
   await chooseFile(page, 'Choose a file', PDF_FILE);
   await tapButton(page, `Options for ${PDF_FILE.name}`);
@@ -213,7 +215,7 @@ test('import', async ({ account, openPhone }) => {
   await captureScreen(page, 'import-preview');
   await scrollTo(page, 'How they’ll look');
   await captureScreen(page, 'import-skipped-rows');
-  await findText(page, 'columns imported').click();
+  await findText(page, 'columns matched').click();
   await scrollTo(page, 'Patient name');
   await captureScreen(page, 'import-columns');
 });

@@ -77,6 +77,9 @@ def expand_year(text: str, today: date) -> int:
 
 
 def parse_birth_date(text: str, order: DateOrder | None, today: date) -> date:
+    # 30441 is a spreadsheet's number for May 5, 1983, and also 3/04/41 without its slashes.
+    if re.fullmatch(r"[0-9]{5}(\.[0-9]+)?", text):
+        raise RowError("date_serial", "dob")
     parts = split_date(text)
     if len(parts) != 3 or not "".join(parts).isascii():
         raise RowError("date_unreadable", "dob")

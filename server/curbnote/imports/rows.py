@@ -1,6 +1,7 @@
 """Turns the cells of one row into a patient."""
 
 import re
+import unicodedata
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
@@ -22,8 +23,16 @@ DIGIT_FIELDS: tuple[ImportField, ...] = ("mrn", "zip", "phone")
 PLACEHOLDER = re.compile(r"n/?a|#n/a|nan|null|none|unknown|tbd|pending|[-–—?.]+", re.IGNORECASE)
 # ="004417" and '004417 are how exports make a spreadsheet keep leading zeros.
 TEXT_GUARD = re.compile(r"^=\"(.*)\"$|^'(?=[\d+])")
+FORMATTED_NUMBER = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:\.0)?")
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.IGNORECASE)
 NAME_SUFFIX = re.compile(r",? ((?:jr|sr|ii|iii|iv)\.?)$", re.IGNORECASE)
+
+
+def remove_number_format(text: str) -> str:
+    """Undo "1,204,417" and "4417.0". Spaces and periods between digits can be an MRN's own."""
+    text = unicodedata.normalize("NFKC", text)
+    match = FORMATTED_NUMBER.fullmatch(text)
+    return match[1].replace(",", "") if match else text
 
 
 def read_values(cells: Sequence[str], fields: Sequence[ImportField | None]) -> Values:
@@ -33,7 +42,7 @@ def read_values(cells: Sequence[str], fields: Sequence[ImportField | None]) -> V
         is_placeholder = field not in (*NAME_FIELDS, "precautions") and PLACEHOLDER.fullmatch(cell)
         if field and not is_placeholder:
             value = TEXT_GUARD.sub(r"\1", cell)
-            values[field] = re.sub(r"^(\d+)\.0$", r"\1", value) if field in DIGIT_FIELDS else value
+            values[field] = remove_number_format(value) if field in DIGIT_FIELDS else value
     return values
 
 

@@ -26,6 +26,7 @@ ProblemReason = Literal[
     "extra_cells",
     "incomplete_name",
     "rounded_number",
+    "date_serial",
     "date_unreadable",
     "date_impossible",
     "date_future",

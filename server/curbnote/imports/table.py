@@ -41,7 +41,9 @@ def decode_text(content: bytes) -> str:
     import charset_normalizer
 
     # By our order, not the library's score, which can prefer cp1252 for valid UTF-8.
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
     match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None or content.startswith(BINARY_SIGNATURES) or "\0" in str(match):
         raise InvalidInputError("not_csv", f"file is not text in one of encodings={ENCODINGS}")

@@ -77,6 +77,12 @@ def test_another_way_of_saving_gives_the_clean_result(content):
     assert (patients, preview.problems) == (plan_file(CLEAN_FILE)[1], [])
 
 
+def test_utf_8_with_two_scripts_is_not_read_as_windows_1252():
+    _, [patient, _] = plan_file(CLEAN_FILE.replace("12 Elm St", "盗扯绩敬盗扯绩敬盗"))
+
+    assert patient.first_name == "José"
+
+
 @given(
     st.text("abcdeéèñüöçÁÉÑ’", min_size=1, max_size=12),
     st.sampled_from(["utf-8", "utf-8-sig", "utf-16", "cp1252"]),
@@ -138,7 +144,7 @@ def test_day_first_is_inferred_from_several_dates():
     ("text", "reason"),
     [
         ("", "missing"),
-        ("15039", "date_unreadable"),
+        ("15039", "date_serial"),
         ("Mar-41", "date_unreadable"),
         ("2/30/1941", "date_impossible"),
         ("6/14/2041", "date_future"),
@@ -165,6 +171,11 @@ def test_a_full_name_is_split(full_name, expected):
     _, [patient] = plan_file(f'Patient name,DOB\n"{full_name}",1941-03-04')
 
     assert (patient.first_name, patient.last_name) == expected
+
+
+@pytest.mark.parametrize("text", ['"1,204,417"', "1204417.0", "'1204417", "１２０４４１７"])
+def test_a_spreadsheets_number_format_is_removed_from_an_mrn(text):
+    assert read_cell("MRN", text).mrn == "1204417"
 
 
 def test_a_placeholder_is_no_mrn():

@@ -1984,7 +1984,7 @@ export interface components {
             /** Name */
             name: string;
             /** Reason */
-            reason: ("missing" | "too_long" | "extra_cells" | "incomplete_name" | "rounded_number" | "date_unreadable" | "date_impossible" | "date_future" | "date_too_old" | "year_ambiguous" | "mrn_conflict") | ("duplicate_in_caseload" | "duplicate_in_file");
+            reason: ("missing" | "too_long" | "extra_cells" | "incomplete_name" | "rounded_number" | "date_serial" | "date_unreadable" | "date_impossible" | "date_future" | "date_too_old" | "year_ambiguous" | "mrn_conflict") | ("duplicate_in_caseload" | "duplicate_in_file");
             /** Field */
             field: ("fullName" | "firstName" | "lastName" | "dob" | "mrn" | "diagnosis" | "precautions" | "address" | "unit" | "city" | "state" | "zip" | "phone" | "payer") | null;
             /**

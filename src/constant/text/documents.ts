@@ -2,7 +2,7 @@ export const documents = {
   title: 'Documents',
   attach: 'Attach',
   none: 'No documents yet',
-  noneHelp: 'Attach orders, wound photos or consent forms.',
+  noneHelp: 'Attach orders, photos or forms.',
   formatShowMore: (count: number) => `Show ${count} more`,
   formatDefaultName: (isPhoto: boolean, time: string) =>
     `${isPhoto ? 'Photo' : 'File'}, ${time}`,

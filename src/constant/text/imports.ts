@@ -30,6 +30,7 @@ function describeSkippedRow({ reason, field, value }: SkippedRow): string {
       'This row has more cells than there are columns. Look for a stray comma.',
     incomplete_name: `“${value}” needs a first and a last name.`,
     rounded_number: `${cell} was rounded by the spreadsheet. Format that column as text.`,
+    date_serial: `${cell} was saved as a number. Format that column as dates.`,
     date_unreadable: `${cell} isn’t a date. Write it like 03/04/1941.`,
     date_impossible: `${cell} doesn’t exist, or has its day and month swapped.`,
     date_future: `${cell} is in the future.`,
@@ -84,9 +85,9 @@ export const imports = {
   },
   columns: {
     formatSummary: (usedCount: number, totalCount: number) =>
-      `${usedCount} of ${formatCount(totalCount, 'column')} imported`,
+      `${usedCount} of ${formatCount(totalCount, 'column')} matched`,
     formatLeftOut: (headers: string[]) => `Left out: ${headers.join(', ')}`,
-    review: 'Check how they were matched',
+    review: 'Tap to check or change them',
     formatUnnamed: (position: number) => `Column ${position}`,
     skip: 'Don’t import',
     formatExample: (example: string) => `For example: ${example}`,

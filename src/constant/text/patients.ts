@@ -69,7 +69,7 @@ export const patients = {
   },
   duplicate: {
     title: 'Already in your caseload?',
-    message: 'These details are close to a chart you already have.',
+    message: 'These details look like an existing chart.',
     confirm: 'Save anyway',
   },
   chart: {
@@ -83,7 +83,7 @@ export const patients = {
     formatVisitCount: (count: number) => formatCount(count, 'visit'),
     formatShowAll: (count: number) => `Show all ${formatCount(count, 'visit')}`,
     noHistory: 'No visits yet',
-    noHistoryHelp: 'Past visits and their notes will be listed here.',
+    noHistoryHelp: 'Visits and notes will be listed here.',
     noNote: 'No note',
     formatAddendumCount: (count: number) =>
       formatCount(count, 'addendum', 'addenda'),

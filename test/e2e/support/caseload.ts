@@ -1,4 +1,4 @@
-import { createAccount } from '../../../dev/stack/accounts';
+import { addMember } from '../../support/serverTeam';
 import { fillField, openTab, tapButton } from './fixtures';
 
 export const PDF_FILE = {
@@ -20,14 +20,8 @@ export async function createColleague(server, admin) {
   await admin.api.post('/organizations', {
     body: { name: 'Cedar Valley Home Health', kind: 'agency' },
   });
-  const member = await createAccount(server, { displayName: 'Marcus Bell' });
-  const { code } = await admin.api.post('/invites', {
-    body: { email: member.user.email },
-  });
-  await member.api.post('/invites/accept', { body: { code } });
   admin.user = await admin.api.get('/me');
-  member.user = await member.api.get('/me');
-  return member;
+  return addMember(server, admin);
 }
 
 export function findPatientRow(page, name) {
@@ -61,7 +55,19 @@ export async function chooseFile(page, buttonName, file) {
   await chooser.setFiles(file);
 }
 
-export async function attachFile(page, file, source = 'Choose a file') {
+export async function attachFile(page, file) {
   await tapButton(page, 'Attach');
-  await chooseFile(page, source, file);
+  await chooseFile(page, 'Choose a file', file);
+}
+
+/** Builds the 26 MB file inside the page, which is much faster than sending it there. */
+export async function attachOversizedFile(page) {
+  await page.evaluate(() =>
+    window.fakes.documents.queuedPicks.push({
+      name: 'Scan.pdf',
+      blob: new Blob([new Uint8Array(26 * 2 ** 20)]),
+    }),
+  );
+  await tapButton(page, 'Attach');
+  await tapButton(page, 'Choose a file');
 }

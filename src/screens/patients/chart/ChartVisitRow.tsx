@@ -13,7 +13,12 @@ import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatTime } from '../../../utils/format';
-import { COMPACT_FONT_SCALE, createStyles, radius } from '../../../utils/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radius,
+  spacing,
+} from '../../../utils/theme';
 
 const MAX_EXCERPT_LENGTH = 44;
 
@@ -46,6 +51,19 @@ function describeVisit(visit: ChartVisit, currentTimeMs: number): string {
   return `${day}, ${formatTime(start)}`;
 }
 
+function DateCaption({ text }: { text: string }) {
+  return (
+    <AppText
+      variant="captionSmall"
+      weight="medium"
+      color="textSecondary"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -69,7 +87,6 @@ export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
   }
 
   const details = [
-    !start.isSame(currentTimeMs, 'year') && start.format('YYYY'),
     !isOwn && members.find(each => each.userId === clinicianId)?.displayName,
     visit.addendumCount > 0 &&
       TEXT.patients.chart.formatAddendumCount(visit.addendumCount),
@@ -78,14 +95,7 @@ export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
     <ListRow
       leading={
         <View style={styles.date}>
-          <AppText
-            variant="captionSmall"
-            weight="medium"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {start.format('MMM')}
-          </AppText>
+          <DateCaption text={start.format('MMM')} />
           <AppText
             variant="headline"
             isTabular
@@ -93,6 +103,9 @@ export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
           >
             {start.date()}
           </AppText>
+          {!start.isSame(currentTimeMs, 'year') && (
+            <DateCaption text={start.format('YYYY')} />
+          )}
         </View>
       }
       title={TEXT.common.visitTypes[appointment.type]}
@@ -116,6 +129,7 @@ const useStyles = createStyles(colors => ({
   date: {
     minWidth: 44,
     minHeight: 44,
+    padding: spacing.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

@@ -25,6 +25,8 @@ import { formatLongDate } from '../../../utils/format';
 import { spacing } from '../../../utils/theme';
 import Detail, { DetailRow } from './Detail';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 export default function PatientSummary({ patient }: { patient: Patient }) {
   const today = useCurrentDate();
   const callPatient = useCallPatient();
@@ -36,7 +38,11 @@ export default function PatientSummary({ patient }: { patient: Patient }) {
       <View style={styles.profile}>
         <Avatar name={name} size={64} />
         <View style={styles.names}>
-          <AppText role="heading" variant="title" style={styles.name}>
+          <AppText
+            role="heading"
+            variant="title"
+            style={name.length <= MAX_LARGE_NAME_LENGTH && styles.largeName}
+          >
             {name}
           </AppText>
           <AppText variant="subhead" color="textSecondary">
@@ -112,7 +118,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   names: { flex: 1, gap: spacing.xxs },
-  name: { fontSize: 26, lineHeight: 32 },
+  largeName: { fontSize: 26, lineHeight: 32 },
   action: { flexBasis: 130 },
   details: { gap: spacing.md, paddingBottom: spacing.xs },
 });
