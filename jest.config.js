@@ -24,6 +24,20 @@ const nodeProject = {
   restoreMocks: true,
 };
 
+const phoneProject = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -38,19 +52,15 @@ module.exports = {
       ],
     },
     {
+      ...phoneProject,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx', '**/services/native/**/*.test.ts'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
-      ],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
-      ],
+    },
+    {
+      ...phoneProject,
+      displayName: 'android',
+      testMatch: ['**/test/entry/*.test.tsx'],
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
     },
     {
       ...nodeProject,

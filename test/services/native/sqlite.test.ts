@@ -1,47 +1,13 @@
-import BetterSqlite from 'better-sqlite3';
 import { NativeModules } from 'react-native';
-import { bindLikeAndroid } from '../../../dev/fakes/sqlite/binding';
 import { openDatabase } from '../../../src/database/openDatabase';
 import { createNativeSqliteService } from '../../../src/services/native/sqlite';
-
-function runStatement(database, { sql, params }) {
-  try {
-    const statement = database.prepare(sql);
-    const parameters = bindLikeAndroid(sql, params);
-    const rows = statement.reader
-      ? statement.all(parameters)
-      : (statement.run(parameters), []);
-    return { type: 'success', result: { rows } };
-  } catch (error) {
-    return { type: 'error', result: { message: error.message } };
-  }
-}
-
-function installNativeModule() {
-  const files = new Map();
-  NativeModules.SQLite = {
-    files,
-    open({ name }, onSuccess) {
-      files.set(name, files.get(name) ?? new BetterSqlite(':memory:'));
-      setImmediate(onSuccess);
-    },
-    close: (_options, onSuccess) => setImmediate(onSuccess),
-    delete: ({ path }, onSuccess, onError) =>
-      setImmediate(files.delete(path) ? onSuccess : onError),
-    backgroundExecuteSqlBatch({ dbargs, executes }, onSuccess) {
-      const results = executes.map(statement =>
-        runStatement(files.get(dbargs.dbname), statement),
-      );
-      setImmediate(() => onSuccess(results));
-    },
-  };
-}
+import { scriptSqliteModule } from '../../support/nativeModules';
 
 const sqlite = createNativeSqliteService();
 let connection;
 
 beforeEach(async () => {
-  installNativeModule();
+  scriptSqliteModule();
   connection = await sqlite.open(`${expect.getState().currentTestName}.db`);
   await connection.executeBatch([
     ['CREATE TABLE items (id INTEGER PRIMARY KEY)'],
