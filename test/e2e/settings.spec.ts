@@ -77,7 +77,7 @@ test('sign-out counts unsynced work, which syncs after the next sign-in', async 
 }) => {
   const page = await addPatientOffline(openPhone, account);
   await openSettingsRow(page, 'Sign out');
-  await expect(findText(page, 'Only this phone has 1 change.')).toBeVisible();
+  await expect(findText(page, 'Still to sync: 1 change.')).toBeVisible();
 
   await tapButton(page, 'Sign out and keep my work');
   await expect(findText(page, 'Your unsynced work is saved')).toBeVisible();

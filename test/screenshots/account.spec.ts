@@ -93,7 +93,7 @@ test('long names, devices and deletion', async ({ openPhone, server }) => {
   await tapRow(page, 'Delete account');
   await captureWhenShown(page, 'Try again', 'delete-offline');
   await setAirplaneMode(page, false);
-  await captureWhenShown(page, 'This is permanent', 'delete');
+  await captureWhenShown(page, 'This can’t be undone', 'delete');
 });
 
 test('subscription', async ({ openPhone, account }) => {

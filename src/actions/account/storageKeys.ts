@@ -2,8 +2,8 @@ export const STORAGE_KEYS = {
   user: 'user',
   /** Present when the stored user must sign in again. */
   isSessionExpired: 'isSessionExpired',
-  /** The id of the user whose data is being erased, so that an app kill cannot stop it. */
-  erasingUserId: 'erasingUserId',
+  /** Present while a user's data is being erased. */
+  erasure: 'erasure',
 };
 
 export const getSettingsKey = (userId: string) => `settings:${userId}`;

@@ -50,24 +50,32 @@ export async function clearSignIn({ keychain, storage }: DeviceServices) {
   await keychain.clearToken();
 }
 
-/** Close the user's database first. The next launch finishes an interrupted call. */
-export async function eraseUserData(services: DeviceServices, userId: string) {
+interface Erasure {
+  userId: string;
+  /** Settings hold no patient data, so a sign-out keeps them, with any unsent profile change. */
+  includesSettings: boolean;
+}
+
+/** Stores the request, so that `runScheduledErasure` completes it even after an app kill. */
+export function scheduleErasure({ storage }: DeviceServices, erasure: Erasure) {
+  return storage.setItem(STORAGE_KEYS.erasure, JSON.stringify(erasure));
+}
+
+/** Close the user's database first. */
+export async function runScheduledErasure(services: DeviceServices) {
   const { documents, share, sqlite, storage } = services;
-  await storage.setItem(STORAGE_KEYS.erasingUserId, userId);
+  const stored = await storage.getItem(STORAGE_KEYS.erasure);
+  if (!stored) {
+    return;
+  }
+  const { userId, includesSettings }: Erasure = JSON.parse(stored);
   await clearSignIn(services);
   await Promise.all([
     sqlite.remove(getDatabaseName(userId)),
     documents.removeUserFiles(userId),
     share.removeSharedFiles(),
-    storage.removeItem(getSettingsKey(userId)),
     storage.removeItem(getSubscriptionKey(userId)),
+    includesSettings && storage.removeItem(getSettingsKey(userId)),
   ]);
-  await storage.removeItem(STORAGE_KEYS.erasingUserId);
-}
-
-export async function resumeErasure(services: DeviceServices) {
-  const userId = await services.storage.getItem(STORAGE_KEYS.erasingUserId);
-  if (userId) {
-    await eraseUserData(services, userId);
-  }
+  await storage.removeItem(STORAGE_KEYS.erasure);
 }

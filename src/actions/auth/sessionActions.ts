@@ -18,13 +18,11 @@ import {
 } from './authSlice';
 import {
   clearSignIn,
-  eraseUserData,
   getUnsyncedWork,
   hasUnsyncedWork,
-  resumeErasure,
+  runScheduledErasure,
+  scheduleErasure,
 } from './localData';
-
-export { refreshUser, storeUser } from '../account/profileActions';
 
 type EraseReason = 'revoked' | 'deleted';
 
@@ -88,9 +86,9 @@ function closeSession(notice?: SignOutNotice): AppThunk {
 function eraseSession(userId: string, reason?: EraseReason): AppThunk {
   return async (dispatch, _getState, { services }) => {
     // Closing can wait for a request, and an app kill meanwhile must not cancel the erasure.
-    await services.storage.setItem(STORAGE_KEYS.erasingUserId, userId);
+    await scheduleErasure(services, { userId, includesSettings: !!reason });
     await dispatch(closeSession(reason && { reason }));
-    await eraseUserData(services, userId);
+    await runScheduledErasure(services);
   };
 }
 
@@ -126,7 +124,7 @@ export function restoreSession(): AppThunk {
       return;
     }
     try {
-      await resumeErasure(services);
+      await runScheduledErasure(services);
       const [isExpired, token, user] = await Promise.all([
         services.storage.getItem(STORAGE_KEYS.isSessionExpired),
         services.keychain.readToken(),
@@ -155,7 +153,7 @@ export function completeSignIn(token: string, user: User): AppThunk {
       await dispatch(closeSession());
     }
     // An unfinished erasure would otherwise run at the next launch, and remove new work.
-    await resumeErasure(services);
+    await runScheduledErasure(services);
     // In this order, no app kill can pair one user's token with another user's database.
     await clearSignIn(services);
     await services.keychain.writeToken(token);
@@ -194,7 +192,11 @@ export function signOut({ shouldDiscardWork = false } = {}): AppThunk {
       await services.share.removeSharedFiles();
       dispatch(signedOut({ reason: 'workKept', email: user.email }));
     } else {
-      await eraseUserData(services, user.id);
+      await scheduleErasure(services, {
+        userId: user.id,
+        includesSettings: false,
+      });
+      await runScheduledErasure(services);
     }
   });
 }

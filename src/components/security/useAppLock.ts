@@ -45,25 +45,34 @@ export function useAppLock() {
       return;
     }
     lastActivityAt.current = clock.getTime();
-    function lockIfInactive() {
-      // A clock that was set back counts as elapsed time.
-      if (Math.abs(clock.getTime() - lastActivityAt.current) >= timeoutMs) {
-        setState('checking');
-      }
-    }
-    const interval = setInterval(() => {
-      lockIfInactive();
-      // Key presses do not reach the app as touches.
-      if (Keyboard.isVisible()) {
+    // A clock that was set back counts as elapsed time.
+    const isInactive = () =>
+      Math.abs(clock.getTime() - lastActivityAt.current) >= timeoutMs;
+    const interval = setInterval(async () => {
+      // Skips "checking", whose cover would flash on a phone that cannot lock.
+      if (isInactive() && (await hasPasscode())) {
+        setState('locked');
+      } else if (Keyboard.isVisible()) {
+        // Key presses do not reach the app as touches.
         recordActivity();
       }
     }, CHECK_INTERVAL_MS);
-    const unsubscribe = appState.subscribe(lockIfInactive);
+    const unsubscribe = appState.subscribe(
+      () => isInactive() && setState('checking'),
+    );
     return () => {
       clearInterval(interval);
       unsubscribe();
     };
-  }, [appState, clock, isSignedIn, recordActivity, state, timeoutMs]);
+  }, [
+    appState,
+    clock,
+    hasPasscode,
+    isSignedIn,
+    recordActivity,
+    state,
+    timeoutMs,
+  ]);
 
   async function unlock() {
     // The passcode may have been removed while the app was locked.

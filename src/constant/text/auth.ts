@@ -2,6 +2,7 @@ export const auth = {
   pitch:
     'Dictated notes, shorter routes and logged miles for home-health clinicians.',
   email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
   emailRequired: 'Enter your e-mail address.',
   emailInvalid: 'Enter an address like dana@example.com.',
   sendCode: 'Send code',

@@ -71,15 +71,15 @@ export const security = {
   deletion: {
     title: 'Delete account',
     introTitle: 'Delete your account',
-    introMessage: 'This is permanent. Nobody can undo it.',
+    introMessage: 'This can’t be undone.',
     records: {
       title: 'Your records are deleted',
       subtitle:
         'Your private patients with their notes and documents, and your mileage log.',
     },
     phones: {
-      title: 'Your phones are erased',
-      subtitle: 'Curbnote’s data goes, including anything not yet synced.',
+      title: 'Your phones are signed out',
+      subtitle: 'Their Curbnote data is erased, even if it isn’t synced yet.',
     },
     organization: {
       kept: {

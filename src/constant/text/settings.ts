@@ -39,7 +39,7 @@ export const settings = {
       'Everything is synced. Your records are removed from this phone, and come back when you sign in.',
     unsyncedTitle: 'Some work isn’t synced',
     formatUnsyncedMessage: (work: string) =>
-      `Only this phone has ${work}. We’ll keep it here and sync it when you sign in again.`,
+      `Still to sync: ${work}. We’ll keep your work on this phone until you sign in again.`,
     keep: 'Sign out and keep my work',
     discardLink: 'Discard it instead',
     discardTitle: 'Discard unsynced work?',

@@ -2,8 +2,8 @@ import { formatCount } from './plural';
 
 export const subscription = {
   title: 'Subscription',
-  formatTrialBadge: (dayCount: number) =>
-    `Trial · ${formatCount(dayCount, 'day')} left`,
+  formatDaysLeft: (dayCount: number) => `${formatCount(dayCount, 'day')} left`,
+  trialPrefix: 'Trial · ',
   statuses: { active: 'Active', expired: 'Ended', unverified: 'Not confirmed' },
   plans: {
     annual: { name: 'Annual', title: 'Annual plan', period: 'year' },
@@ -11,7 +11,7 @@ export const subscription = {
   },
   formatPeriod: (period: string) => `per ${period}`,
   trialTitle: 'Free trial',
-  trialSubtitle: 'All features for 7 days',
+  trialSubtitle: 'All features',
   dateLabels: {
     ends: 'Ends',
     ended: 'Ended',
@@ -28,6 +28,7 @@ export const subscription = {
   readableHint: 'If your subscription ends, your records stay readable.',
   paywall: {
     title: 'Keep your evenings\u00a0free.',
+    unverifiedTitle: 'Let’s check your\u00a0plan.',
     messages: {
       trialEnded:
         'Your free trial has ended. Your records stay readable. Subscribe to keep adding to them.',

@@ -32,7 +32,7 @@ function Hero({ hasNotice }: { hasNotice: boolean }) {
           <>
             <AppText
               role="heading"
-              variant={isShortScreen ? 'titleLarge' : 'display'}
+              variant={isShortScreen ? 'title' : 'display'}
               color="onEmphasis"
               style={!isShortScreen && styles.spaciousTitle}
             >

@@ -18,6 +18,7 @@ export const emailSchema = z
 
 export const EMAIL_FIELD_PROPS = {
   label: TEXT.auth.email,
+  placeholder: TEXT.auth.emailPlaceholder,
   icon: Mail,
   inputMode: 'email',
   autoComplete: 'email',

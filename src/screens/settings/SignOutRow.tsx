@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { signOut } from '../../actions/auth/sessionActions';
 import { ConfirmSheet, LinkButton, ListRow } from '../../components';
 import { TEXT } from '../../constant/text';
+import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../redux/hooks';
 import { useUnsyncedWork } from './useUnsyncedWork';
 
@@ -13,6 +14,7 @@ const text = TEXT.settings.signOut;
 
 export default function SignOutRow() {
   const dispatch = useAppDispatch();
+  const { sync } = useSession();
   const { status, data: work } = useUnsyncedWork();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'discard'>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -23,7 +25,10 @@ export default function SignOutRow() {
         title={text.label}
         icon={LogOut}
         tone="primary"
-        onPress={() => setOpenSheet('signOut')}
+        onPress={() => {
+          sync.syncNow();
+          setOpenSheet('signOut');
+        }}
       />
       <ConfirmSheet
         isOpen={openSheet === 'signOut' || (openSheet === 'discard' && !work)}

@@ -158,6 +158,18 @@ test('sign-out with everything synced leaves no patient on the phone', async () 
   expect(await countStoredPatients(device, user)).toBe(0);
 });
 
+test('a setting changed offline survives a sign-out', async () => {
+  const device = await createDevice();
+  const { user } = device;
+  device.fakes.environment.isAirplaneMode.set(true);
+  await device.dispatch(updateSettings({ units: 'km' }));
+
+  await device.dispatch(signOut());
+  await signIn(device, user);
+
+  expect(device.store.getState().settings.units).toBe('km');
+});
+
 test('sign-out ends the session on the server', async () => {
   const device = await createDevice();
 

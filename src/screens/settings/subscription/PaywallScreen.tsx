@@ -37,7 +37,7 @@ const FEATURES = [
   { icon: MessageCircle, label: text.features.team },
 ];
 
-function Hero({ message }: { message: string }) {
+function Hero({ title, message }: { title: string; message: string }) {
   const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.hero}>
@@ -46,7 +46,7 @@ function Hero({ message }: { message: string }) {
         variant={isShortScreen ? 'title' : 'display'}
         color="onEmphasis"
       >
-        {text.title}
+        {title}
       </AppText>
       <AppText color="onEmphasisSecondary">{message}</AppText>
       {!isShortScreen && (
@@ -111,6 +111,7 @@ export default function PaywallScreen() {
       }
       hero={
         <Hero
+          title={access === 'unverified' ? text.unverifiedTitle : text.title}
           message={text.messages[access === 'expired' ? endedKind : access]}
         />
       }

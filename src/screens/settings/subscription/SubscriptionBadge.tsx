@@ -3,13 +3,22 @@ import { Badge } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { useSubscription } from './useSubscription';
 
-const { formatTrialBadge, statuses } = TEXT.subscription;
+const { formatDaysLeft, statuses, trialPrefix } = TEXT.subscription;
 
-export default function SubscriptionBadge() {
+export default function SubscriptionBadge({
+  isShort = false,
+}: {
+  isShort?: boolean;
+}) {
   const { access, trialDaysLeft } = useSubscription();
   switch (access) {
     case 'trial':
-      return <Badge label={formatTrialBadge(trialDaysLeft)} tone="warning" />;
+      return (
+        <Badge
+          label={(isShort ? '' : trialPrefix) + formatDaysLeft(trialDaysLeft)}
+          tone="warning"
+        />
+      );
     case 'active':
       return <Badge label={statuses.active} tone="success" icon={Check} />;
     case 'expired':

@@ -60,7 +60,7 @@ function PlanCard() {
               : text.trialSubtitle}
           </AppText>
         </View>
-        <SubscriptionBadge />
+        <SubscriptionBadge isShort />
       </View>
       <View style={[styles.row, styles.footer]}>
         <AppText variant="subhead" color="onEmphasisSecondary">
@@ -142,7 +142,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  titles: { flexGrow: 1, flexBasis: 150 },
+  titles: { flexGrow: 1 },
   footer: {
     paddingTop: spacing.lg,
     borderTopWidth: 1,
