@@ -1,7 +1,7 @@
 import { computeHaversineMeters, type Coordinate } from './distance';
 import type { Trip } from './records';
 
-const MAX_ACCURACY_METERS = 50;
+export const MAX_ACCURACY_METERS = 50;
 const MAX_SPEED_MPS = 200 / 3.6;
 const MIN_DEADBAND_METERS = 10;
 const FRESH_ANCHOR_MS = 5000;

@@ -21,5 +21,5 @@ export interface LocationService {
   startWatch(listener: LocationListener): Promise<void>;
   stopWatch(): void;
   /** Null when no fix arrives in time. On iOS, a call during a watch ends that watch. */
-  getCurrentFix(): Promise<TrackPoint | null>;
+  getCurrentFix(options: { isPrecise: boolean }): Promise<TrackPoint | null>;
 }

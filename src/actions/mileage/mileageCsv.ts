@@ -1,12 +1,7 @@
-import Papa from 'papaparse';
 import { TEXT } from '../../constant/text';
 import { convertFromMiles } from '../../domain/trips';
+import { formatCsv } from '../../utils/csv';
 import type { MileageReport } from './mileageReport';
-
-// Excel reads a file without it as Windows-1252.
-const BYTE_ORDER_MARK = '\uFEFF';
-// Papa's own pattern misses a formula that contains a line break.
-const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
 /** A header and one row per trip. */
 export function buildMileageCsv({
@@ -46,8 +41,5 @@ export function buildMileageCsv({
     row.reason,
     ...row.billingFields,
   ]);
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse([header, ...records], { escapeFormulae: FORMULA_PATTERN })
-  );
+  return formatCsv([header, ...records]);
 }

@@ -9,6 +9,7 @@ import type { Coordinate } from '../../domain/distance';
 import {
   addTrackPoint,
   createOdometer,
+  MAX_ACCURACY_METERS,
   measureTrack,
   type Measurement,
   type Odometer,
@@ -17,12 +18,23 @@ import {
 import type { SessionContext } from '../../session/types';
 import { createEmitter, type Unsubscribe } from '../../utils/emitter';
 
+const MAX_PRECISE_ATTEMPTS = 5;
+const MAX_PRECISE_AGE_MS = 30_000;
+
 export type TrackingProblem = 'denied' | 'approximate' | 'unavailable';
 
 export interface Recording {
   track: Track;
   odometer: Odometer;
   problem: TrackingProblem | null;
+}
+
+function isPreciseFix(point: TrackPoint, currentTimeMs: number): boolean {
+  return (
+    point.accuracyM >= 0 &&
+    point.accuracyM <= MAX_ACCURACY_METERS &&
+    currentTimeMs - point.timeMs <= MAX_PRECISE_AGE_MS
+  );
 }
 
 /**
@@ -136,6 +148,22 @@ export function createTracker(context: SessionContext) {
     });
   }
 
+  /** A one-shot request would end a running watch on iOS, so the watch's last fix is used. */
+  async function readPosition(isPrecise: boolean): Promise<TrackPoint | null> {
+    // The first fixes after a cold start are often cached or coarse.
+    for (let attempt = 0; attempt < MAX_PRECISE_ATTEMPTS; attempt += 1) {
+      if (recording) {
+        const { lastPoint, isInterrupted } = recording.odometer;
+        return isInterrupted ? null : lastPoint;
+      }
+      const point = await location.getCurrentFix({ isPrecise });
+      if (!point || !isPrecise || isPreciseFix(point, clock.getTime())) {
+        return point;
+      }
+    }
+    return null;
+  }
+
   return {
     start() {
       const scheduleReconcile = (mode: 'follow' | 'retry') =>
@@ -177,17 +205,16 @@ export function createTracker(context: SessionContext) {
       );
     },
 
-    /** Null without permission or a fix. Pass `canPrompt` only after a user's tap. */
+    /**
+     * Null without permission or a fix. Pass `canPrompt` only after a user's tap. `isPrecise`
+     * accepts only a fresh fix within MAX_ACCURACY_METERS.
+     */
     async getCurrentPosition({
       canPrompt = false,
+      isPrecise = false,
     } = {}): Promise<Coordinate | null> {
       const access = await readAccess(canPrompt);
-      if (access === 'denied') {
-        return null;
-      }
-      const point = recording
-        ? recording.odometer.lastPoint
-        : await location.getCurrentFix();
+      const point = access === 'denied' ? null : await readPosition(isPrecise);
       return point && { lat: point.lat, lng: point.lng };
     },
   };

@@ -130,7 +130,7 @@ export function createNativeLocationService(): LocationService {
       }
     },
 
-    getCurrentFix: () =>
+    getCurrentFix: ({ isPrecise }) =>
       new Promise(resolve => {
         // After a SecurityException, Android calls neither callback.
         const timeout = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
@@ -142,9 +142,9 @@ export function createNativeLocationService(): LocationService {
           response => settle(toTrackPoint(response)),
           () => settle(null),
           {
-            enableHighAccuracy: false,
+            enableHighAccuracy: isPrecise,
             timeout: FIX_TIMEOUT_MS,
-            maximumAge: FIX_MAX_AGE_MS,
+            maximumAge: isPrecise ? 0 : FIX_MAX_AGE_MS,
           },
         );
       }),

@@ -139,6 +139,24 @@ test('getCurrentPosition does not end the watch', async () => {
   expect(location.isWatching()).toBe(true);
 });
 
+test('getCurrentPosition with isPrecise refuses an approximate fix', async () => {
+  location.access.set('approximate');
+
+  expect(
+    await device.session.tracker.getCurrentPosition({ isPrecise: true }),
+  ).toBeNull();
+});
+
+test('getCurrentPosition with isPrecise skips a cached fix', async () => {
+  jest
+    .spyOn(location, 'getCurrentFix')
+    .mockResolvedValueOnce({ lat: 0, lng: 0, accuracyM: 5, timeMs: 0 });
+
+  expect(
+    await device.session.tracker.getCurrentPosition({ isPrecise: true }),
+  ).toEqual(location.position.get());
+});
+
 test('closing the session stops the watch', async () => {
   await startTestVisit(device);
 

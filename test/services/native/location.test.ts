@@ -144,7 +144,7 @@ test('getCurrentFix gives null when the native module never answers', async () =
   const { service } = loadService('android');
   jest.useFakeTimers();
 
-  const fix = service.getCurrentFix();
+  const fix = service.getCurrentFix({ isPrecise: false });
   jest.runAllTimers();
 
   expect(await fix).toBeNull();
