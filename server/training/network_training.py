@@ -14,6 +14,7 @@ from curbnote.drafting.model.storage import NETWORK_ARRAYS
 from training.corpus import Note
 from training.examples import Example, sample_examples
 from training.gradients import Batch, DropoutRates, build_batch, compute_gradients
+from training.terse_notes import build_terse_notes
 
 MEAN_DECAY = 0.9
 VARIANCE_DECAY = 0.99
@@ -32,6 +33,9 @@ class Hyperparameters:
     weight_decay: float = 0.1
     perturbation_norm: float = 1.0
     dropout: DropoutRates = DropoutRates()
+
+
+FINE_TUNING = Hyperparameters(epoch_count=1, learning_rate=0.004)
 
 
 def initialize_weights(
@@ -107,11 +111,14 @@ def compute_adversarial_gradients(
     return loss, NetworkWeights(*sums)
 
 
-def train_network(
-    notes: Sequence[Note], vocabulary: Mapping[str, int], parameters: Hyperparameters, seed: int
-) -> NetworkWeights:
+def run_epochs(
+    weights: NetworkWeights,
+    notes: Sequence[Note],
+    vocabulary: Mapping[str, int],
+    parameters: Hyperparameters,
+    seed: int,
+) -> None:
     random, generator = Random(seed), np.random.default_rng(seed)
-    weights = initialize_weights(len(vocabulary), parameters, generator)
     optimizer = AdamOptimizer(weights, parameters.weight_decay)
     for epoch in range(parameters.epoch_count):
         examples = sample_examples(notes, vocabulary, random)
@@ -123,4 +130,19 @@ def train_network(
             optimizer.apply_gradients(gradients, parameters.learning_rate * (1 - progress))
             losses.append(loss)
         logger.info("seed=%d epoch=%d loss=%.3f", seed, epoch + 1, np.mean(losses))
+
+
+def fine_tune_network(
+    weights: NetworkWeights, notes: Sequence[Note], vocabulary: Mapping[str, int], seed: int
+) -> None:
+    mixed_notes = [*notes, *build_terse_notes(notes, Random(seed))]
+    run_epochs(weights, mixed_notes, vocabulary, FINE_TUNING, seed)
+
+
+def train_network(
+    notes: Sequence[Note], vocabulary: Mapping[str, int], parameters: Hyperparameters, seed: int
+) -> NetworkWeights:
+    weights = initialize_weights(len(vocabulary), parameters, np.random.default_rng(seed))
+    run_epochs(weights, notes, vocabulary, parameters, seed)
+    fine_tune_network(weights, notes, vocabulary, seed)
     return weights

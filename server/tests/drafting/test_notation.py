@@ -58,6 +58,8 @@ def test_measurement_is_written_in_clinical_notation(spoken, expected):
         ("temp ninety eight point six one twenty over eighty", "temp 98.6, 120/80"),
         ("one twenty over eighty two liters", "120/80, 2 liters"),
         ("six out of ten two days ago", "6/10, 2 days ago"),
+        ("figure of eight fifty four centimeters", "figure of 8, 54 cm"),
+        ("all four nineteen days ago", "all four nineteen days ago"),
         ("pulse seventy. Two falls", "pulse 70. 2 falls"),
         ("pulse seventy\ntwo falls", "pulse 70 2 falls"),
     ],

@@ -2,26 +2,30 @@
 
 import re
 from collections.abc import Collection, Sequence
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 import numpy as np
 
 from curbnote.drafting.model.arrays import FloatArray
 from curbnote.drafting.model.network import TokenScores
-from curbnote.drafting.text.tokens import Token
+from curbnote.drafting.text.tokens import Token, split_words
 from curbnote.drafting.text.units import UNIT_SYMBOLS, UNITS
+from curbnote.drafting.text.word_classes import is_negation
 
 # How much a token's section score counts against its start score.
 SECTION_WEIGHT = 0.3
 CERTAIN_LOGIT = 1000.0
 MAX_WRITTEN_SENTENCE_LENGTH = 50
 WRITTEN_SENTENCE_PENALTY = 4.0
+NEGATION_SCOPE_LENGTH = 5
+NEGATION_SCOPE_PENALTY = 2.0
+SUBJECT_WORDS = split_words("i we he she they it that there his her the patient pt")
 # With a full stop, these end a sentence only before a capital: "50 ft. with", "C. diff", "p.o.".
 SHORT_FORM = re.compile(r"pt|ft|lbs?|oz|min|sec|wks?|yrs?|tabs?|appt|etc|[b-h]|(?:[a-z]\.)+[a-z]")
 LIST_NUMBER = re.compile(r"[1-9]\. ")
 UNIT_WORDS = UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()}
 # These govern the next word, unlike "not" and "didn't", which can end a sentence.
-GOVERNING_WORDS = frozenset(("no", "without", "denies", "denied", "never", "nor"))
+GOVERNING_WORDS = split_words("no without denies denied never nor")
 
 
 def is_inseparable(preceding: Token, token: Token) -> bool:
@@ -44,6 +48,16 @@ def is_list_number(tokens: Sequence[Token], index: int) -> bool:
     )
 
 
+def may_be_negated(tokens: Sequence[Token], index: int) -> bool:
+    """Whether a boundary before `index` could cut a word off its negation: "no fever | chills"."""
+    word = tokens[index].word
+    if is_negation(word) or word.partition("'")[0] in SUBJECT_WORDS:
+        return False
+    preceding = reversed(tokens[max(index - NEGATION_SCOPE_LENGTH, 0) : index])
+    same_sentence = takewhile(lambda token: not token.ends_sentence, preceding)
+    return any(is_negation(token.word) for token in same_sentence)
+
+
 def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> FloatArray:
     """Follow the transcript's own punctuation wherever it has some."""
     logits = start_logits.copy()
@@ -58,6 +72,8 @@ def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> Fl
             logits[index] = -CERTAIN_LOGIT
         elif preceding.ends_sentence:
             logits[index] = CERTAIN_LOGIT
+        elif may_be_negated(tokens, index):
+            logits[index] -= NEGATION_SCOPE_PENALTY
     return logits
 
 

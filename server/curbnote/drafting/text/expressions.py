@@ -19,9 +19,7 @@ from curbnote.drafting.text.quantities import (
     read_denominator,
     read_quantity,
 )
-from curbnote.drafting.text.tokens import (
-    split_words,
-)
+from curbnote.drafting.text.tokens import split_words
 
 MAX_STRENGTH_GRADE = 5
 MIN_SYSTOLIC, MIN_DIASTOLIC, VISUAL_ACUITY_NUMERATOR = 50, 20, 20
@@ -35,6 +33,7 @@ HOTLINES: dict[tuple[str, ...], str] = {
     ("nine", "one", "one"): "911",
     ("nine", "eight", "eight"): "988",
 }
+HOURS = frozenset(str(hour) for hour in range(1, 13))
 YEARS = range(1920, 2040)
 YEAR_PREPOSITIONS = split_words("in since") | units.MONTHS
 FRACTION_NOUNS = split_words("half third thirds quarter quarters fourth fourths")
@@ -122,6 +121,7 @@ def may_be_clock_time(quantity: Quantity, following: str, context: Sequence[str]
     # Number words in the context were kept as spoken: "at seven thirty, sorry, seven forty".
     follows_time = any(VALUES.get(word, 0) >= 10 for word in context[-3:])
     is_introduced = context[-1] in units.CLOCK_PREPOSITIONS | units.WEEKDAYS
+    is_introduced |= context[-1] == "to" and get_item(context, len(context) - 2) in HOURS
     return quantity.value % 100 < 60 and (follows_time or is_introduced)
 
 
@@ -137,7 +137,8 @@ def is_ambiguous(quantity: Quantity, rest: Sequence[str], context: Sequence[str]
         return get_item(rest, 1) not in units.UNITS | NUMBER_WORDS | {"plus", "out", "point"}
     if quantity.is_shorthand:
         # "two twenty milligram tablets" may be a count and a strength.
-        return following in units.SINGULAR_UNITS or may_be_clock_time(quantity, following, context)
+        is_count = following in units.SINGULAR_UNITS or following[:-1] in units.TIME_UNITS
+        return is_count or may_be_clock_time(quantity, following, context)
     if quantity.value in (20, 30):
         is_date = following == "second" and context[-1] in units.MONTHS | {"the"}
         return following in units.ORDINALS or (is_date and quantity.value == 20)
@@ -175,6 +176,8 @@ def read_expression(words: Sequence[str], context: Sequence[str]) -> Expression 
     is_vague = words[0] in SCALES and (preceding in MULTIPLIERS or preceding[-1:].isdigit())
     if is_noun or is_vague or list(words[:3]) == ["one", "by", "one"] and "by" not in words[3:4]:
         return None
+    if words[0] == "eight" and list(context[-2:]) == ["figure", "of"]:
+        return Expression("8", 1)
     if name := read_name(words, preceding) or read_clock_time(words):
         return name
     quantity = read_quantity(words)
@@ -187,7 +190,7 @@ def read_expression(words: Sequence[str], context: Sequence[str]) -> Expression 
         return Expression(quantity.text, quantity.word_count)
     if is_ambiguous(quantity, rest, context):
         return None
-    is_sum = get_item(rest, 1) in NUMBER_WORDS
+    is_sum = get_item(rest, 1) in NUMBER_WORDS | {"a", "an", "the"}
     if get_item(rest, 0) == "plus" and quantity.value < MAX_STRENGTH_GRADE and not is_sum:
         return Expression(f"{quantity.text}+", quantity.word_count + 1)
     if quantity.word_count == 1 and words[0] in DIGITS and is_prose_digit(words, context):
