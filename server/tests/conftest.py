@@ -24,6 +24,7 @@ os.environ["SECRET_KEY"] = uuid4().hex
 os.environ["SMTP_HOST"] = "127.0.0.1"
 os.environ["SMTP_PORT"] = str(Mailbox.port)
 os.environ["SMTP_STARTTLS"] = "false"
+os.environ["STORAGE_URL"] = "memory://curbnote"
 os.environ.pop("REDIS_URL", None)
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

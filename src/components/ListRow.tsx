@@ -100,9 +100,9 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
-  twoLines: { minHeight: 72, paddingVertical: 10 },
+  twoLines: { minHeight: 72, paddingVertical: spacing.sm },
   pressed: { backgroundColor: colors.surfaceMuted },
   // The trailing part moves under the text when both do not fit.
   body: {
@@ -113,6 +113,11 @@ const useStyles = createStyles(colors => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: 110, gap: spacing.xxs },
+  text: {
+    flexGrow: 1,
+    flexBasis: 110,
+    paddingVertical: spacing.xxs,
+    gap: spacing.xxs,
+  },
   value: { maxWidth: '100%' },
 }));

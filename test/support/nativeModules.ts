@@ -53,6 +53,10 @@ export function scriptSqliteModule() {
 /** Every native module that the release entry point loads, for a phone with no connection. */
 export function scriptAllNativeModules({ token, storedItems }) {
   scriptSqliteModule();
+  scriptNativeModule('ReactNativeBiometrics', {
+    isSensorAvailable: async () => ({ available: true, isDeviceSecure: true }),
+    authenticateWithOptions: async () => ({ success: true }),
+  });
   scriptNativeModule('BuildSettings', {
     getConstants: () => ({ hasMapsApiKey: false }),
   });
@@ -80,7 +84,6 @@ export function scriptAllNativeModules({ token, storedItems }) {
     'HtmlToPdf',
     'ImagePicker',
     'ImageResizer',
-    'ReactNativeBiometrics',
     'RNBackgroundFetch',
     'RNCClipboard',
     'RNCGeolocation',
