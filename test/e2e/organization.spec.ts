@@ -167,7 +167,7 @@ test('a removed member loses the open thread and the patients at once', async ({
 
   await expect(findText(page, 'conversation isn’t available')).toBeVisible();
   await tapButton(page, 'Back');
-  await expect(findText(page, 'Join an organization')).toBeVisible();
+  await expect(findText(page, 'Create or join')).toBeVisible();
   await openTab(page, 'Patients');
   await expect(findText(page, 'Add your first patient')).toBeVisible();
 });

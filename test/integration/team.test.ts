@@ -159,6 +159,23 @@ test('a promotion reaches the open app', async () => {
   expect(device.user.role).toBe('admin');
 });
 
+test('removal purges a message that arrived only through the socket', async () => {
+  const threadId = await createThread([admin, member]);
+  let isConnected = false;
+  const device = await openDevice(member, options => ({
+    ...options,
+    onConnect: () => (isConnected = true),
+  }));
+  await waitUntil('the socket', () => isConnected);
+  await postMessages(server, admin, threadId, ['one']);
+  await waitForMessages(device, threadId, 1);
+
+  await removeMember(admin, member);
+  await waitUntil('the removal', () => device.user.role === 'solo');
+
+  expect(await countRows(device, 'messages')).toBe(0);
+});
+
 test('a member who is removed while offline keeps their trips, and their note reaches the admin', async () => {
   const patient = buildPatient(admin.user);
   const appointment = buildAppointment(member.user, patient);
@@ -189,6 +206,8 @@ test('a member who is removed while offline keeps their trips, and their note re
     visitId,
     date: '2026-10-20',
     miles: 3.1,
+    measuredMiles: 3.1,
+    reviewReasons: [],
   });
   await sendMessage(device.session, threadId, 'two');
   await saveDraft(device.session, threadId, 'three');
