@@ -5,7 +5,7 @@ const FIT_MARGIN_FACTOR = 1.5;
 // Pins stand above their coordinate, so a fitted region has more room at the top.
 const FIT_NORTH_SHIFT = 0.1;
 const OFFSCREEN_MARGIN = 0.4;
-const MAX_UNCLUSTERED_COUNT = 40;
+const MAX_UNCLUSTERED_COUNT = 120;
 const MAX_CELLS_PER_SIDE = 7;
 const SPREAD_STEP = 0.1;
 

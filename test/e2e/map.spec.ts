@@ -155,14 +155,11 @@ test('a large caseload is clustered, and a tap on a cluster zooms in', async ({
   await pushRecords(account, buildCaseload(account.user, 300));
   const page = await openPhone(account);
   await showMap(page);
-  const singlePins = page.getByRole('button', { name: /^Pat Doe/ });
+  const largeClusters = page.getByRole('button', { name: /^\d\d patients$/ });
 
-  await page
-    .getByRole('button', { name: /^\d\d patients$/ })
-    .first()
-    .click();
+  await largeClusters.first().click();
 
-  await expect.poll(() => singlePins.count()).toBeGreaterThan(9);
+  await expect(largeClusters).toHaveCount(0);
 });
 
 test('without a maps key, the map view is a list with directions', async ({

@@ -59,7 +59,6 @@ export const map = {
   firstStop: 'First stop',
   currentStop: 'Current visit',
   formatCall: (name: string) => `Call ${name}`,
-  cannotCall: 'This device can’t make calls.',
   formatStopPin: (number: number, name: string) => `Stop ${number}, ${name}`,
   formatCluster: (count: number) => formatCount(count, 'patient'),
   formatTraffic: (duration: string) => `+${duration} traffic`,

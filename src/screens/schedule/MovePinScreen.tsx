@@ -16,7 +16,6 @@ import {
   showToast,
 } from '../../components';
 import { TEXT } from '../../constant/text';
-import { computeHaversineMeters, type Coordinate } from '../../domain/distance';
 import { fitRegion, type MapRegion } from '../../domain/mapLayout';
 import { formatPatientName } from '../../domain/names';
 import { getPin, getPinState } from '../../domain/pins';
@@ -34,7 +33,7 @@ const NEIGHBORHOOD_SPAN_DEGREES = 0.03;
 // A wider view cannot mark one house.
 const MAX_SPAN_DEGREES = 0.1;
 // The map's own rounding of its center must not count as a move.
-const MIN_MOVE_METERS = 5;
+const MIN_MOVE_SPAN_RATIO = 0.01;
 
 const text = TEXT.map.movePin;
 
@@ -53,7 +52,7 @@ function PinEditor({ patient }: { patient: Patient }) {
   );
   const [region, setRegion] = useState<MapRegion>(focus);
   const [isLocated, setIsLocated] = useState(false);
-  const [showPosition, isLocating] = useLocateAction((position: Coordinate) => {
+  const [showPosition, isLocating] = useLocateAction(position => {
     const nextFocus = fitRegion([position], STREET_SPAN_DEGREES);
     setFocus(nextFocus);
     setRegion(nextFocus);
@@ -67,7 +66,11 @@ function PinEditor({ patient }: { patient: Patient }) {
 
   const isZoomedIn = region.latSpan <= MAX_SPAN_DEGREES;
   const hasMoved =
-    !pin || computeHaversineMeters(pin, region) >= MIN_MOVE_METERS;
+    !pin ||
+    Math.hypot(
+      (region.lat - pin.lat) / region.latSpan,
+      (region.lng - pin.lng) / region.lngSpan,
+    ) >= MIN_MOVE_SPAN_RATIO;
   return (
     <>
       {config.isMapAvailable ? (

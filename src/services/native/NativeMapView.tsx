@@ -78,7 +78,9 @@ export default function NativeMapView({
         readyScheme.current = scheme;
         moveCamera(0);
       }}
+      // While it initializes, MapKit can report an empty region at latitude 0.
       onRegionChangeComplete={region =>
+        region.latitudeDelta > 0 &&
         onRegionChange({
           lat: region.latitude,
           lng: region.longitude,

@@ -68,6 +68,21 @@ test('the region is reported when the camera comes to rest', () => {
   expect(onRegionChange.mock.calls).toEqual([[FOCUS]]);
 });
 
+test('an empty region is not reported', () => {
+  const onRegionChange = jest.fn();
+  render(buildMap({ onRegionChange }));
+  const region = {
+    latitude: 0,
+    longitude: 0,
+    latitudeDelta: 0,
+    longitudeDelta: 0,
+  };
+
+  emitMapEvent('regionChangeComplete', { region });
+
+  expect(onRegionChange).not.toHaveBeenCalled();
+});
+
 test('a tap on a marker calls its handler', () => {
   const onPress = jest.fn();
   const marker = {

@@ -2,22 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  Icon,
-  showToast,
-  Touchable,
-} from '../../../components';
+import { AppText, Button, Card, Icon, Touchable } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { hasDriveAhead, type DayStop } from '../../../domain/dayPlan';
 import { formatDistance } from '../../../domain/distance';
 import { formatPatientName } from '../../../domain/names';
-import { buildCallUrl } from '../../../domain/phone';
 import { formatShortAddress, getPinState } from '../../../domain/pins';
+import { useCallPatient } from '../../../hooks/useCallPatient';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
-import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDuration, formatTime } from '../../../utils/format';
 import { createStyles, radius, shadow, spacing } from '../../../utils/theme';
@@ -32,24 +24,17 @@ interface NextStopCardProps {
 
 function StopButtons({ stop }: { stop: DayStop }) {
   const styles = useStyles();
-  const { links } = useServices();
+  const callPatient = useCallPatient();
   const [startRoute, isStarting] = useStartRoute();
   const isShortScreen = useIsShortScreen();
   const { patient } = stop;
-  const callUrl = patient.phone && buildCallUrl(patient.phone);
   return (
     <View style={styles.buttons}>
-      {callUrl ? (
+      {patient.phone ? (
         <Touchable
           aria-label={TEXT.map.formatCall(formatPatientName(patient))}
           style={styles.call}
-          onPress={() =>
-            links
-              .openUrl(callUrl)
-              .catch(() =>
-                showToast({ message: TEXT.map.cannotCall, isError: true }),
-              )
-          }
+          onPress={() => callPatient(patient)}
         >
           <Icon source={Phone} color="primary" />
         </Touchable>

@@ -126,7 +126,8 @@ export default function WeekStrip({ date, onChange }: WeekStripProps) {
 }
 
 const useStyles = createStyles(colors => ({
-  frame: { overflow: 'hidden', marginBottom: spacing.sm },
+  // Selecting text would cancel the swipe.
+  frame: { userSelect: 'none', overflow: 'hidden', marginBottom: spacing.sm },
   week: { flexDirection: 'row', justifyContent: 'center' },
   slot: { width: '13.2%', minWidth: 44, paddingHorizontal: spacing.xxs },
   day: {
