@@ -1,8 +1,10 @@
 import { pushRecords } from '../../dev/stack/accounts';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { SECTION_TEXTS } from '../support/notes';
+import { createColleague } from './support/caseload';
 import {
   expect,
+  openTab,
   fillField,
   findText,
   setAirplaneMode,
@@ -10,8 +12,8 @@ import {
   test,
 } from './support/fixtures';
 import {
-  DICTATION,
   dictateNote,
+  DRAFTED_NOTE,
   openRunningVisit,
   openVisitNote,
   seedVisitNote,
@@ -206,11 +208,7 @@ notesTest(
   'two taps move a sentence to another section',
   async ({ openVisit }) => {
     const page = await openVisit({
-      note: {
-        ...SECTION_TEXTS,
-        transcript: DICTATION,
-        draftedLength: DICTATION.length,
-      },
+      note: DRAFTED_NOTE,
     });
     await openVisitNote(page);
 
@@ -269,11 +267,7 @@ notesTest(
   'more dictation is added to an edited draft',
   async ({ openVisit }) => {
     const page = await openVisit({
-      note: {
-        ...SECTION_TEXTS,
-        transcript: DICTATION,
-        draftedLength: DICTATION.length,
-      },
+      note: DRAFTED_NOTE,
     });
     await openVisitNote(page);
 
@@ -350,3 +344,52 @@ notesTest(
     await expect(pdfPage.getByText(plan, { exact: true })).toBeVisible();
   },
 );
+
+test('an offline signature covers the text that was reviewed, not a later edit from another device', async ({
+  account,
+  openPhone,
+}) => {
+  const { note } = await seedVisitNote(account, { note: SECTION_TEXTS });
+  const page = await openPhone(account);
+  await openRunningVisit(page);
+  await openVisitNote(page);
+  await setAirplaneMode(page, true);
+  await signOpenNote(page);
+  await pushRecords(account, [['note', { id: note.id, plan: 'Discharge.' }]]);
+
+  await setAirplaneMode(page, false);
+
+  const signedChange = await waitUntil('the signed note', async () => {
+    const { changes } = await account.api.get('/sync/pull');
+    return changes.find(
+      ({ recordId, payload }) =>
+        recordId === note.id && payload.status === 'signed',
+    );
+  });
+  expect(signedChange.payload.plan).toBe(SECTION_TEXTS.plan);
+});
+
+test('a colleague reads an unsigned note and cannot edit or sign it', async ({
+  account,
+  openPhone,
+  server,
+}) => {
+  const colleague = await createColleague(server, account);
+  await seedVisitNote(account, {
+    visit: { phase: 'done' },
+    note: SECTION_TEXTS,
+  });
+  const page = await openPhone(colleague);
+  await openTab(page, 'Patients');
+  await findText(page, 'Walter Okafor').click();
+
+  await page.getByRole('button', { name: /Routine.*Draft/ }).click();
+
+  await expect(
+    findText(page, 'Only its author can edit and sign this note.'),
+  ).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: 'Sign', exact: true }),
+  ).toBeHidden();
+});

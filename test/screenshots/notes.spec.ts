@@ -11,6 +11,7 @@ import {
 import {
   DICTATION,
   dictateNote,
+  DRAFTED_NOTE,
   openRunningVisit,
   openVisitNote,
   seedVisitNote,
@@ -20,12 +21,6 @@ import { SECTION_TEXTS } from '../support/notes';
 import { captureScreen } from './capture';
 
 const DAY_MS = 86_400_000;
-const DRAFTED_NOTE = {
-  ...SECTION_TEXTS,
-  transcript: DICTATION,
-  draftedLength: DICTATION.length,
-  recordedSec: 134,
-};
 const LONG_NAME = {
   firstName: 'María de los Ángeles',
   lastName: 'Featherstonehaugh-Villanueva',
@@ -120,6 +115,19 @@ test('draft', async ({ account, openPhone }) => {
   await fillField(page, 'Plan', SECTION_TEXTS.plan);
   await tapButton(page, 'Sign');
   await captureScreen(page, 'notes-sign');
+});
+
+test('another device and the recording limit', async ({
+  account,
+  openPhone,
+}) => {
+  const page = await openVisit(account, openPhone, {
+    note: { status: 'awaiting_ai', transcript: DICTATION, recordedSec: 3600 },
+  });
+  await openVisitNote(page);
+  await captureScreen(page, 'notes-other-device');
+  await tapButton(page, 'Dictate more');
+  await captureScreen(page, 'notes-recorder-limit');
 });
 
 test('malformed draft', async ({ account, openPhone }) => {

@@ -1,5 +1,9 @@
 import { pushRecords } from '../../../dev/stack/accounts';
-import { buildVisitNote, listEntityRecords } from '../../support/notes';
+import {
+  buildVisitNote,
+  listEntityRecords,
+  SECTION_TEXTS,
+} from '../../support/notes';
 import { expect, fillField, findText, tapButton } from './fixtures';
 
 export const DICTATION = [
@@ -8,6 +12,13 @@ export const DICTATION = [
   'Assessment. Motion and gait are improving.',
   'Plan. Continue twice a week.',
 ].join('\n');
+
+export const DRAFTED_NOTE = {
+  ...SECTION_TEXTS,
+  transcript: DICTATION,
+  draftedLength: DICTATION.length,
+  recordedSec: 134,
+};
 
 export async function seedVisitNote(account, overrides) {
   const visitNote = buildVisitNote(account.user, overrides);
