@@ -11,12 +11,15 @@ import {
   createThread,
   inviteAccount,
   postMessages,
+  removeMember,
 } from '../support/serverTeam';
+import { attachFile, openChart, PDF_FILE } from './support/caseload';
 import {
   expect,
   fillField,
   findText,
   openTab,
+  setAirplaneMode,
   tapButton,
   test,
 } from './support/fixtures';
@@ -170,6 +173,38 @@ test('a removed member loses the open thread and the patients at once', async ({
   await expect(findText(page, 'Create or join')).toBeVisible();
   await openTab(page, 'Patients');
   await expect(findText(page, 'Add your first patient')).toBeVisible();
+});
+
+test('a file that a removed member had not synced leaves their phone and reaches the chart', async ({
+  openPhone,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const member = await addMember(server, admin);
+  await pushRecords(admin, [['patient', buildPatient(admin.user)]]);
+  const page = await openPhone(member);
+  const listStoredFiles = () =>
+    page.evaluate(
+      id => window.fakes.documents.listStoredNames(id),
+      member.user.id,
+    );
+  await openChart(page, 'Walter Okafor');
+  await setAirplaneMode(page, true);
+  await attachFile(page, PDF_FILE);
+  await expect.poll(listStoredFiles).toHaveLength(1);
+
+  await removeMember(admin, member);
+  await setAirplaneMode(page, false);
+  await expect.poll(listStoredFiles).toHaveLength(0);
+
+  const adminPage = await openPhone(admin);
+  await openSettingsRow(adminPage, /^Organization/);
+  await tapButton(adminPage, 'Review');
+  await tapButton(adminPage, 'Add to chart: Document, Walter Okafor');
+  await expect(findText(adminPage, 'Nothing to review')).toBeVisible();
+  await adminPage.reload();
+  await openChart(adminPage, 'Walter Okafor');
+  await expect(findText(adminPage, 'Tap to download')).toBeVisible();
 });
 
 test('the last admin hands over and leaves', async ({ openPhone, server }) => {

@@ -10,7 +10,8 @@ export const organization = {
     staffing: 'Staffing company',
     practice: 'Private practice',
   },
-  formatPatientCount: (count: number) => formatCount(count, 'patient'),
+  formatPatientCount: (count: number) =>
+    formatCount(count, 'patient').replace(' ', '\u00a0'),
   errors: {
     admin_required: 'Only an admin can do that.',
     last_admin: 'Make someone else an admin first.',
@@ -170,7 +171,7 @@ export const organization = {
     action: 'Leave organization',
     formatTitle: (name: string) => `Leave ${name}?`,
     message:
-      'Its patients and messages are removed from your phone. You keep your private patients and your mileage log. Coming back takes a new invite.',
+      'The organization’s patients and messages are removed from your phone. You keep your private patients and your mileage log. Coming back takes a new invite.',
     left: 'You’ve left the organization',
     handOver: {
       title: 'Choose the next admin',

@@ -46,6 +46,10 @@ function NewThreadForm({ colleagues, onStart }: NewThreadFormProps) {
     title.trim().length > titleLimit.maxLength
       ? TEXT.common.errors.formatTooLong(titleLimit.maxLength)
       : undefined;
+  // Under a short list, a field that appeared later would move the rows. A long list needs the room.
+  const hasTitleField = isLongMemberList(colleagues)
+    ? selectedIds.length > 1 || title !== ''
+    : colleagues.length > 1;
   useSheetDiscardGuard(title !== '');
 
   function submitForm() {
@@ -74,7 +78,7 @@ function NewThreadForm({ colleagues, onStart }: NewThreadFormProps) {
           />
         )}
       />
-      {colleagues.length > 1 && (
+      {hasTitleField && (
         <TextField
           label={text.groupName}
           isOptional

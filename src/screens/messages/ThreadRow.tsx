@@ -153,7 +153,7 @@ const useStyles = createStyles(colors => ({
   pressed: { backgroundColor: colors.surfaceMuted },
   body: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   time: { alignSelf: 'center' },
   count: {
     minWidth: 22,

@@ -1,15 +1,12 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import {
   ActionBar,
   AppText,
   BottomSheet,
   Divider,
   EmptyState,
-  Icon,
   IconButton,
   ListRow,
   QueryView,
@@ -23,14 +20,13 @@ import {
   describeMember,
   getMemberRowProps,
 } from '../../components/organization/memberRowProps';
+import SyncBanner from '../../components/sync/SyncBanner';
 import { TEXT } from '../../constant/text';
 import { isDirectThread } from '../../domain/messages';
 import type { Member, Thread } from '../../domain/records';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembers } from '../../hooks/useOrganization';
 import { useUser } from '../../hooks/useSession';
 import { useRouteParams } from '../../navigation/routes';
-import { createStyles, radius, spacing } from '../../utils/theme';
 import MessageComposer from './MessageComposer';
 import MessageList from './MessageList';
 import {
@@ -99,9 +95,7 @@ function ThreadHeader({ thread, otherMembers }: ThreadHeaderProps) {
 
 export default function ThreadScreen() {
   const { threadId } = useRouteParams<'Thread'>();
-  const styles = useStyles();
   const user = useUser();
-  const isOnline = useIsOnline();
   const { query, loadOlderMessages } = useThreadContent(threadId);
   const members = useMembers().data;
   const membersByUserId = useMemo(() => indexMembers(members), [members]);
@@ -119,14 +113,7 @@ export default function ThreadScreen() {
       ) : (
         <ScreenHeader />
       )}
-      {!isOnline && (
-        <View style={styles.offline} aria-live="polite">
-          <Icon source={CloudOff} color="primary" size={16} />
-          <AppText variant="caption" color="primary" style={styles.offlineText}>
-            {text.offline}
-          </AppText>
-        </View>
-      )}
+      <SyncBanner offlineText={text.offline} />
       <Divider />
       <QueryView query={query} skeleton={null}>
         {({ messages, draft }) =>
@@ -168,18 +155,3 @@ export default function ThreadScreen() {
     </ScreenLayout>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  offline: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.primaryTint,
-  },
-  offlineText: { flex: 1 },
-}));

@@ -29,7 +29,7 @@ export default function MemberRow({ member, onSelect }: MemberRowProps) {
         <>
           {name}
           <AppText variant="subhead" color="textSecondary">
-            {`  ${details.join(' · ')}`}
+            {`  ${details.join('\u00a0·\u00a0')}`}
           </AppText>
         </>
       }
