@@ -28,8 +28,8 @@ export interface Odometer {
   lastPoint: TrackPoint | null;
   /** The last point that added distance. */
   anchor: TrackPoint | null;
-  /** Between the last two accepted points; null until there are two. */
-  speedMps: number | null;
+  /** Whether the car was at driving speed at `lastPoint`. Jitter within the deadband is not. */
+  isDriving: boolean;
   hasSpeedFailure: boolean;
   /** The total time that re-anchoring left unmeasured. */
   skippedMs: number;
@@ -53,7 +53,7 @@ export function createOdometer(startTimeMs: number): Odometer {
     distanceMeters: 0,
     lastPoint: null,
     anchor: null,
-    speedMps: null,
+    isDriving: false,
     hasSpeedFailure: false,
     skippedMs: 0,
     hasGap: false,
@@ -87,8 +87,7 @@ function addAccuratePoint(odometer: Odometer, point: TrackPoint): Odometer {
 
   const stepMs = point.timeMs - lastPoint.timeMs;
   const stepMeters = computeHaversineMeters(lastPoint, point);
-  const speedMps = stepMeters / (stepMs / 1000);
-  if (speedMps > MAX_SPEED_MPS) {
+  if (stepMeters / (stepMs / 1000) > MAX_SPEED_MPS) {
     // After two failures in a row, `lastPoint` is the likelier outlier.
     return odometer.hasSpeedFailure
       ? { ...accepted, anchor: point, skippedMs: odometer.skippedMs + stepMs }
@@ -99,18 +98,24 @@ function addAccuratePoint(odometer: Odometer, point: TrackPoint): Odometer {
     stepMs >= MIN_GAP_MS &&
     stepMeters >
       Math.max(MIN_GAP_METERS, computeDeadbandMeters(lastPoint, point));
-  const isDrivingAtLateFirstFix =
-    odometer.speedMps === null &&
-    speedMps >= MIN_DRIVING_SPEED_MPS &&
-    lastPoint.timeMs - startTimeMs >= MIN_GAP_MS;
+  const hasGap = odometer.hasGap || isMovingGap;
   const anchorMeters = computeHaversineMeters(anchor, point);
-  const hasMoved = anchorMeters >= computeDeadbandMeters(anchor, point);
+  const anchorMs = point.timeMs - anchor.timeMs;
+  const isFast = anchorMeters / (anchorMs / 1000) >= MIN_DRIVING_SPEED_MPS;
+  if (anchorMeters < computeDeadbandMeters(anchor, point)) {
+    return { ...accepted, hasGap, isDriving: odometer.isDriving && isFast };
+  }
+
+  const isDrivingAtLateFirstFix =
+    isFast &&
+    odometer.distanceMeters === 0 &&
+    anchor.timeMs - startTimeMs >= MIN_GAP_MS;
   return {
     ...accepted,
-    speedMps,
-    hasGap: odometer.hasGap || isMovingGap || isDrivingAtLateFirstFix,
-    anchor: hasMoved ? point : anchor,
-    distanceMeters: odometer.distanceMeters + (hasMoved ? anchorMeters : 0),
+    anchor: point,
+    isDriving: isFast,
+    hasGap: hasGap || isDrivingAtLateFirstFix,
+    distanceMeters: odometer.distanceMeters + anchorMeters,
   };
 }
 
@@ -146,12 +151,10 @@ export function measureTrack(
     reviewReasons.push(isApproximate ? 'approximate' : 'no_location');
     return { distanceMeters, reviewReasons };
   }
-  // A parked phone sends no fixes, so silence alone is not a gap.
+  // Fixes also stop in a garage or indoors, so silence alone is not a gap.
   const isSilent = endTimeMs - lastPoint.timeMs >= MIN_GAP_MS;
   const isEndMissing =
-    isSilent &&
-    (odometer.isInterrupted ||
-      (odometer.speedMps ?? 0) >= MIN_DRIVING_SPEED_MPS);
+    isSilent && (odometer.isInterrupted || odometer.isDriving);
   if (odometer.hasGap || isEndMissing || odometer.skippedMs >= MIN_GAP_MS) {
     reviewReasons.push('gap');
   }

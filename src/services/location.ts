@@ -16,7 +16,7 @@ export interface LocationService {
   getAccess(): Promise<LocationAccess>;
   /**
    * Starts the only watch, which continues in the background. Call it in the foreground, with
-   * precise access. A phone that does not move sends no fixes.
+   * precise access. Fixes arrive about once a second while there is a signal.
    */
   startWatch(listener: LocationListener): Promise<void>;
   stopWatch(): void;

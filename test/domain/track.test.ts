@@ -118,6 +118,18 @@ test('fixes that stop while driving leave a gap at the end', () => {
   expect(measureUntil(buildDrive(1000), 400).reviewReasons).toEqual(['gap']);
 });
 
+test('losing the signal after parking is not a gap, even after a noisy fix', () => {
+  const parked = [
+    buildPoint(81, 1001),
+    buildPoint(82, 1001),
+    buildPoint(83, 1040, { accuracyM: 45 }),
+  ];
+
+  expect(
+    measureUntil([...buildDrive(1000), ...parked], 400).reviewReasons,
+  ).toEqual([]);
+});
+
 test('a late first fix while already driving leaves a gap at the start', () => {
   expect(measureUntil(buildDrive(2000).slice(60), 160).reviewReasons).toEqual([
     'gap',

@@ -35,7 +35,10 @@ const STYLE = `
   small { display: block; color: ${textSecondary}; font-size: 8pt; }
   .date, .number { white-space: nowrap; font-variant-numeric: tabular-nums; }
   .number { text-align: right; }
-  .text { width: 18%; }
+  .trips { table-layout: fixed; }
+  .trips .date { width: 11%; }
+  .trips .number { width: 7%; }
+  .trips .destination { width: 16%; }
   .total td { border-top: 1pt solid ${primary}; border-bottom: 0; font-weight: bold; }
   .summary { margin-top: 12pt; }
   .summary td { border: 0.5pt solid ${border}; padding: 8pt; font-size: 14pt; font-weight: bold; }
@@ -44,7 +47,7 @@ const STYLE = `
 interface Cell {
   text: string;
   detail?: string;
-  kind?: 'number' | 'date' | 'text';
+  kind?: 'number' | 'date' | 'destination';
 }
 
 function renderRow(tag: 'th' | 'td', cells: Cell[], className = ''): string {
@@ -55,10 +58,11 @@ function renderRow(tag: 'th' | 'td', cells: Cell[], className = ''): string {
   return `<tr class="${className}">${content.join('')}</tr>`;
 }
 
-function renderTable(header: Cell[], rows: string[]): string {
-  return `<table><thead>${renderRow('th', header)}</thead><tbody>${rows.join(
-    '',
-  )}</tbody></table>`;
+function renderTable(header: Cell[], rows: string[], className = ''): string {
+  return `<table class="${className}"><thead>${renderRow(
+    'th',
+    header,
+  )}</thead><tbody>${rows.join('')}</tbody></table>`;
 }
 
 function toNumberCell(text: string): Cell {
@@ -155,15 +159,16 @@ export function buildMileageHtml(report: MileageReport): string {
   ];
   const tripTable = renderTable(
     [
-      { text: columns.date },
-      { text: columns.destination, kind: 'text' },
-      { text: columns.purpose, kind: 'text' },
+      { text: columns.date, kind: 'date' },
+      { text: columns.destination, kind: 'destination' },
+      { text: columns.purpose },
       ...[columns.miles, columns.shortRate, columns.shortAmount].map(
         toNumberCell,
       ),
       { text: columns.measurement },
     ],
     rows.map(row => renderRow('td', buildTripCells(row, units))),
+    'trips',
   );
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
 <title>${LABELS.title}</title><style>${STYLE}</style></head><body>

@@ -113,9 +113,9 @@ export function createNativeLocationService(): LocationService {
           onError(code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable'),
         {
           enableHighAccuracy: true,
-          distanceFilter: 10,
+          // With a filter, a car that parks would look the same as a lost signal.
+          distanceFilter: 0,
           maximumAge: 0,
-          interval: 2000,
         },
       );
     },
