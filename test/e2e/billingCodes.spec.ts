@@ -1,7 +1,7 @@
 import { pushRecords } from '../../dev/stack/accounts';
 import { buildPastVisit } from '../support/caseload';
 import { buildPatient } from '../support/factories';
-import { openChart } from './support/caseload';
+import { loadIcdCodes, openChart } from './support/caseload';
 import {
   expect,
   fillField,
@@ -73,7 +73,8 @@ test.describe('a draft note with billing on', () => {
   const findRemoveButton = code =>
     page.getByRole('button', { name: `Remove ${code}` });
 
-  test('offers a searched ICD-10 code again offline', async () => {
+  test('offers a searched ICD-10 code again offline', async ({ account }) => {
+    await loadIcdCodes(account);
     await tapButton(page, 'Add ICD-10 code');
     await page.getByRole('searchbox').fill('right knee pain');
     await findText(page, 'M25.561').click();

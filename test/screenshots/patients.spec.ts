@@ -7,6 +7,7 @@ import {
   createColleague,
   fillNewPatient,
   findPatientRow,
+  loadIcdCodes,
   openChart,
   PDF_FILE,
 } from '../e2e/support/caseload';
@@ -166,6 +167,7 @@ test('documents and codes', async ({ account, openPhone }) => {
   await findText(page, 'Gait is improving').click();
   await scrollTo(page, 'Billing codes');
   await captureScreen(page, 'codes-note');
+  await loadIcdCodes(account);
   await tapButton(page, 'Add ICD-10 code');
   await page.getByRole('searchbox').fill('knee pain');
   await findText(page, 'M25.561').waitFor();

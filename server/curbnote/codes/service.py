@@ -73,18 +73,19 @@ def load_entries() -> list[Entry]:
 
     @cache
     def get_synonyms(code: str) -> str:
-        """A code's inclusion terms, with those of its ancestors below the category."""
+        """The words of a code's inclusion terms, and of its ancestors' below the category."""
         terms = " ".join([*icd.get_inclusion_term(code), *icd.get_includes(code)])
         parent = icd.get_parent(code)
-        return f"{terms} {get_synonyms(parent)}" if "." in parent else terms
+        words = join_words(terms) if terms else ""
+        return words + get_synonyms(parent) if "." in parent else words
 
     entries = []
     for code in filter(icd.is_leaf, dict.fromkeys(icd.get_all_codes())):
         description = icd.get_description(code)
         own_words = join_words(description)
-        all_words = own_words + join_words(get_synonyms(code))
+        all_words = own_words + get_synonyms(code)
         word_count = len(NONESSENTIAL_WORDS.sub("", description).split())
-        key = "".join(split_words(code))
+        key = code.lower().replace(".", "")
         entries.append(Entry(code, description, key, own_words, all_words, word_count))
     return entries
 

@@ -28,7 +28,7 @@ interface IcdCodeChooserProps {
 export default function IcdCodeChooser({ onChoose }: IcdCodeChooserProps) {
   const text = TEXT.billing.icd;
   const [searchText, setSearchText] = useState('');
-  const { status, codes } = useIcdSearch(searchText);
+  const { status, codes, retrySearch } = useIcdSearch(searchText);
   const terms = parseSearchTerms(searchText);
   const recentCodes = useRecentCodes('icd')
     .filter(({ code, description }) =>
@@ -92,7 +92,16 @@ export default function IcdCodeChooser({ onChoose }: IcdCodeChooserProps) {
           contentContainerStyle={styles.results}
         >
           {status === 'unavailable' && (
-            <Banner tone="primary" icon={CloudOff} {...text.unavailable} />
+            <Banner
+              tone="primary"
+              icon={CloudOff}
+              {...text.unavailable}
+              links={
+                retrySearch && [
+                  { label: TEXT.common.tryAgain, onPress: retrySearch },
+                ]
+              }
+            />
           )}
           {typedCode && !isRecent(typedCode) && (
             <ListGroup>

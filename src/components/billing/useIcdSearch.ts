@@ -11,6 +11,8 @@ interface IcdSearch {
   status: 'loading' | 'success' | 'unavailable';
   /** While loading, the codes of the previous text. */
   codes: BillingCode[];
+  /** Present when a request failed although the phone is online. */
+  retrySearch?(): void;
 }
 
 export function useIcdSearch(searchText: string): IcdSearch {
@@ -23,6 +25,7 @@ export function useIcdSearch(searchText: string): IcdSearch {
     text: string;
     codes: BillingCode[] | null;
   }>();
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     if (!isOnline) {
@@ -40,10 +43,18 @@ export function useIcdSearch(searchText: string): IcdSearch {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [session, text, isOnline]);
+  }, [session, text, isOnline, attemptCount]);
 
-  if (!isOnline || (reply?.text === text && reply.codes === null)) {
+  function retrySearch() {
+    setReply(undefined);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  if (!isOnline) {
     return { status: 'unavailable', codes: [] };
+  }
+  if (reply?.text === text && reply.codes === null) {
+    return { status: 'unavailable', codes: [], retrySearch };
   }
   if (text === '') {
     return { status: 'success', codes: [] };

@@ -71,3 +71,11 @@ export async function attachOversizedFile(page) {
   await tapButton(page, 'Attach');
   await tapButton(page, 'Choose a file');
 }
+
+/** The server's first search loads the code set, which on a busy machine outlasts the app's timeout. */
+export function loadIcdCodes({ api }) {
+  return api.post('/codes/icd10/search', {
+    body: { text: '' },
+    timeoutMs: 90_000,
+  });
+}
