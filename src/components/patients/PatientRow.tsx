@@ -93,5 +93,5 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 }));
