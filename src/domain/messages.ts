@@ -1,5 +1,4 @@
 import { v5 } from 'uuid';
-import { toLocalDate } from './dates';
 import type { Message, Thread } from './records';
 
 const RUN_INTERVAL_MS = 5 * 60_000;
@@ -53,8 +52,9 @@ export function normalizeBody(text: string): string {
   return text.split('\0').join('').trim();
 }
 
-function isSameDay(first: Message, second: Message): boolean {
-  return toLocalDate(first.sentAt) === toLocalDate(second.sentAt);
+// Runs for every loaded message at each change, where moment's parsing would dominate.
+function getLocalMidnightMs(message: Message): number {
+  return new Date(message.sentAt).setHours(0, 0, 0, 0);
 }
 
 function isSameRun(first: ThreadMessage, second: ThreadMessage): boolean {
@@ -63,7 +63,7 @@ function isSameRun(first: ThreadMessage, second: ThreadMessage): boolean {
     first.status === 'sent' &&
     second.status === 'sent' &&
     Date.parse(second.sentAt) - Date.parse(first.sentAt) < RUN_INTERVAL_MS &&
-    isSameDay(first, second)
+    getLocalMidnightMs(first) === getLocalMidnightMs(second)
   );
 }
 
@@ -71,12 +71,12 @@ function isSameRun(first: ThreadMessage, second: ThreadMessage): boolean {
 export function buildMessageListItems(
   messages: ThreadMessage[],
 ): MessageListItem[] {
-  let latestDate = '';
+  let latestDayMs = -Infinity;
   return messages.map((message, index) => {
     // An unsent message follows the sent ones even when it was queued on an earlier day.
-    const date = toLocalDate(message.sentAt);
-    const isFirstOfDay = date > latestDate;
-    latestDate = isFirstOfDay ? date : latestDate;
+    const dayMs = getLocalMidnightMs(message);
+    const isFirstOfDay = dayMs > latestDayMs;
+    latestDayMs = Math.max(latestDayMs, dayMs);
     const nextMessage = messages[index + 1];
     return {
       message,

@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from curbnote import clock
@@ -17,6 +17,15 @@ from curbnote.realtime.signals import suppress_signal
 from curbnote.sync.models import Record
 from curbnote.sync.records import lock_scopes, mark_scopes_changed, publish_record, save_records
 from curbnote.users.models import User
+
+# Built once: constructing a statement costs more than PostgreSQL takes to run it.
+SELECT_RECORDS = select(Record).where(Record.id.in_(bindparam("ids")))
+SELECT_MEMBER_DEVICES = (
+    select(DeviceSession.id, User.id)
+    .join(User)
+    .where(User.id.in_(bindparam("user_ids")), User.org_id == bindparam("org_id"))
+    .where(DeviceSession.revoked_at.is_(None))
+)
 
 
 class Delivery(NamedTuple):
@@ -101,22 +110,18 @@ def send_message(session: Session, user: User, request: MessageSend) -> Delivery
     """Store the message once, however often its clientId is sent."""
     org_id = require_org_id(user)
     lock_scopes(session, [org_id])
-    thread_record = session.get(Record, (request.thread_id, "thread"))
+    message_id = uuid5(user.id, f"message:{request.client_id}")
+    rows = session.scalars(SELECT_RECORDS, {"ids": [request.thread_id, message_id]})
+    records = {(record.entity, record.id): record for record in rows}
+    thread_record = records.get(("thread", request.thread_id))
     if thread_record is None or not is_thread_member(thread_record, user):
         raise build_not_found_error(request.thread_id)
     # A removal holds the same scope lock, so this reads the membership as it is at commit.
-    user_ids_by_device = dict(
-        session.execute(
-            select(DeviceSession.id, User.id)
-            .join(User)
-            .where(User.id.in_(thread_record.payload["memberIds"]), User.org_id == org_id)
-            .where(DeviceSession.revoked_at.is_(None))
-        ).all()
-    )
+    parameters = {"user_ids": thread_record.payload["memberIds"], "org_id": org_id}
+    user_ids_by_device = dict(session.execute(SELECT_MEMBER_DEVICES, parameters).all())
     if user.id not in user_ids_by_device.values():
         raise build_not_found_error(request.thread_id)
-    message_id = uuid5(user.id, f"message:{request.client_id}")
-    if stored := session.get(Record, (message_id, "message")):
+    if stored := records.get(("message", message_id)):
         return Delivery(VersionedMessage(**stored.payload, version=stored.version), [])
     now = clock.get_current_time()
     message = Message(

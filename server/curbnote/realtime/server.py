@@ -2,7 +2,9 @@
 
 import asyncio
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, NamedTuple
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 import jwt
 import socketio
@@ -26,17 +28,23 @@ from curbnote.sync.records import list_scope_ids
 class Connection:
     token: str
     expiry_timer: asyncio.TimerHandle
+    send_lock: asyncio.Lock
 
 
-def authorize_connection(token: object) -> tuple[list[str], float]:
-    """Return the rooms of the token's device, and the seconds until the token expires."""
+class Authorization(NamedTuple):
+    rooms: list[str]
+    org_id: UUID | None
+    lifetime_seconds: float
+
+
+def authorize_connection(token: object) -> Authorization:
     if not isinstance(token, str) or not token.isascii():
         raise UnauthorizedError("token_missing", "auth.token is not an ASCII string")
     with open_transaction() as session:
         user, device_session = authenticate_device(session, token)
     claims = jwt.decode(token, options={"verify_signature": False})
     rooms = [get_device_room(device_session.id), *map(get_scope_room, list_scope_ids(user))]
-    return rooms, claims["exp"] - clock.get_current_time().timestamp()
+    return Authorization(rooms, user.org_id, claims["exp"] - clock.get_current_time().timestamp())
 
 
 def store_message(token: str, data: object) -> Delivery:
@@ -61,11 +69,14 @@ class SocketHandlers:
     def __init__(self, server: socketio.AsyncServer) -> None:
         self.server = server
         self.connections: dict[str, Connection] = {}
+        # An organization's sends are serial anyway, under its scope lock. Waiting here takes no
+        # thread and no database connection, so a burst cannot exhaust the pool for other requests.
+        self.send_locks = WeakValueDictionary[UUID | None, asyncio.Lock]()
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: Any) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            rooms, lifetime_seconds = await run_in_threadpool(authorize_connection, token)
+            rooms, org_id, lifetime_seconds = await run_in_threadpool(authorize_connection, token)
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.body.code) from None
         except SQLAlchemyError:
@@ -76,7 +87,8 @@ class SocketHandlers:
         timer = loop.call_later(
             lifetime_seconds, self.server.start_background_task, self.server.disconnect, socket_id
         )
-        self.connections[socket_id] = Connection(str(token), timer)
+        send_lock = self.send_locks.setdefault(org_id, asyncio.Lock())
+        self.connections[socket_id] = Connection(str(token), timer, send_lock)
         for room in rooms:
             await self.server.enter_room(socket_id, room)
 
@@ -84,9 +96,10 @@ class SocketHandlers:
         self.connections.pop(socket_id).expiry_timer.cancel()
 
     async def handle_message_send(self, socket_id: str, data: object = None, *_: object) -> None:
-        token = self.connections[socket_id].token
+        connection = self.connections[socket_id]
         try:
-            delivery = await run_in_threadpool(store_message, token, data)
+            async with connection.send_lock:
+                delivery = await run_in_threadpool(store_message, connection.token, data)
         except UnauthorizedError:
             # Not a refusal: the message stays queued on the phone until the next sign-in.
             await self.server.disconnect(socket_id)

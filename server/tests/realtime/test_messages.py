@@ -1,8 +1,12 @@
 from datetime import UTC, datetime
+from uuid import UUID
 
 import pytest
 
 from curbnote import clock
+from curbnote.database import get_engine, open_transaction
+from curbnote.sync.records import lock_scopes
+from tests.sockets import wait_until
 
 
 def list_bodies(factory, account):
@@ -91,3 +95,21 @@ def test_malformed_event_is_refused(connect_socket, team, data):
     sender.emit("message:send", data)
 
     assert sender.wait_for_event("message:ack")["error"]["code"] == "invalid_input"
+
+
+def test_waiting_sends_of_one_organization_share_one_database_connection(
+    connect_socket, factory, team
+):
+    sockets = [connect_socket(team.sender) for _ in range(5)]
+    other_socket = connect_socket(factory.create_account())
+
+    with open_transaction() as session:
+        lock_scopes(session, [UUID(team.sender.org_id)])
+        for index, socket in enumerate(sockets):
+            data = {"threadId": team.thread_id, "body": "Hi", "clientId": str(index)}
+            socket.emit("message:send", data)
+        wait_until(lambda: get_engine().pool.checkedout() > 1)
+        other_socket.drain_event_names()
+        assert get_engine().pool.checkedout() == 2
+
+    assert {socket.wait_for_event("message:ack")["status"] for socket in sockets} == {"sent"}
