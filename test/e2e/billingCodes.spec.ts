@@ -54,7 +54,7 @@ test('an edit with billing off keeps the payer', async ({
   await expect
     .poll(async () => {
       const { changes } = await account.api.get('/sync/pull');
-      return changes.find(change => change.entity === 'patient').payload;
+      return changes.find(change => change.entity === 'patient')?.payload;
     })
     .toMatchObject({ diagnosis: 'Gout', payer: 'Medicare Part A' });
 });
