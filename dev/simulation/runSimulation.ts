@@ -39,7 +39,7 @@ async function startKillableApi(settings: Environment) {
 /** Runs seeds in parallel, each on accounts of its own in the one database. */
 export async function runSimulation(options: SimulationOptions) {
   const { environment, seeds, apiProcessCount, killInterval } = options;
-  const [[stranger], ...agencies] = createAgencies(
+  const [[stranger], ...agencies] = await createAgencies(
     environment,
     seeds.length + 1,
     2,

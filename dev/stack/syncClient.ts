@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter } from 'axios';
-import { join } from 'node:path';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { createApiClient } from '../../src/api/client';
 import { getDatabaseName, openDatabase } from '../../src/database/openDatabase';
 import { RecordStore } from '../../src/database/RecordStore';
@@ -7,8 +8,10 @@ import type { Clock } from '../../src/services/platform';
 import type { SqliteService } from '../../src/services/sqlite';
 import { SyncEngine } from '../../src/sync/SyncEngine';
 import { createNodeSqlite } from '../fakes/sqlite/nodeSqlite';
-import { ROOT_DIRECTORY } from './paths';
-import { runPython, type Environment } from './processes';
+import { PYTHON_PATH, SERVER_DIRECTORY } from './paths';
+import type { Environment } from './processes';
+
+const MAX_ATTEMPT_COUNT = 10;
 
 export interface SyncAccount {
   id: string;
@@ -25,14 +28,22 @@ interface SyncClientOptions {
 }
 
 /** Creates organizations directly in the database. The first account of each is its admin. */
-export function createAgencies(
+export async function createAgencies(
   environment: Environment,
   agencyCount: number,
   memberCount: number,
-): SyncAccount[][] {
+): Promise<SyncAccount[][]> {
   const script = 'dev/benchmarks/support/create_agencies.py';
-  const args = [join(ROOT_DIRECTORY, script), agencyCount, memberCount];
-  return JSON.parse(runPython(args.map(String), environment));
+  // Not runPython: a blocked event loop misses that the server closed a keep-alive connection.
+  const { stdout } = await promisify(execFile)(
+    PYTHON_PATH,
+    [script, String(agencyCount), String(memberCount)],
+    {
+      env: { ...process.env, PYTHONPATH: SERVER_DIRECTORY, ...environment },
+      maxBuffer: Infinity,
+    },
+  );
+  return JSON.parse(stdout);
 }
 
 /** The app's database and sync engine alone. It syncs only when `sync.syncNow` is called. */
@@ -71,3 +82,16 @@ export async function openSyncClient({
 }
 
 export type SyncClient = Awaited<ReturnType<typeof openSyncClient>>;
+
+/** Retries, as the app would, after a server restart or a closed keep-alive connection. */
+export async function syncToCompletion({ sync, errors }: SyncClient) {
+  let hasSynced = false;
+  const unsubscribe = sync.onSynced(() => (hasSynced = true));
+  for (let count = 0; count < MAX_ATTEMPT_COUNT && !hasSynced; count += 1) {
+    await sync.syncNow();
+  }
+  unsubscribe();
+  if (!hasSynced) {
+    throw new Error(`sync failed ${MAX_ATTEMPT_COUNT} times: ${errors}`);
+  }
+}

@@ -7,7 +7,9 @@ import {
   type RecordReference,
 } from '../domain/syncRules';
 import type { Database } from './Database';
+import { countPendingUploads } from './documentRepository';
 import { loadRows } from './localEdits';
+import { countUnsentMessages } from './messageRepository';
 import {
   listFailedItems,
   listWaitingItems,
@@ -30,9 +32,18 @@ export interface SyncOverview {
   failed: OutboxChange[];
   waiting: OutboxChange[];
   replaced: ReplacedChange[];
+  /** Files and messages travel outside the Outbox. */
+  uploadCount: number;
+  messageCount: number;
 }
 
-export const SYNC_OVERVIEW_TABLES = ['outbox', 'replaced_edits', 'patients'];
+export const SYNC_OVERVIEW_TABLES = [
+  'outbox',
+  'replaced_edits',
+  'patients',
+  'document_files',
+  'unsent_messages',
+];
 const MAX_SECTION_LENGTH = 20;
 
 type Subject = Pick<ListedChange, 'entity' | 'payload'>;
@@ -113,6 +124,8 @@ export async function loadSyncOverview(
     failed: await describeItems(database, failedItems),
     waiting: await describeItems(database, waitingItems),
     replaced: await listReplacedChanges(database),
+    uploadCount: await countPendingUploads(database),
+    messageCount: await countUnsentMessages(database),
   };
 }
 

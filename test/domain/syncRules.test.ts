@@ -17,6 +17,9 @@ test.each([
   [1, 1, 2_000],
   [4, 0.5, 12_000],
   [2000, 1, 300_000],
-])('failure %d with jitter %d waits %d ms', (failureCount, jitter, expected) => {
-  expect(getRetryDelayMs(failureCount, jitter)).toBe(expected);
-});
+])(
+  'failure %d with jitter %d waits %d ms',
+  (failureCount, jitter, expected) => {
+    expect(getRetryDelayMs(failureCount, jitter)).toBe(expected);
+  },
+);

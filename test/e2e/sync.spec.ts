@@ -25,12 +25,17 @@ async function openRefusedChange(account, openPhone) {
   return page;
 }
 
-test('an offline change waits, and syncs on reconnect', async ({ account, openPhone }) => {
+test('an offline change waits, and syncs on reconnect', async ({
+  account,
+  openPhone,
+}) => {
   const page = await openPhone(account);
   await setAirplaneMode(page, true);
   await fillNewPatient(page);
   await tapButton(page, 'Save patient');
-  await expect(findText(page, '1 change will sync later').first()).toBeVisible();
+  await expect(
+    findText(page, '1 change will sync later').first(),
+  ).toBeVisible();
   await openSettingsRow(page, 'Sync');
   await expect(findText(page, 'Queued')).toBeVisible();
 
@@ -39,7 +44,10 @@ test('an offline change waits, and syncs on reconnect', async ({ account, openPh
   await expect(findText(page, 'Nothing waiting to sync')).toBeVisible();
 });
 
-test('a refused change syncs once it is corrected', async ({ account, openPhone }) => {
+test('a refused change syncs once it is corrected', async ({
+  account,
+  openPhone,
+}) => {
   const page = await openRefusedChange(account, openPhone);
 
   await tapButton(page, 'Edit patient');
@@ -49,7 +57,10 @@ test('a refused change syncs once it is corrected', async ({ account, openPhone 
   await expect(findText(page, 'Nothing waiting to sync')).toBeVisible();
 });
 
-test('discarding a refused change brings back the server’s copy', async ({ account, openPhone }) => {
+test('discarding a refused change brings back the server’s copy', async ({
+  account,
+  openPhone,
+}) => {
   const page = await openRefusedChange(account, openPhone);
 
   await tapButton(page, 'Discard');
@@ -71,7 +82,9 @@ test('a replaced edit can be restored', async ({ account, openPhone }) => {
 
   await expect(findText(page, 'Nothing waiting to sync')).toBeVisible();
   const { changes } = await account.api.get('/sync/pull');
-  expect(changes.find(each => each.recordId === patient.id).payload).toMatchObject({
+  expect(
+    changes.find(each => each.recordId === patient.id).payload,
+  ).toMatchObject({
     diagnosis: 'Left hip fracture, after ORIF',
   });
 });

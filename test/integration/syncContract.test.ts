@@ -10,18 +10,29 @@ import { buildUser } from '../support/factories';
 const AGENCY_COUNT = 40;
 const PATIENT = { firstName: 'Walter', lastName: 'Okafor', dob: '1948-03-04' };
 const APPOINTMENT = { start: '2026-06-30T14:00:00Z', durationMin: 45 };
-const NOTE = { status: 'draft', subjective: 'S', objective: 'O', assessment: 'A', plan: 'P' };
+const NOTE = {
+  status: 'draft',
+  subjective: 'S',
+  objective: 'O',
+  assessment: 'A',
+  plan: 'P',
+};
 const TRIP = { date: '2026-06-30', miles: 3 };
 const getStamp = hour => `2020-01-01T0${hour}:00:00.000Z`;
 
 async function startRealServer() {
   const server = await startTemporaryServer();
-  const agencies = createAgencies(server.environment, AGENCY_COUNT, 2);
+  const agencies = await createAgencies(server.environment, AGENCY_COUNT, 2);
   return {
     createAgency: () =>
-      agencies.pop().map(account => ({ ...account, api: createNodeApiClient(server.url, account.token) })),
+      agencies.pop().map(account => ({
+        ...account,
+        api: createNodeApiClient(server.url, account.token),
+      })),
     removeMember: (admin, member) =>
-      admin.api.delete('/organizations/members/{userId}', { path: { userId: member.id } }),
+      admin.api.delete('/organizations/members/{userId}', {
+        path: { userId: member.id },
+      }),
     stop: server.stop,
   };
 }
@@ -31,18 +42,33 @@ function startInMemoryServer() {
   function createAccount(orgId) {
     const user = buildUser({ orgId });
     const token = server.createToken(user);
-    const options = { baseUrl: '', adapter: server.adapter, getToken: () => token };
+    const options = {
+      baseUrl: '',
+      adapter: server.adapter,
+      getToken: () => token,
+    };
     return { ...user, api: createApiClient(options) };
   }
   return {
-    createAgency: (orgId = createId()) => [createAccount(orgId), createAccount(orgId)],
-    removeMember: (_admin, member) => server.createToken({ ...member, orgId: null }),
+    createAgency: (orgId = createId()) => [
+      createAccount(orgId),
+      createAccount(orgId),
+    ],
+    removeMember: (_admin, member) =>
+      server.createToken({ ...member, orgId: null }),
     stop() {},
   };
 }
 
 function buildItem(entity, payload, overrides) {
-  return { id: createId(), entity, recordId: createId(), op: 'upsert', payload, ...overrides };
+  return {
+    id: createId(),
+    entity,
+    recordId: createId(),
+    op: 'upsert',
+    payload,
+    ...overrides,
+  };
 }
 
 function buildEdit({ entity, recordId }, payload, overrides) {
@@ -50,10 +76,24 @@ function buildEdit({ entity, recordId }, payload, overrides) {
 }
 
 function buildChart(orgId) {
-  const patient = buildItem('patient', { ...PATIENT, orgId, updatedAt: getStamp(1) });
-  const appointment = buildItem('appointment', { ...APPOINTMENT, patientId: patient.recordId });
-  const visit = buildItem('visit', { phase: 'done', appointmentId: appointment.recordId });
-  const note = buildItem('note', { ...NOTE, visitId: visit.recordId, updatedAt: getStamp(1) });
+  const patient = buildItem('patient', {
+    ...PATIENT,
+    orgId,
+    updatedAt: getStamp(1),
+  });
+  const appointment = buildItem('appointment', {
+    ...APPOINTMENT,
+    patientId: patient.recordId,
+  });
+  const visit = buildItem('visit', {
+    phase: 'done',
+    appointmentId: appointment.recordId,
+  });
+  const note = buildItem('note', {
+    ...NOTE,
+    visitId: visit.recordId,
+    updatedAt: getStamp(1),
+  });
   return { patient, appointment, visit, note };
 }
 
@@ -65,11 +105,14 @@ async function pushForStatuses(account, ...items) {
   return (await pushItems(account, ...items)).map(result => result.status);
 }
 
-const pullPage = ({ api }, since) => api.get('/sync/pull', { query: { since } });
+const pullPage = ({ api }, since) =>
+  api.get('/sync/pull', { query: { since } });
 
 async function pullPayloads(account, entity, since) {
   const { changes } = await pullPage(account, since);
-  return changes.filter(each => each.entity === entity).map(each => each.payload);
+  return changes
+    .filter(each => each.entity === entity)
+    .map(each => each.payload);
 }
 
 describe.each([
@@ -88,12 +131,18 @@ describe.each([
   beforeEach(async () => {
     [admin, member] = server.createAgency();
     chart = buildChart(admin.orgId);
-    const [patient, , , note] = await pushItems(member, ...Object.values(chart));
+    const [patient, , , note] = await pushItems(
+      member,
+      ...Object.values(chart),
+    );
     versions = { patient: patient.version, note: note.version };
   });
 
   test('sets the owner, fills defaults and drops unknown fields', async () => {
-    await pushItems(member, buildItem('trip', { ...TRIP, ownerId: admin.id, role: 'admin' }));
+    await pushItems(
+      member,
+      buildItem('trip', { ...TRIP, ownerId: admin.id, role: 'admin' }),
+    );
 
     const [trip] = await pullPayloads(member, 'trip');
     expect(trip).toMatchObject({ ownerId: member.id, category: 'business' });
@@ -103,14 +152,18 @@ describe.each([
   test('keeps the stored value of an omitted field', async () => {
     await pushItems(admin, buildEdit(chart.patient, { mrn: '7' }));
 
-    expect(await pullPayloads(member, 'patient')).toMatchObject([{ ...PATIENT, mrn: '7' }]);
+    expect(await pullPayloads(member, 'patient')).toMatchObject([
+      { ...PATIENT, mrn: '7' },
+    ]);
   });
 
   test('pulls only what changed after the cursor', async () => {
     const { cursor } = await pullPage(admin);
     await pushItems(member, buildEdit(chart.patient, { mrn: '7' }));
 
-    expect((await pullPage(admin, cursor)).changes).toMatchObject([{ entity: 'patient' }]);
+    expect((await pullPage(admin, cursor)).changes).toMatchObject([
+      { entity: 'patient' },
+    ]);
   });
 
   test('pulls from zero for a malformed cursor', async () => {
@@ -123,17 +176,29 @@ describe.each([
     await pushItems(admin, buildEdit(chart.patient, { mrn: 'second' }));
 
     expect(await pushItems(member, edit)).toEqual(results);
-    expect(await pullPayloads(member, 'patient')).toMatchObject([{ mrn: 'second' }]);
+    expect(await pullPayloads(member, 'patient')).toMatchObject([
+      { mrn: 'second' },
+    ]);
   });
 
   test('answers an older edit with the current payload', async () => {
-    const [result] = await pushItems(member, buildEdit(chart.patient, { mrn: 'old', updatedAt: getStamp(0) }));
+    const [result] = await pushItems(
+      member,
+      buildEdit(chart.patient, { mrn: 'old', updatedAt: getStamp(0) }),
+    );
 
-    expect(result).toMatchObject({ status: 200, version: versions.patient, payload: { mrn: null } });
+    expect(result).toMatchObject({
+      status: 200,
+      version: versions.patient,
+      payload: { mrn: null },
+    });
   });
 
   test('clamps a future stamp', async () => {
-    await pushItems(member, buildEdit(chart.patient, { updatedAt: '2199-01-01T00:00:00Z' }));
+    await pushItems(
+      member,
+      buildEdit(chart.patient, { updatedAt: '2199-01-01T00:00:00Z' }),
+    );
 
     const [patient] = await pullPayloads(member, 'patient');
     expect(Date.parse(patient.updatedAt)).toBeLessThanOrEqual(Date.now());
@@ -142,21 +207,45 @@ describe.each([
   test.each([
     ['loses', 2, 'admin'],
     ['wins', 4, 'member'],
-  ])('keeps the replaced edit for its author when a concurrent edit %s', async (_outcome, hour, loser) => {
-    const base = { baseVersion: versions.patient };
-    await pushItems(member, buildEdit(chart.patient, { mrn: 'member', updatedAt: getStamp(3) }, base));
-    await pushItems(admin, buildEdit(chart.patient, { mrn: 'admin', updatedAt: getStamp(hour) }, base));
+  ])(
+    'keeps the replaced edit for its author when a concurrent edit %s',
+    async (_outcome, hour, loser) => {
+      const base = { baseVersion: versions.patient };
+      await pushItems(
+        member,
+        buildEdit(
+          chart.patient,
+          { mrn: 'member', updatedAt: getStamp(3) },
+          base,
+        ),
+      );
+      await pushItems(
+        admin,
+        buildEdit(
+          chart.patient,
+          { mrn: 'admin', updatedAt: getStamp(hour) },
+          base,
+        ),
+      );
 
-    expect(await pullPayloads({ admin, member }[loser], 'replacedEdit')).toMatchObject([
-      { recordId: chart.patient.recordId, payload: { mrn: loser } },
-    ]);
-  });
+      expect(
+        await pullPayloads({ admin, member }[loser], 'replacedEdit'),
+      ).toMatchObject([
+        { recordId: chart.patient.recordId, payload: { mrn: loser } },
+      ]);
+    },
+  );
 
   test('asks for the whole payload of a concurrent partial edit', async () => {
     await pushItems(member, buildEdit(chart.patient, { mrn: '7' }));
     const partial = { baseVersion: versions.patient, isPartial: true };
 
-    expect(await pushForStatuses(admin, buildEdit(chart.patient, { payer: 'A' }, partial))).toEqual([412]);
+    expect(
+      await pushForStatuses(
+        admin,
+        buildEdit(chart.patient, { payer: 'A' }, partial),
+      ),
+    ).toEqual([412]);
   });
 
   test('makes exactly one addendum of an edit to a signed note', async () => {
@@ -167,44 +256,102 @@ describe.each([
     const [result] = await pushItems(member, edit);
 
     expect(result).toMatchObject({ status: 409, payload: { plan: 'P' } });
-    expect(await pullPayloads(admin, 'addendum')).toMatchObject([{ body: 'Plan: Late', status: 'draft', source: 'conflict' }]);
+    expect(await pullPayloads(admin, 'addendum')).toMatchObject([
+      { body: 'Plan: Late', status: 'draft', source: 'conflict' },
+    ]);
   });
 
   test('lets an older signature beat a concurrent draft, which becomes an addendum', async () => {
     const base = { baseVersion: versions.note };
     await pushItems(member, buildEdit(chart.note, { plan: 'Newer' }, base));
 
-    await pushItems(member, buildEdit(chart.note, { ...NOTE, status: 'signed', updatedAt: getStamp(2) }, base));
+    await pushItems(
+      member,
+      buildEdit(
+        chart.note,
+        { ...NOTE, status: 'signed', updatedAt: getStamp(2) },
+        base,
+      ),
+    );
 
-    expect(await pullPayloads(member, 'note')).toMatchObject([{ status: 'signed', plan: 'P' }]);
-    expect(await pullPayloads(member, 'addendum')).toMatchObject([{ body: 'Plan: Newer' }]);
+    expect(await pullPayloads(member, 'note')).toMatchObject([
+      { status: 'signed', plan: 'P' },
+    ]);
+    expect(await pullPayloads(member, 'addendum')).toMatchObject([
+      { body: 'Plan: Newer' },
+    ]);
   });
 
   test('applies parents first, and answers in the order of the request', async () => {
     const items = Object.values(buildChart(null)).reverse();
 
-    expect(await pushItems(member, ...items)).toMatchObject(items.map(({ id }) => ({ id, status: 200 })));
+    expect(await pushItems(member, ...items)).toMatchObject(
+      items.map(({ id }) => ({ id, status: 200 })),
+    );
   });
 
   test('refuses an invalid item alone, and names its field', async () => {
-    const results = await pushItems(member, buildItem('trip', { ...TRIP, miles: -1 }), buildItem('trip', TRIP));
+    const results = await pushItems(
+      member,
+      buildItem('trip', { ...TRIP, miles: -1 }),
+      buildItem('trip', TRIP),
+    );
 
     expect(results).toMatchObject([
-      { status: 422, error: { fields: [{ field: 'miles', code: 'greater_than_equal' }] } },
+      {
+        status: 422,
+        error: { fields: [{ field: 'miles', code: 'greater_than_equal' }] },
+      },
       { status: 200 },
     ]);
   });
 
   test.each([
-    ['record_forbidden', 'a stranger’s edit', () => [stranger, buildEdit(chart.patient, { mrn: '7' })]],
-    ['parent_not_found', 'a stranger’s child', () => [stranger, buildItem('appointment', chart.appointment.payload)]],
-    ['organization_forbidden', 'another orgId', () => [stranger, buildItem('patient', chart.patient.payload)]],
-    ['record_forbidden', 'a colleague’s note', () => [admin, buildEdit(chart.note, { plan: 'X' })]],
-    ['parent_forbidden', 'a note on a colleague’s visit', () => [admin, buildItem('note', chart.note.payload)]],
-    ['parent_immutable', 'a changed parent', () => [member, buildEdit(chart.note, { visitId: createId() })]],
-    ['delete_forbidden', 'a deleted note', () => [member, buildEdit(chart.note, null, { op: 'delete' })]],
-    ['has_children', 'a deleted visit with a note', () => [member, buildEdit(chart.visit, null, { op: 'delete' })]],
-    ['entity_not_pushable', 'a membership', () => [member, buildItem('member', { role: 'admin' })]],
+    [
+      'record_forbidden',
+      'a stranger’s edit',
+      () => [stranger, buildEdit(chart.patient, { mrn: '7' })],
+    ],
+    [
+      'parent_not_found',
+      'a stranger’s child',
+      () => [stranger, buildItem('appointment', chart.appointment.payload)],
+    ],
+    [
+      'organization_forbidden',
+      'another orgId',
+      () => [stranger, buildItem('patient', chart.patient.payload)],
+    ],
+    [
+      'record_forbidden',
+      'a colleague’s note',
+      () => [admin, buildEdit(chart.note, { plan: 'X' })],
+    ],
+    [
+      'parent_forbidden',
+      'a note on a colleague’s visit',
+      () => [admin, buildItem('note', chart.note.payload)],
+    ],
+    [
+      'parent_immutable',
+      'a changed parent',
+      () => [member, buildEdit(chart.note, { visitId: createId() })],
+    ],
+    [
+      'delete_forbidden',
+      'a deleted note',
+      () => [member, buildEdit(chart.note, null, { op: 'delete' })],
+    ],
+    [
+      'has_children',
+      'a deleted visit with a note',
+      () => [member, buildEdit(chart.visit, null, { op: 'delete' })],
+    ],
+    [
+      'entity_not_pushable',
+      'a membership',
+      () => [member, buildItem('member', { role: 'admin' })],
+    ],
   ])('answers %s to %s', async (code, _description, buildAttempt) => {
     const [result] = await pushItems(...buildAttempt());
 
@@ -215,7 +362,10 @@ describe.each([
     const trip = buildItem('trip', TRIP);
     await pushItems(member, trip, buildEdit(trip, null, { op: 'delete' }));
 
-    const [result] = await pushItems(member, buildEdit(trip, { updatedAt: getStamp(0) }));
+    const [result] = await pushItems(
+      member,
+      buildEdit(trip, { updatedAt: getStamp(0) }),
+    );
 
     expect(result.deletedAt).toEqual(expect.any(String));
     expect(await pullPayloads(member, 'trip')).toEqual([null]);
@@ -228,23 +378,33 @@ describe.each([
     const { cursor: ownerCursor } = await pullPage(member);
     expect((await pullPage(admin, cursor)).changes).toEqual([]);
 
-    await pushItems(member, buildEdit(privateChart.patient, { orgId: member.orgId }));
+    await pushItems(
+      member,
+      buildEdit(privateChart.patient, { orgId: member.orgId }),
+    );
 
     const expected = Array(4).fill({ op: 'upsert', scopeId: member.orgId });
     expect((await pullPage(admin, cursor)).changes).toMatchObject(expected);
-    expect((await pullPage(member, ownerCursor)).changes).toMatchObject(expected);
+    expect((await pullPage(member, ownerCursor)).changes).toMatchObject(
+      expected,
+    );
   });
 
   test('keeps a patient shared when an edit has a null orgId', async () => {
     await pushItems(member, buildEdit(chart.patient, { orgId: null }));
 
-    expect(await pullPayloads(admin, 'patient')).toMatchObject([{ orgId: admin.orgId }]);
+    expect(await pullPayloads(admin, 'patient')).toMatchObject([
+      { orgId: admin.orgId },
+    ]);
   });
 
   test('names the organization in a removed member’s revokedScopes', async () => {
     await server.removeMember(admin, member);
 
-    expect(await pullPage(member)).toMatchObject({ changes: [], revokedScopes: [admin.orgId] });
+    expect(await pullPage(member)).toMatchObject({
+      changes: [],
+      revokedScopes: [admin.orgId],
+    });
   });
 
   test('quarantines a removed member’s clinical work and refuses the rest', async () => {
@@ -262,20 +422,29 @@ describe.each([
   });
 
   test('refuses a push for another epoch', async () => {
-    const request = member.api.post('/sync/push', { body: { items: [], epoch: createId() } });
+    const request = member.api.post('/sync/push', {
+      body: { items: [], epoch: createId() },
+    });
 
-    await expect(request).rejects.toMatchObject({ status: 409, code: 'epoch_changed' });
+    await expect(request).rejects.toMatchObject({
+      status: 409,
+      code: 'epoch_changed',
+    });
   });
 
   test('refuses 501 items', async () => {
     const items = Array.from({ length: 501 }, () => buildItem('trip', TRIP));
 
-    await expect(pushItems(member, ...items)).rejects.toMatchObject({ status: 422 });
+    await expect(pushItems(member, ...items)).rejects.toMatchObject({
+      status: 422,
+    });
   });
 
   test('refuses a body above 5 MB', async () => {
     const item = buildItem('trip', { reason: 'x'.repeat(5 * 1024 * 1024) });
 
-    await expect(pushItems(member, item)).rejects.toMatchObject({ status: 413 });
+    await expect(pushItems(member, item)).rejects.toMatchObject({
+      status: 413,
+    });
   });
 });

@@ -2,11 +2,19 @@ import { execFileSync } from 'node:child_process';
 import { readSnapshot } from '../../dev/simulation/invariants';
 import { runPython } from '../../dev/stack/processes';
 import { manageDatabase } from '../../dev/stack/server';
-import { createAgencies, openSyncClient } from '../../dev/stack/syncClient';
+import {
+  createAgencies,
+  openSyncClient,
+  syncToCompletion,
+} from '../../dev/stack/syncClient';
 import { startTemporaryServer } from '../../dev/stack/temporaryServer';
 import { countUnsyncedChanges } from '../../src/database/outboxRepository';
 import { buildAppointment, buildPatient } from '../support/factories';
-import { buildVisitNote, listEntityRecords, SECTION_TEXTS } from '../support/notes';
+import {
+  buildVisitNote,
+  listEntityRecords,
+  SECTION_TEXTS,
+} from '../support/notes';
 import { buildTrip } from '../support/travel';
 
 let server;
@@ -21,7 +29,7 @@ const openClient = account => openSyncClient({ url: server.url, account });
 
 async function syncClients(...clients) {
   for (const client of clients) {
-    await client.sync.syncNow();
+    await syncToCompletion(client);
   }
 }
 
@@ -34,29 +42,49 @@ async function restoreBackup(backup) {
 }
 
 test('after pg_restore and reset-epoch, phones put back everything since the backup', async () => {
-  const [[admin, member]] = createAgencies(server.environment, 1, 2);
-  const [adminPhone, memberPhone, stalePhone] = await Promise.all([admin, member, member].map(openClient));
+  const [[admin, member]] = await createAgencies(server.environment, 1, 2);
+  const [adminPhone, memberPhone, stalePhone] = await Promise.all(
+    [admin, member, member].map(openClient),
+  );
   const patient = buildPatient(admin);
   const [deletedTrip, editedTrip] = [buildTrip(member), buildTrip(member)];
   await adminPhone.records.save('patient', patient);
   await memberPhone.records.save('trip', deletedTrip);
   await memberPhone.records.save('trip', editedTrip);
   await syncClients(adminPhone, memberPhone, stalePhone);
-  const backup = execFileSync('pg_dump', ['--format=custom', server.environment.DATABASE_URL]);
+  const backup = execFileSync('pg_dump', [
+    '--format=custom',
+    server.environment.DATABASE_URL,
+  ]);
 
-  const chart = buildVisitNote(member, { note: { ...SECTION_TEXTS, status: 'signed' } });
+  const chart = buildVisitNote(member, {
+    note: { ...SECTION_TEXTS, status: 'signed' },
+  });
   for (const [entity, record] of listEntityRecords(chart)) {
     await memberPhone.records.save(entity, record);
   }
-  await memberPhone.records.save('appointment', buildAppointment(member, patient));
-  await memberPhone.records.update('patient', patient.id, { mrn: 'after backup' });
+  await memberPhone.records.save(
+    'appointment',
+    buildAppointment(member, patient),
+  );
+  await memberPhone.records.update('patient', patient.id, {
+    mrn: 'after backup',
+  });
   await memberPhone.records.remove('trip', deletedTrip.id);
   await syncClients(memberPhone, adminPhone);
-  await memberPhone.records.update('trip', editedTrip.id, { purpose: 'Pending' });
+  await memberPhone.records.update('trip', editedTrip.id, {
+    purpose: 'Pending',
+  });
   const expectedAdminRecords = await readSnapshot(adminPhone);
   await restoreBackup(backup);
 
-  await syncClients(stalePhone, adminPhone, memberPhone, stalePhone, adminPhone);
+  await syncClients(
+    stalePhone,
+    adminPhone,
+    memberPhone,
+    stalePhone,
+    adminPhone,
+  );
 
   const newPhone = await openClient(member);
   await syncClients(newPhone);

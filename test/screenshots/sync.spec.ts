@@ -55,9 +55,15 @@ test('first sync', async ({ account, openPhone }) => {
   await captureScreen(page, 'sync-offline');
 
   const trips = Array.from({ length: 2400 }, () => buildTrip(account.user));
-  await pushRecords(account, trips.map(trip => ['trip', trip]));
+  await pushRecords(
+    account,
+    trips.map(trip => ['trip', trip]),
+  );
   let pullCount = 0;
-  await page.route('**/sync/pull*', route => pullCount++ === 0 && route.continue());
+  await page.route(
+    '**/sync/pull*',
+    route => pullCount++ === 0 && route.continue(),
+  );
   await setAirplaneMode(page, false);
   await expect(page.getByRole('progressbar', { name: 'Sync' })).toBeVisible();
   await captureScreen(page, 'sync-downloading');

@@ -1,7 +1,4 @@
-import {
-  completeSignIn,
-  signOut,
-} from '../../src/actions/auth/sessionActions';
+import { completeSignIn, signOut } from '../../src/actions/auth/sessionActions';
 import { registerHeadlessSync } from '../../src/actions/sync/headlessSync';
 import { createId } from '../../src/domain/ids';
 import { InMemoryServer } from '../server/InMemoryServer';
@@ -31,10 +28,16 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-const saveTrip = () => device.session.records.save('trip', buildTrip(device.user));
-const publishTrip = () => server.records.publish('trip', buildTrip(device.user), device.user.id);
-const signIn = user => device.dispatch(completeSignIn(server.createToken(user), user));
-const listSyncPaths = () => server.requests.map(request => request.path).filter(path => path.startsWith('/sync/'));
+const saveTrip = () =>
+  device.session.records.save('trip', buildTrip(device.user));
+const publishTrip = () =>
+  server.records.publish('trip', buildTrip(device.user), device.user.id);
+const signIn = user =>
+  device.dispatch(completeSignIn(server.createToken(user), user));
+const listSyncPaths = () =>
+  server.requests
+    .map(request => request.path)
+    .filter(path => path.startsWith('/sync/'));
 
 test('an idle sync is one request', async () => {
   await syncDevices(device);
@@ -136,7 +139,9 @@ test('an interrupted download reports its progress and resumes after a relaunch'
   Array.from({ length: 2500 }, publishTrip);
   let requestCount = 0;
   device.network.intercept = (request, forward) =>
-    requestCount++ === 0 ? forward(request) : Promise.reject(new Error('timeout'));
+    requestCount++ === 0
+      ? forward(request)
+      : Promise.reject(new Error('timeout'));
   await syncDevices(device);
   expect(getSyncStatus(device).downloadProgress).toBeCloseTo(0.4);
 
@@ -161,7 +166,8 @@ test('a change of an unknown entity is skipped', async () => {
 test('notes queued offline under an expired token upload once each after sign-in', async () => {
   const { user } = device;
   setOffline(device, true);
-  device.network.intercept = async request => buildReply(request, 401, '{"code":"token_expired"}');
+  device.network.intercept = async request =>
+    buildReply(request, 401, '{"code":"token_expired"}');
   for (let index = 0; index < 3; index += 1) {
     await saveVisitNote(device, { note: SECTION_TEXTS });
   }
@@ -173,7 +179,9 @@ test('notes queued offline under an expired token upload once each after sign-in
   await signIn(user);
   await syncDevices(device);
 
-  const notes = listPushedBatches(server).flat().filter(item => item.entity === 'note');
+  const notes = listPushedBatches(server)
+    .flat()
+    .filter(item => item.entity === 'note');
   expect(notes).toHaveLength(3);
 });
 
@@ -193,5 +201,8 @@ test('a second user neither sees nor sends the first user’s queued note', asyn
   await device.dispatch(signOut());
   await signIn(user);
   await syncDevices(device);
-  expect(server.records.list().at(-1)).toMatchObject({ entity: 'note', ownerId: user.id });
+  expect(server.records.list().at(-1)).toMatchObject({
+    entity: 'note',
+    ownerId: user.id,
+  });
 });

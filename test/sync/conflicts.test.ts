@@ -48,16 +48,24 @@ test('an edit made at 09:00 and pushed at 11:00 reaches a phone that pulled at 1
 test.each([
   ['first', () => [first, second, first]],
   ['last', () => [second, first, second]],
-])('the earlier of two edits is kept for its author when it is pushed %s', async (_name, listDevices) => {
-  await editPatient(first, { mrn: 'earlier' });
-  await editPatient(second, { payer: 'later' });
+])(
+  'the earlier of two edits is kept for its author when it is pushed %s',
+  async (_name, listDevices) => {
+    await editPatient(first, { mrn: 'earlier' });
+    await editPatient(second, { payer: 'later' });
 
-  await syncDevices(...listDevices());
+    await syncDevices(...listDevices());
 
-  expect(await getPatient(first)).toMatchObject({ mrn: patient.mrn, payer: 'later' });
-  expect(await listPayloads(first, 'replaced_edits')).toMatchObject([{ payload: { mrn: 'earlier' } }]);
-  expect(await listPayloads(second, 'replaced_edits')).toEqual([]);
-});
+    expect(await getPatient(first)).toMatchObject({
+      mrn: patient.mrn,
+      payer: 'later',
+    });
+    expect(await listPayloads(first, 'replaced_edits')).toMatchObject([
+      { payload: { mrn: 'earlier' } },
+    ]);
+    expect(await listPayloads(second, 'replaced_edits')).toEqual([]);
+  },
+);
 
 test('a restored edit reaches the colleague', async () => {
   await editPatient(first, { mrn: 'earlier' });
@@ -84,7 +92,9 @@ test('an edit on top of a lost edit still conflicts with the winner', async () =
 
   await syncDevices(first, second);
 
-  expect(await listPayloads(second, 'replaced_edits')).toMatchObject([{ payload: { payer: 'winner' } }]);
+  expect(await listPayloads(second, 'replaced_edits')).toMatchObject([
+    { payload: { payer: 'winner' } },
+  ]);
 });
 
 test('an automatic write is no conflict, and its fields are kept', async () => {
@@ -100,10 +110,13 @@ test('an automatic write is no conflict, and its fields are kept', async () => {
 
 describe('a signed note', () => {
   let note;
-  const editNote = (device, changes) => device.session.records.update('note', note.id, changes);
+  const editNote = (device, changes) =>
+    device.session.records.update('note', note.id, changes);
 
   beforeEach(async () => {
-    ({ note } = await saveVisitNote(first, { note: { ...SECTION_TEXTS, status: 'draft' } }));
+    ({ note } = await saveVisitNote(first, {
+      note: { ...SECTION_TEXTS, status: 'draft' },
+    }));
     await syncDevices(first);
   });
 
@@ -114,8 +127,12 @@ describe('a signed note', () => {
 
     await syncDevices(first, tablet, tablet);
 
-    expect(await listPayloads(tablet, 'notes')).toMatchObject([{ status: 'signed', plan: SECTION_TEXTS.plan }]);
-    expect(await listPayloads(tablet, 'addenda')).toMatchObject([{ status: 'draft', body: 'Plan: Discharge next week.' }]);
+    expect(await listPayloads(tablet, 'notes')).toMatchObject([
+      { status: 'signed', plan: SECTION_TEXTS.plan },
+    ]);
+    expect(await listPayloads(tablet, 'addenda')).toMatchObject([
+      { status: 'draft', body: 'Plan: Discharge next week.' },
+    ]);
   });
 
   test('does not change on the phone when a late autosave arrives', async () => {
@@ -123,7 +140,9 @@ describe('a signed note', () => {
 
     await editNote(first, { status: 'draft', plan: 'Late' });
 
-    expect(await listPayloads(first, 'notes')).toMatchObject([{ status: 'signed', plan: SECTION_TEXTS.plan }]);
+    expect(await listPayloads(first, 'notes')).toMatchObject([
+      { status: 'signed', plan: SECTION_TEXTS.plan },
+    ]);
   });
 
   test('keeps each of two unsent late edits', async () => {
@@ -133,6 +152,9 @@ describe('a signed note', () => {
 
     await syncDevices(first);
 
-    expect(await listPayloads(first, 'addenda')).toMatchObject([{ body: 'Plan: First' }, { body: 'Objective: Second' }]);
+    expect(await listPayloads(first, 'addenda')).toMatchObject([
+      { body: 'Plan: First' },
+      { body: 'Objective: Second' },
+    ]);
   });
 });

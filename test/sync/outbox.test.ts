@@ -32,7 +32,8 @@ beforeEach(async () => {
   patient = buildPatient(device.user);
 });
 
-const getServerPatient = () => server.records.get('patient', patient.id)?.payload;
+const getServerPatient = () =>
+  server.records.get('patient', patient.id)?.payload;
 const editPatient = changes => records.update('patient', patient.id, changes);
 const saveTrips = (count, overrides) =>
   records.transact(transaction => {
@@ -125,8 +126,13 @@ test('a refused item fails its own record and no other', async () => {
   await syncDevices(device);
 
   const reference = { entity: 'patient', recordId: patient.id };
-  expect(await getRecordSyncState(device.session.database, reference)).toBe('failed');
-  expect(getSyncStatus(device)).toMatchObject({ pendingCount: 0, failedCount: 1 });
+  expect(await getRecordSyncState(device.session.database, reference)).toBe(
+    'failed',
+  );
+  expect(getSyncStatus(device)).toMatchObject({
+    pendingCount: 0,
+    failedCount: 1,
+  });
 });
 
 describe('the children of a refused parent', () => {
@@ -141,14 +147,19 @@ describe('the children of a refused parent', () => {
   test('stay pending and are not sent again', async () => {
     await syncDevices(device);
 
-    expect(getSyncStatus(device)).toMatchObject({ pendingCount: 3, failedCount: 1 });
+    expect(getSyncStatus(device)).toMatchObject({
+      pendingCount: 3,
+      failedCount: 1,
+    });
     expect(listPushedBatches(server)).toHaveLength(1);
   });
 
   test('are listed under their patient’s name', async () => {
     const { waiting } = await loadSyncOverview(device.session.database);
 
-    expect(waiting.map(change => change.patientName)).toEqual(Array(3).fill('Walter Okafor'));
+    expect(waiting.map(change => change.patientName)).toEqual(
+      Array(3).fill('Walter Okafor'),
+    );
   });
 
   test('follow once the parent is corrected', async () => {
@@ -159,11 +170,17 @@ describe('the children of a refused parent', () => {
   });
 
   test('are discarded with it', async () => {
-    await discardChange(device.session, { entity: 'patient', recordId: patient.id });
+    await discardChange(device.session, {
+      entity: 'patient',
+      recordId: patient.id,
+    });
     await syncDevices(device);
 
     expect(await listPayloads(device, 'notes')).toEqual([]);
-    expect(getSyncStatus(device)).toMatchObject({ pendingCount: 0, failedCount: 0 });
+    expect(getSyncStatus(device)).toMatchObject({
+      pendingCount: 0,
+      failedCount: 0,
+    });
   });
 });
 
@@ -171,13 +188,25 @@ test('discarding an edit applies the copy that pull stored beside it', async () 
   await records.save('patient', patient);
   await syncDevices(device);
   await editPatient({ address: INVALID_ADDRESS });
-  server.records.publish('patient', { ...getServerPatient(), lat: 40 }, device.user.id);
+  server.records.publish(
+    'patient',
+    { ...getServerPatient(), lat: 40 },
+    device.user.id,
+  );
   await syncDevices(device);
-  expect(await records.get('patient', patient.id)).toMatchObject({ address: INVALID_ADDRESS });
+  expect(await records.get('patient', patient.id)).toMatchObject({
+    address: INVALID_ADDRESS,
+  });
 
-  await discardChange(device.session, { entity: 'patient', recordId: patient.id });
+  await discardChange(device.session, {
+    entity: 'patient',
+    recordId: patient.id,
+  });
 
-  expect(await records.get('patient', patient.id)).toMatchObject({ address: patient.address, lat: 40 });
+  expect(await records.get('patient', patient.id)).toMatchObject({
+    address: patient.address,
+    lat: 40,
+  });
 });
 
 test('a failed item can be retried', async () => {
@@ -196,13 +225,17 @@ test('more than 500 items go in several batches', async () => {
 
   await syncDevices(device);
 
-  expect(listPushedBatches(server).map(items => items.length)).toEqual([500, 500, 100]);
+  expect(listPushedBatches(server).map(items => items.length)).toEqual([
+    500, 500, 100,
+  ]);
 });
 
 test('long notes go in batches that the server accepts', async () => {
   const text = '語'.repeat(100_000);
   for (let index = 0; index < 6; index += 1) {
-    await saveVisitNote(device, { note: { transcript: text, plan: text, objective: text, subjective: text } });
+    await saveVisitNote(device, {
+      note: { transcript: text, plan: text, objective: text, subjective: text },
+    });
   }
 
   await syncDevices(device);
@@ -255,5 +288,7 @@ test('applyServerRecord ignores an older version', async () => {
 
   await records.applyServerRecord('patient', { ...patient, mrn: 'old' }, 6);
 
-  expect(await records.get('patient', patient.id)).toMatchObject({ mrn: 'new' });
+  expect(await records.get('patient', patient.id)).toMatchObject({
+    mrn: 'new',
+  });
 });

@@ -28,18 +28,25 @@ beforeEach(async () => {
   device.session.sync.onScopePurged(onPurged);
 });
 
-const removeMember = () => server.createToken({ ...member, orgId: null, role: 'solo' });
-const editNote = () => device.session.records.update('note', chart.note.id, { plan: 'Pending' });
+const removeMember = () =>
+  server.createToken({ ...member, orgId: null, role: 'solo' });
+const editNote = () =>
+  device.session.records.update('note', chart.note.id, { plan: 'Pending' });
 
 test('removal purges the organization’s records and keeps the user’s own', async () => {
   const { records } = device.session;
-  await records.save('patient', buildPatient(member, { orgId: null, mrn: 'private' }));
+  await records.save(
+    'patient',
+    buildPatient(member, { orgId: null, mrn: 'private' }),
+  );
   await records.save('trip', buildTrip(member, { visitId: chart.visit.id }));
   removeMember();
 
   await syncDevices(device);
 
-  expect(await listPayloads(device, 'patients')).toMatchObject([{ mrn: 'private' }]);
+  expect(await listPayloads(device, 'patients')).toMatchObject([
+    { mrn: 'private' },
+  ]);
   expect(await listPayloads(device, 'notes')).toEqual([]);
   expect(await listPayloads(device, 'trips')).toHaveLength(1);
   expect(onPurged.mock.calls).toEqual([[member.orgId]]);
@@ -51,7 +58,10 @@ test('a chart that was made offline after the removal leaves no failed item', as
 
   await syncDevices(device);
 
-  expect(getSyncStatus(device)).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  expect(getSyncStatus(device)).toMatchObject({
+    pendingCount: 0,
+    failedCount: 0,
+  });
   expect(await listPayloads(device, 'patients')).toEqual([]);
   expect(await listPayloads(device, 'notes')).toEqual([]);
 });
@@ -70,12 +80,15 @@ test('the scope is hidden at once, and purged only after its items are acknowled
   restoreNetwork(device);
   await syncDevices(device);
 
-  expect(listPushedBatches(server).at(-1)).toMatchObject([{ payload: { plan: 'Pending' } }]);
+  expect(listPushedBatches(server).at(-1)).toMatchObject([
+    { payload: { plan: 'Pending' } },
+  ]);
   expect(onPurged).toHaveBeenCalledTimes(1);
 });
 
 test('a 403 alone purges nothing', async () => {
-  device.network.intercept = async request => buildReply(request, 403, '{"code":"forbidden"}');
+  device.network.intercept = async request =>
+    buildReply(request, 403, '{"code":"forbidden"}');
 
   await syncDevices(device);
 
@@ -86,12 +99,16 @@ test('a private patient whose sharing was refused is kept', async () => {
   const patient = buildPatient(member, { orgId: null });
   await device.session.records.save('patient', patient);
   await syncDevices(device);
-  await device.session.records.update('patient', patient.id, { orgId: member.orgId });
+  await device.session.records.update('patient', patient.id, {
+    orgId: member.orgId,
+  });
   removeMember();
 
   await syncDevices(device);
 
-  expect(await listPayloads(device, 'patients')).toMatchObject([{ id: patient.id }]);
+  expect(await listPayloads(device, 'patients')).toMatchObject([
+    { id: patient.id },
+  ]);
 });
 
 test('rejoining pulls the organization from zero', async () => {

@@ -49,7 +49,7 @@ export function discardChange(
 ): Promise<void> {
   return records.transact(async transaction => {
     const items = await loadItemsByRecord(database, [root.recordId]);
-    if (!items.has(getRecordKey(root))) {
+    if (!items.get(getRecordKey(root))?.some(item => item.state === 'failed')) {
       return;
     }
     const references = [root, ...(await listDependents(database, root))];

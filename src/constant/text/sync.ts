@@ -12,6 +12,7 @@ const fieldLabels: Partial<Record<string, string>> = {
   address: 'Address',
   phone: 'Phone',
   payer: 'Payer',
+  orgId: 'Shared with your team',
   deletedAt: 'Deleted',
   start: 'Start time',
   durationMin: 'Duration',
@@ -115,6 +116,10 @@ export const sync = {
   replacedHelp:
     'These were edited in two places at once. The later edit was kept.',
   formatMore: (count: number) => `and ${count.toLocaleString('en-US')} more`,
+  formatUploads: (count: number) => `${formatCount(count, 'file')} to upload`,
+  uploadsHelp: 'Attached in patient charts',
+  formatMessages: (count: number) => `${formatCount(count, 'message')} to send`,
+  messagesHelp: 'Written in Messages',
   failed: 'Failed',
   queued: 'Queued',
   blocked: 'On hold',
@@ -154,8 +159,8 @@ export const sync = {
     confirm: 'Discard change',
     formatMessage: (dependentCount: number) =>
       dependentCount === 0
-        ? 'It will be removed from this phone. This can’t be undone.'
-        : `It will be removed from this phone, with ${formatCount(
+        ? 'The change will be removed from this phone. This can’t be undone.'
+        : `The change will be removed from this phone, with ${formatCount(
             dependentCount,
             'unsynced appointment, visit, note or document',
             'unsynced appointments, visits, notes and documents',

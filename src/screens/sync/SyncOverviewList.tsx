@@ -1,8 +1,11 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { retryFailedChanges } from '../../actions/sync/syncActions';
 import {
   AppText,
   LinkButton,
   ListGroup,
+  ListRow,
   ScreenScroll,
   SectionHeader,
 } from '../../components';
@@ -30,11 +33,12 @@ function UnlistedCount({ count }: { count: number }) {
 }
 
 export default function SyncOverviewList({
-  overview: { failed, waiting, replaced },
+  overview: { failed, waiting, replaced, uploadCount, messageCount },
   status,
 }: SyncOverviewListProps) {
   const session = useSession();
   const [retryAll] = useAsyncAction(() => retryFailedChanges(session));
+  const waitingCount = status.pendingCount + uploadCount + messageCount;
   return (
     <ScreenScroll>
       <SyncStatusBanner status={status} />
@@ -71,13 +75,29 @@ export default function SyncOverviewList({
           </AppText>
         </>
       )}
-      {waiting.length > 0 && (
+      {waitingCount > 0 && (
         <>
           <SectionHeader
             title={TEXT.sync.waitingToSync}
-            value={status.pendingCount.toLocaleString('en-US')}
+            value={waitingCount.toLocaleString('en-US')}
           />
           <ListGroup>
+            {uploadCount > 0 && (
+              <ListRow
+                icon={Paperclip}
+                tone="primary"
+                title={TEXT.sync.formatUploads(uploadCount)}
+                subtitle={TEXT.sync.uploadsHelp}
+              />
+            )}
+            {messageCount > 0 && (
+              <ListRow
+                icon={MessageCircle}
+                tone="primary"
+                title={TEXT.sync.formatMessages(messageCount)}
+                subtitle={TEXT.sync.messagesHelp}
+              />
+            )}
             {waiting.map(change => (
               <WaitingChangeRow key={change.id} change={change} />
             ))}

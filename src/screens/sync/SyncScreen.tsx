@@ -36,8 +36,12 @@ export default function SyncScreen() {
     : TEXT.sync.neverSynced;
 
   function renderOverview(overview: SyncOverview) {
-    const hasChanges = Object.values(overview).some(list => list.length > 0);
-    if (hasChanges || status.downloadProgress !== null) {
+    const { failed, waiting, replaced, uploadCount, messageCount } = overview;
+    const changeCount = failed.length + waiting.length + replaced.length;
+    if (
+      changeCount + uploadCount + messageCount > 0 ||
+      status.downloadProgress !== null
+    ) {
       return <SyncOverviewList overview={overview} status={status} />;
     }
     if (isOnline && !status.isRetrying) {

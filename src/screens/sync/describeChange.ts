@@ -67,7 +67,11 @@ export function listDifferences({ payload, otherState }: ListedChange) {
 
 export function formatFieldValue(field: string, value: unknown, units: Units) {
   const text = TEXT.sync.replaced;
-  if (field === 'deletedAt' || typeof value === 'boolean') {
+  if (
+    field === 'deletedAt' ||
+    field === 'orgId' ||
+    typeof value === 'boolean'
+  ) {
     return value ? text.yes : text.no;
   }
   const valueText = [value ?? ''].flat().join(', ');

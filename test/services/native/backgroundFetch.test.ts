@@ -62,13 +62,18 @@ test('a task still runs if Background App Refresh is turned on after a denial', 
 test.each([
   [false, 1],
   [true, 0],
-])('a headless event with timeout=%s runs the task %d times, and finishes', async (timeout, runCount) => {
-  const register = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
-  const task = jest.fn();
-  service.registerHeadlessTask(task);
+])(
+  'a headless event with timeout=%s runs the task %d times, and finishes',
+  async (timeout, runCount) => {
+    const register = jest
+      .spyOn(AppRegistry, 'registerHeadlessTask')
+      .mockImplementation(() => {});
+    const task = jest.fn();
+    service.registerHeadlessTask(task);
 
-  await register.mock.calls[0][1]()({ taskId: 'task', timeout });
+    await register.mock.calls[0][1]()({ taskId: 'task', timeout });
 
-  expect(task).toHaveBeenCalledTimes(runCount);
-  expect(nativeModule.finish).toHaveBeenCalledWith('task');
-});
+    expect(task).toHaveBeenCalledTimes(runCount);
+    expect(nativeModule.finish).toHaveBeenCalledWith('task');
+  },
+);
