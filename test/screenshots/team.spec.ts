@@ -60,6 +60,11 @@ test('solo', async ({ account, openPhone }) => {
   await captureScreen(page, 'messages-alone');
 });
 
+test('invite page', async ({ page, server }) => {
+  await page.goto(`${server.url}/invite#K7QM4XRD`);
+  await captureScreen(page, 'organization-invite-page');
+});
+
 test('messages', async ({ openPhone, server }) => {
   const [admin, marcus, tom, priya, elena] = await createTeam(server);
   const tomId = await createThread([admin, tom]);
