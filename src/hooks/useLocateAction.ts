@@ -5,14 +5,23 @@ import { useAsyncAction } from './useAsyncAction';
 import { useSession } from './useSession';
 
 /** For a tap: asks for permission if needed, and says so when there is no position. */
-export function useLocateAction(onLocated: (position: Coordinate) => unknown) {
+export function useLocateAction(
+  onLocated: (position: Coordinate) => unknown,
+  { isPrecise = false } = {},
+) {
   const { tracker } = useSession();
   return useAsyncAction(async () => {
-    const position = await tracker.getCurrentPosition({ canPrompt: true });
+    const position = await tracker.getCurrentPosition({
+      canPrompt: true,
+      isPrecise,
+    });
     if (position) {
       await onLocated(position);
     } else {
-      showToast({ message: TEXT.map.noLocation, isError: true });
+      showToast({
+        message: isPrecise ? TEXT.map.noPreciseLocation : TEXT.map.noLocation,
+        isError: true,
+      });
     }
   });
 }

@@ -148,6 +148,21 @@ test('on arrival, the GPS position replaces an approximate pin', async ({
     .toMatchObject({ lat: 39.2895, lng: -76.5785, pinPrecision: 'manual' });
 });
 
+test('an approximate position is not saved as a pin', async ({
+  openPhone,
+  account,
+}) => {
+  await seedDay(account, [[walter, '09:00', {}, UNLOCATED]]);
+  const page = await openInMorning(openPhone, account);
+  await page.evaluate(() => window.fakes.location.access.set('approximate'));
+  await findVisitCards(page).click();
+  await tapButton(page, 'I’m already here');
+
+  await tapButton(page, 'Use my location');
+
+  await expect(findText(page, 'Couldn’t get an exact location')).toBeVisible();
+});
+
 test('a large caseload is clustered, and a tap on a cluster zooms in', async ({
   openPhone,
   account,

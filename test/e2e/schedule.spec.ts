@@ -216,6 +216,34 @@ test('a series is created in one form, and cancelled from its second visit on', 
   await expect(findText(page, '3 visits cancelled')).toBeVisible();
 });
 
+test('saving a visit for another day shows that day, each time', async ({
+  openPhone,
+  account,
+}) => {
+  await seedDay(account, [[walter, '08:00']]);
+  const page = await openInMorning(openPhone, account);
+  const otherDay = moment().date(moment().date() === 15 ? 16 : 15);
+  await expect(findVisitCards(page)).toHaveCount(1);
+
+  for (const expectedCount of [1, 2]) {
+    await tapButton(page, 'New visit');
+    await choosePatient(page, 'Walter Okafor');
+    await page.getByRole('button', { name: /^Date, / }).click();
+    await tapButton(page, otherDay.format('dddd, MMMM D, YYYY'));
+    await tapButton(page, 'Save visit');
+
+    await expect(
+      page.getByRole('heading', {
+        name: otherDay.format('MMM D'),
+        exact: true,
+      }),
+    ).toBeVisible();
+    await expect(findVisitCards(page)).toHaveCount(expectedCount);
+    await page.getByRole('button', { name: /choose a date/ }).click();
+    await tapButton(page, 'Today');
+  }
+});
+
 test('saving without a patient names the field and keeps the notes', async ({
   openPhone,
   account,

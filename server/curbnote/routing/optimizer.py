@@ -57,14 +57,22 @@ def free_flexible_visits(request: RouteRequest, scheduled: DayModel) -> DayModel
     )
 
 
-def choose_starts(scheduled: DayModel, free: DayModel, order: Integers) -> list[datetime]:
-    """The visits ahead of the first moved one keep their times, unless that costs anything."""
+def has_stop_to_append(request: RouteRequest) -> bool:
+    """Whether a flexible visit without coordinates is not yet at the end of the day."""
+    flags = [is_appended(stop) for stop in request.stops]
+    return flags != sorted(flags)
+
+
+def choose_starts(
+    request: RouteRequest, scheduled: DayModel, free: DayModel, order: Integers
+) -> list[datetime]:
+    """The visits ahead of the first moved one keep their times, unless that costs anything or
+    the time is needed for a visit that moves to the end."""
     is_unmoved = np.logical_and.accumulate(np.arange(len(order) + 1) == [0, *order])
     earliest_starts = np.where(is_unmoved, scheduled.earliest_starts, free.earliest_starts)
-    model = min(
-        (replace(free, earliest_starts=earliest_starts), free),
-        key=lambda candidate: find_best_order(candidate, order[None])[0],
-    )
+    kept = replace(free, earliest_starts=earliest_starts)
+    kept_score, free_score = (find_best_order(model, order[None])[0] for model in (kept, free))
+    model = kept if kept_score <= free_score and not has_stop_to_append(request) else free
     starts = time_orders(model, order[None]).starts
     return [model.epoch + timedelta(seconds=int(start[0])) for start in starts]
 
@@ -95,10 +103,8 @@ def is_improvement(
         return proposed_lateness < current_lateness
     if [stop.id for stop in proposed.stops] == [stop.id for stop in request.stops]:
         return False
-    appended_flags = [is_appended(stop) for stop in request.stops]
-    if appended_flags != sorted(appended_flags):
-        return proposed.drive_seconds <= current.drive_seconds
-    return proposed.drive_seconds < current.drive_seconds
+    # The current total omits the drives to and from such a visit, so it is not comparable.
+    return has_stop_to_append(request) or proposed.drive_seconds < current.drive_seconds
 
 
 def optimize_day(request: RouteRequest) -> OptimizedRoutes:
@@ -118,12 +124,12 @@ def optimize_day(request: RouteRequest) -> OptimizedRoutes:
     scheduled = build_day_model(request, drives)
     free = free_flexible_visits(request, scheduled)
     order = search_order(free)
-    stops = list_proposed_stops(request, order, choose_starts(scheduled, free, order))
-    proposed = build_route(departure, stops, list_path_drives(drives, order))
     # Only reaching a fixed visit sooner justifies a later end of the day.
     is_overtime = find_best_order(free, order[None])[0].overtime_seconds > 0
-    if not is_improvement(request, current, proposed) or (
-        is_overtime and sum_fixed_lateness(request, current) == 0
-    ):
+    if is_overtime and sum_fixed_lateness(request, current) == 0:
+        return unchanged
+    stops = list_proposed_stops(request, order, choose_starts(request, scheduled, free, order))
+    proposed = build_route(departure, stops, list_path_drives(drives, order))
+    if not is_improvement(request, current, proposed):
         return unchanged
     return OptimizedRoutes(current=current, proposed=proposed)

@@ -76,15 +76,14 @@ def test_visit_without_coordinates_goes_last():
     assert list_ids(routes.proposed) == ["a", "b", "c", "d", "unknown"]
 
 
-def test_visit_without_coordinates_goes_last_when_the_rest_is_already_best():
+def test_visits_close_up_so_that_one_moved_to_the_end_does_not_extend_the_day():
     routes = optimize_stops(
-        build_stop("unknown", None, "14:00"),
-        build_stop("a", 5, "15:00"),
-        build_stop("b", 10, "19:00"),
-        departure="13:30",
+        build_stop("unknown", None, "09:00"),
+        build_stop("a", 5, "10:00"),
+        build_stop("b", 10, "11:00"),
     )
 
-    assert list_ids(routes.proposed) == ["a", "b", "unknown"]
+    assert list_times(routes.proposed) == [("a", "09:00"), ("b", "09:55"), ("unknown", "10:55")]
 
 
 def test_fixed_visit_without_coordinates_keeps_its_time_free():

@@ -14,16 +14,19 @@ import { showToast } from '../Toast';
 export default function ArrivalPinOffer({ patient }: { patient: Patient }) {
   const session = useSession();
   const [isDeclined, setIsDeclined] = useState(false);
-  const [savePosition] = useLocateAction(async position => {
-    await saveManualPin(session, patient.id, position);
-    showToast({ message: TEXT.map.movePin.saved });
-  });
+  const [savePosition, isLocating] = useLocateAction(
+    async position => {
+      await saveManualPin(session, patient.id, position);
+      showToast({ message: TEXT.map.movePin.saved });
+    },
+    { isPrecise: true },
+  );
 
   const state = getPinState(patient);
   if (isDeclined || state === 'manual' || state === 'exact') {
     return null;
   }
-  const { title, message, accept, decline } = TEXT.map.arrivalOffer;
+  const { title, message, accept, locating, decline } = TEXT.map.arrivalOffer;
   return (
     <Banner
       tone="info"
@@ -31,7 +34,11 @@ export default function ArrivalPinOffer({ patient }: { patient: Patient }) {
       title={title}
       message={message}
       links={[
-        { label: accept, icon: LocateFixed, onPress: savePosition },
+        {
+          label: isLocating ? locating : accept,
+          icon: LocateFixed,
+          onPress: savePosition,
+        },
         { label: decline, onPress: () => setIsDeclined(true) },
       ]}
     />

@@ -50,9 +50,12 @@ export const map = {
     message:
       'Save this spot as the pin, for better drive times and directions.',
     accept: 'Use my location',
+    locating: 'Finding your location…',
     decline: 'Not now',
   },
   noLocation: 'Couldn’t get your location. Check that location is turned on.',
+  noPreciseLocation:
+    'Couldn’t get an exact location. Turn on precise location, or try again outdoors.',
   showMyLocation: 'Show my location',
   yourLocation: 'Your location',
   nextStop: 'Next stop',

@@ -52,12 +52,15 @@ function PinEditor({ patient }: { patient: Patient }) {
   );
   const [region, setRegion] = useState<MapRegion>(focus);
   const [isLocated, setIsLocated] = useState(false);
-  const [showPosition, isLocating] = useLocateAction(position => {
-    const nextFocus = fitRegion([position], STREET_SPAN_DEGREES);
-    setFocus(nextFocus);
-    setRegion(nextFocus);
-    setIsLocated(true);
-  });
+  const [showPosition, isLocating] = useLocateAction(
+    position => {
+      const nextFocus = fitRegion([position], STREET_SPAN_DEGREES);
+      setFocus(nextFocus);
+      setRegion(nextFocus);
+      setIsLocated(true);
+    },
+    { isPrecise: true },
+  );
   const [savePin, isSaving] = useAsyncAction(async () => {
     await saveManualPin(session, patient.id, region);
     showToast({ message: text.saved });

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { QueryView, ScreenLayout } from '../../components';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
@@ -12,7 +13,7 @@ import WeekStrip from './today/WeekStrip';
 export default function TodayScreen() {
   const navigation = useAppNavigation();
   const runGated = useSubscriptionGate();
-  const params = useRouteParams<'Today'>();
+  const requestedDate = useRouteParams<'Today'>()?.date;
   const currentDate = useCurrentDate();
   // Null follows the current date across midnight.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -20,7 +21,13 @@ export default function TodayScreen() {
   const date = chosenDate ?? currentDate;
   const dayQuery = useDay(date);
 
-  useEffect(() => setChosenDate(params?.date ?? null), [params]);
+  // The parameter is a one-time request: it must not come back when the tab is reopened.
+  useEffect(() => {
+    if (requestedDate) {
+      setChosenDate(requestedDate);
+      navigation.dispatch(CommonActions.setParams({ date: undefined }));
+    }
+  }, [navigation, requestedDate]);
   useEffect(() => {
     if (chosenDate === currentDate) {
       setChosenDate(null);
