@@ -1,7 +1,9 @@
+from datetime import datetime
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import AfterValidator, AwareDatetime, Field, PlainSerializer, model_validator
 
+from curbnote.clock import format_instant
 from curbnote.schemas import ApiModel, Instant, Latitude, Longitude, Text, validate_year
 
 MAX_OPTIMIZED_STOP_COUNT = 25
@@ -71,7 +73,8 @@ class RoutePlan(ApiModel):
 
 class ScheduledStop(ApiModel):
     id: str
-    start: Instant
+    # Not an Instant, whose year range a computed start may exceed.
+    start: Annotated[datetime, PlainSerializer(format_instant, when_used="json")]
     # How long after `start` the clinician arrives.
     late_seconds: int
 

@@ -26,6 +26,24 @@ ZIGZAG = [
     build_stop("d", 20, "12:00"),
     build_stop("b", 10, "13:30"),
 ]
+ARBITRARY_INSTANTS = st.sampled_from(
+    [
+        "1900-01-01T00:00:00+14:00",
+        "2027-01-12T09:00:00-05:00",
+        "2027-01-12T09:07:30.500+05:45",
+        "2200-12-31T23:59:00-12:00",
+    ]
+)
+ARBITRARY_STOPS = st.tuples(
+    st.just({}) | st.fixed_dictionaries({"lat": st.floats(-90, 90), "lng": st.floats(-180, 180)}),
+    st.fixed_dictionaries(
+        {
+            "start": ARBITRARY_INSTANTS,
+            "durationMin": st.integers(0, 240),
+            "fixedTime": st.booleans(),
+        }
+    ),
+)
 
 
 def optimize_stops(*stops, **options):
@@ -143,6 +161,19 @@ def test_proposal_is_feasible_and_no_worse(visit_count):
     assert all(stop.late_seconds == 0 for stop, _ in proposed)
     assert all(stop.start == visit.start for stop, visit in proposed if visit.fixed_time)
     assert max(ends) <= optimizer.get_end(day.stops[-1])
+
+
+@settings(max_examples=60)
+@given(st.lists(ARBITRARY_STOPS, max_size=9), ARBITRARY_INSTANTS)
+def test_any_valid_day_gets_each_stop_once_and_keeps_fixed_times(stops, departure_time):
+    stops = [{**point, **stop, "id": str(index)} for index, (point, stop) in enumerate(stops)]
+    day = RouteRequest.model_validate({**build_request(*stops), "departureTime": departure_time})
+
+    proposed = optimizer.optimize_day(day).proposed
+
+    assert sorted(list_ids(proposed)) == [stop.id for stop in day.stops]
+    fixed_starts = {(stop.id, stop.start) for stop in day.stops if stop.fixed_time}
+    assert fixed_starts <= {(stop.id, stop.start) for stop in proposed.stops}
 
 
 def test_cp_sat_orders_visits_along_a_road():

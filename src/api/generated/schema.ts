@@ -1963,10 +1963,7 @@ export interface components {
         ScheduledStop: {
             /** Id */
             id: string;
-            /**
-             * Start
-             * Format: date-time
-             */
+            /** Start */
             start: string;
             /** Lateseconds */
             lateSeconds: number;
