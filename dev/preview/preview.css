@@ -47,8 +47,9 @@ body {
   #phone {
     flex: none;
     width: 390px;
-    height: min(844px, 100vh - 48px);
-    border: 12px solid #14202a;
+    height: min(844px, 100vh - 56px);
+    border: solid #14202a;
+    border-width: 20px 12px;
     border-radius: 36px;
   }
   #panel {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { ApiError } from '../api/ApiError';
 import { showToast } from '../components/Toast';
 import { describeError } from '../utils/describeError';
+import { reportUnexpectedError } from '../utils/reportUnexpectedError';
 import { useServices } from './useServices';
 
 function showErrorToast(error: unknown): void {
@@ -26,9 +26,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      if (!(error instanceof ApiError)) {
-        crashReporter.report(error);
-      }
+      reportUnexpectedError({ crashReporter }, error);
       haptics.trigger('notificationError');
       showError(error);
     } finally {

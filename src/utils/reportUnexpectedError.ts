@@ -1,7 +1,7 @@
 import { ApiError } from '../api/ApiError';
 import type { DeviceServices } from '../services';
 
-/** For background work that is retried later, where a failed request is normal. */
+/** A failed request is normal on a phone, so only other errors are reported. */
 export function reportUnexpectedError(
   { crashReporter }: Pick<DeviceServices, 'crashReporter'>,
   error: unknown,
