@@ -75,6 +75,8 @@ def find_unique_city(labeled_words: list[tuple[str, str]]) -> Locality | None:
     if any(label == "StateName" for _, label in labeled_words):
         return None
     name = " ".join(word for word, label in labeled_words if label == "PlaceName")
+    if not name:
+        return None
     localities = list(load_gazetteer().by_city.get(build_name_key(name), {}).values())
     return localities[0] if len(localities) == 1 else None
 
@@ -93,7 +95,7 @@ def parse_address(address: str) -> ParsedAddress:
     labeled_words = usaddress.parse(text)
     words = text.replace(",", " ").split()
     city = None if ends_with_street(labeled_words) else find_city_and_state(words)
-    zip_area = load_gazetteer().by_zip.get(zip_code)
+    zip_area = load_gazetteer().by_zip.get(zip_code) if zip_code else None
     if city and zip_area and city.state != zip_area.state:
         # A ZIP code of another state is a typing error.
         zip_area = None

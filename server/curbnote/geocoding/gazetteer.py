@@ -6,8 +6,11 @@ from collections import defaultdict
 from dataclasses import dataclass
 from functools import cache
 from statistics import median
+from threading import Lock
 
 import zipcodes
+
+BUILD_LOCK = Lock()
 
 ABBREVIATIONS = {
     "saint": "st",
@@ -59,8 +62,14 @@ def build_name_key(name: str) -> str:
     return "".join(ABBREVIATIONS.get(word, word) for word in normalize_text(name).split())
 
 
-@cache
 def load_gazetteer() -> Gazetteer:
+    """Built once per process: `cache` alone would let simultaneous first calls each build it."""
+    with BUILD_LOCK:
+        return build_gazetteer()
+
+
+@cache
+def build_gazetteer() -> Gazetteer:
     by_zip = {}
     centroids: dict[tuple[str, str], list[tuple[float, float]]] = defaultdict(list)
     for record in zipcodes.filter_by():
