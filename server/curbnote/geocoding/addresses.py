@@ -6,9 +6,15 @@ from functools import lru_cache
 
 import usaddress
 
-from curbnote.geocoding.gazetteer import Locality, build_name_key, load_gazetteer, normalize_text
+from curbnote.geocoding.gazetteer import (
+    Locality,
+    build_name_key,
+    find_zip_area,
+    load_cities,
+    normalize_text,
+)
 from curbnote.geocoding.schemas import GeocodedPin
-from curbnote.geocoding.states import STATE_CODES
+from curbnote.geocoding.states import STATE_CODES, STATE_NAMES
 
 MAX_CITY_WORD_COUNT = 4
 MAX_STATE_WORD_COUNT = 3
@@ -19,7 +25,7 @@ UNIT_PATTERN = re.compile(
     r"(?:[a-z]?-?\d[\w-]*|[a-z])\b",
     re.IGNORECASE,
 )
-ZIP_PATTERN = re.compile(r"(?<!\d)(\d{5})(?:[-–\s]?\d{4})?(?!\d)")
+ZIP_PATTERN = re.compile(r"(?<!\d)([0-9]{5})(?:[-–\s]?\d{4})?(?!\d)")
 # State codes that also end a street name: "12 Fairfield Ct", "400 Lincoln NE".
 STREET_ENDINGS = ("ct", "ne")
 
@@ -38,7 +44,7 @@ def find_city(words: list[str], state: str) -> Locality | None:
     """Match the longest suffix of `words` that is a city of `state`."""
     for word_count in range(min(MAX_CITY_WORD_COUNT, len(words)), 0, -1):
         key = build_name_key(" ".join(words[-word_count:]))
-        if locality := load_gazetteer().by_city.get(key, {}).get(state):
+        if locality := load_cities(state).get(key):
             return locality
     return None
 
@@ -77,7 +83,8 @@ def find_unique_city(labeled_words: list[tuple[str, str]]) -> Locality | None:
     name = " ".join(word for word, label in labeled_words if label == "PlaceName")
     if not name:
         return None
-    localities = list(load_gazetteer().by_city.get(build_name_key(name), {}).values())
+    key = build_name_key(name)
+    localities = [cities[key] for cities in map(load_cities, STATE_NAMES) if key in cities]
     return localities[0] if len(localities) == 1 else None
 
 
@@ -95,7 +102,7 @@ def parse_address(address: str) -> ParsedAddress:
     labeled_words = usaddress.parse(text)
     words = text.replace(",", " ").split()
     city = None if ends_with_street(labeled_words) else find_city_and_state(words)
-    zip_area = load_gazetteer().by_zip.get(zip_code) if zip_code else None
+    zip_area = find_zip_area(zip_code) if zip_code else None
     if city and zip_area and city.state != zip_area.state:
         # A ZIP code of another state is a typing error.
         zip_area = None

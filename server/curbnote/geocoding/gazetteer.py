@@ -6,11 +6,9 @@ from collections import defaultdict
 from dataclasses import dataclass
 from functools import cache
 from statistics import median
-from threading import Lock
+from typing import Any
 
 import zipcodes
-
-BUILD_LOCK = Lock()
 
 ABBREVIATIONS = {
     "saint": "st",
@@ -44,13 +42,6 @@ class Locality:
     centroid: tuple[float, float] | None
 
 
-@dataclass(frozen=True)
-class Gazetteer:
-    by_zip: dict[str, Locality]
-    # Keyed by `build_name_key`, then by state code.
-    by_city: dict[str, dict[str, Locality]]
-
-
 def normalize_text(text: str) -> str:
     """Lower-case ASCII words, separated by single spaces."""
     ascii_text = unicodedata.normalize("NFD", text).encode("ascii", "ignore").decode()
@@ -62,26 +53,31 @@ def build_name_key(name: str) -> str:
     return "".join(ABBREVIATIONS.get(word, word) for word in normalize_text(name).split())
 
 
-def load_gazetteer() -> Gazetteer:
-    """Built once per process: `cache` alone would let simultaneous first calls each build it."""
-    with BUILD_LOCK:
-        return build_gazetteer()
+def read_centroid(record: dict[str, Any]) -> tuple[float, float] | None:
+    lat, lng = float(record["lat"] or 0), float(record["long"] or 0)
+    # A latitude of 0 marks a record without coordinates.
+    return (lat, lng) if lat else None
 
 
 @cache
-def build_gazetteer() -> Gazetteer:
-    by_zip = {}
-    centroids: dict[tuple[str, str], list[tuple[float, float]]] = defaultdict(list)
-    for record in zipcodes.filter_by():
-        lat, lng = float(record["lat"] or 0), float(record["long"] or 0)
-        # A latitude of 0 marks a record without coordinates.
-        centroid = (lat, lng) if lat else None
-        by_zip[record["zip_code"]] = Locality(record["city"], record["state"], centroid)
-        for city in (record["city"], *record["acceptable_cities"]) if centroid else ():
-            centroids[city, record["state"]].append((lat, lng))
-    by_city: dict[str, dict[str, Locality]] = defaultdict(dict)
-    for (city, state), points in centroids.items():
+def find_zip_area(zip_code: str) -> Locality | None:
+    """`zip_code` is five ASCII digits."""
+    for record in zipcodes.matching(zip_code):
+        return Locality(record["city"], record["state"], read_centroid(record))
+    return None
+
+
+@cache
+def load_cities(state: str) -> dict[str, Locality]:
+    """Keyed by `build_name_key`. Loaded by state, since the whole country takes over a second."""
+    centroids: dict[str, list[tuple[float, float]]] = defaultdict(list)
+    for record in zipcodes.filter_by(state=state):
+        if centroid := read_centroid(record):
+            for city in (record["city"], *record["acceptable_cities"]):
+                centroids[city].append(centroid)
+    cities: dict[str, Locality] = {}
+    for city, points in centroids.items():
         lats, lngs = zip(*points, strict=True)
         center = (round(median(lats), 5), round(median(lngs), 5))
-        by_city[build_name_key(city)].setdefault(state, Locality(city, state, center))
-    return Gazetteer(by_zip, dict(by_city))
+        cities.setdefault(build_name_key(city), Locality(city, state, center))
+    return cities
