@@ -61,8 +61,7 @@ def read_centroid(record: dict[str, Any]) -> tuple[float, float] | None:
 
 @cache
 def find_zip_area(zip_code: str) -> Locality | None:
-    """`zip_code` is five ASCII digits."""
-    for record in zipcodes.matching(zip_code):
+    for record in zipcodes.filter_by(zip_code=zip_code):
         return Locality(record["city"], record["state"], read_centroid(record))
     return None
 
