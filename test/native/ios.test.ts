@@ -47,6 +47,12 @@ test('the scene manifest names a class that exists', () => {
   );
 });
 
+test('the Podfile raises the deployment target of resource bundles', () => {
+  expect(readFileSync('ios/Podfile', 'utf8')).toMatch(
+    /resource_bundle_targets.*\n.*IPHONEOS_DEPLOYMENT_TARGET/,
+  );
+});
+
 test('invite links open the app', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['curbnote']);
 });
