@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { dependencies } from '../../package.json';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const parser = new XMLParser({
@@ -13,6 +14,10 @@ const parseXml = path =>
   parser.parse(readFileSync(`${MAIN_DIRECTORY}/${path}`, 'utf8'), true);
 const { manifest } = parseXml('AndroidManifest.xml');
 const { application } = manifest;
+const libraryManifests = Object.keys(dependencies)
+  .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+  .filter(path => existsSync(path))
+  .map(path => parser.parse(readFileSync(path, 'utf8')).manifest);
 
 test('the manifest requests only the permissions that the app uses', () => {
   const requested = manifest['uses-permission']
@@ -28,6 +33,33 @@ test('the manifest requests only the permissions that the app uses', () => {
     'POST_NOTIFICATIONS',
     'RECORD_AUDIO',
     'USE_BIOMETRIC',
+  ]);
+});
+
+test('libraries add only permissions that need no prompt', () => {
+  const declaredNames = manifest['uses-permission'].map(({ name }) => name);
+  const addedNames = libraryManifests
+    .flatMap(library => library['uses-permission'] ?? [])
+    .filter(({ name }) => !declaredNames.includes(name))
+    .map(({ name }) => name.replace('android.permission.', ''));
+
+  expect([...new Set(addedNames)].sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+  ]);
+});
+
+test('the libraries’ file providers have distinct authorities', () => {
+  const authorities = libraryManifests
+    .flatMap(library => library.application?.provider ?? [])
+    .map(provider => provider.authorities);
+
+  expect(authorities.sort()).toEqual([
+    '${applicationId}.fileprovider',
+    '${applicationId}.imagepickerprovider',
+    '${applicationId}.rnshare.fileprovider',
   ]);
 });
 

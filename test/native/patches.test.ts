@@ -9,6 +9,7 @@ test.each([
   ['react-native-sqlite-storage/platforms/android/build.gradle', 'jcenter()'],
   ['@react-native-voice/voice/android/build.gradle', 'jcenter()'],
   ['@react-native-voice/voice/android/build.gradle', 'com.android.support'],
+  ['react-native-sqlite-storage/react-native.config.js', 'SQLite.xcodeproj'],
   [VOICE_MODULE, '"RCTVoice"'],
   [
     '@bam.tech/react-native-image-resizer/react-native-image-resizer.podspec',
@@ -31,6 +32,10 @@ test.each([
   [
     '@react-native-voice/voice/ios/Voice/Voice.m',
     'requiresOnDeviceRecognition',
+  ],
+  [
+    '@react-native-community/geolocation/android/src/main/java/com/reactnativecommunity/geolocation/AndroidLocationManager.java',
+    'getAllProviders',
   ],
   [VOICE_MODULE, 'createOnDeviceSpeechRecognizer'],
 ])('%s contains %s', (path, text) => {

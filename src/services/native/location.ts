@@ -82,20 +82,30 @@ async function requestAndroidAccess(): Promise<LocationAccess> {
   return getAndroidAccess();
 }
 
-async function startForegroundService(): Promise<void> {
-  const { channelName, title, text } = TEXT.visit.trackingNotification;
-  // The service also runs when this is refused; its notification is then hidden.
+/** The service also runs when this is refused; its notification is then hidden. */
+async function requestNotificationPermission(): Promise<void> {
   if (Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
     await PermissionsAndroid.request(
       PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
     );
   }
-  await getTrackingModule().start(channelName, title, text);
 }
 
 export function createNativeLocationService(): LocationService {
   const isAndroid = Platform.OS === 'android';
   let watchId: number | null = null;
+  let hasRequestedNotifications = false;
+
+  async function startForegroundService(): Promise<void> {
+    // Even a blocked request pauses the activity, and the tracker restarts a failed watch on
+    // every resume, so a request at each start would loop.
+    if (!hasRequestedNotifications) {
+      hasRequestedNotifications = true;
+      await requestNotificationPermission();
+    }
+    const { channelName, title, text } = TEXT.visit.trackingNotification;
+    await getTrackingModule().start(channelName, title, text);
+  }
 
   configureGeolocation(true);
 

@@ -1,5 +1,6 @@
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
+const ANDROID_API_LEVEL = 36;
 const RESPONSE = {
   coords: { latitude: 39.29, longitude: -76.58, accuracy: 5 },
   timestamp: 1000,
@@ -32,6 +33,8 @@ function loadService(platform, grantedPermissions = []) {
     CurbnoteTracking: tracking,
   });
   Platform.OS = platform;
+  Object.defineProperty(Platform, 'Version', { value: ANDROID_API_LEVEL });
+  PermissionsAndroid.request = jest.fn(async () => 'never_ask_again');
   PermissionsAndroid.check = async name => grantedPermissions.includes(name);
   PermissionsAndroid.requestMultiple = jest.fn(async () => ({}));
   const {
@@ -41,6 +44,7 @@ function loadService(platform, grantedPermissions = []) {
     service: createNativeLocationService(),
     listener: { onFix: jest.fn(), onError: jest.fn() },
     emit: (name, body) => DeviceEventEmitter.emit(name, body),
+    requestPermission: PermissionsAndroid.request,
     requestPermissions: PermissionsAndroid.requestMultiple,
     geolocation,
     tracking,
@@ -128,6 +132,24 @@ test('Android does not watch when the foreground service is refused', async () =
     'service_not_started',
   );
   expect(geolocation.startObserving).not.toHaveBeenCalled();
+});
+
+test('Android watches when notifications are refused', async () => {
+  const { service, listener, geolocation } = loadService('android');
+
+  await service.startWatch(listener);
+
+  expect(geolocation.startObserving).toHaveBeenCalledTimes(1);
+});
+
+test('a restarted watch does not request notifications again', async () => {
+  const { service, listener, requestPermission } = loadService('android');
+  await service.startWatch(listener);
+  service.stopWatch();
+
+  await service.startWatch(listener);
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('stopWatch stops the updates and the Android service', async () => {
