@@ -48,6 +48,13 @@ export default function BottomSheet(props: BottomSheetProps) {
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
+  // KeyboardAvoidingView ignores a keyboard that was already open, which would cover the sheet.
+  // This effect runs before the portal mounts the children, so their autoFocus still applies.
+  useEffect(() => {
+    if (props.isOpen && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, [props.isOpen]);
   return isMounted ? (
     <Portal hostName={SHEET_HOST_NAME}>
       <SheetFrame

@@ -27,6 +27,7 @@ export default function ListSkeleton() {
   const styles = useStyles();
   return (
     <Pulse
+      accessible
       role="progressbar"
       aria-label={TEXT.common.loading}
       style={styles.list}

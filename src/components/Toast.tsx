@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { createStyles, radius, shadow, spacing } from '../utils/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -62,11 +63,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardOffset = useKeyboardHeight() + spacing.md;
   return (
     <ToastMessage
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_BARS_HEIGHT}
+      bottomOffset={bottom + Math.max(BOTTOM_BARS_HEIGHT, keyboardOffset)}
     />
   );
 }
