@@ -31,8 +31,8 @@ export interface VisitNote {
 
 export interface UnsignedNote {
   visitId: string;
-  /** "signed" means that an addendum of the note is unsigned. */
-  status: Note['status'];
+  /** "signed" means that an addendum of the note is unsigned, and null that there is no note. */
+  status: Note['status'] | null;
   start: string;
   patient: Patient;
 }
@@ -89,7 +89,7 @@ export async function listAddenda(
   );
 }
 
-/** The user's notes that are unsigned or have an unsigned addendum, oldest visit first. */
+/** The user's notes that are missing, unsigned or have an unsigned addendum, oldest visit first. */
 export async function listUnsignedNotes(
   database: Database,
   userId: string,
@@ -97,16 +97,18 @@ export async function listUnsignedNotes(
   const rows = await database.query<
     Omit<UnsignedNote, 'patient'> & { patient: string }
   >(
-    `SELECT visits.id AS visitId, notes.status AS status, appointments.start AS start,
+    `SELECT visits.id AS visitId, unsigned_notes.status AS status, appointments.start AS start,
        patients.payload AS patient
      FROM (
-       SELECT id FROM notes WHERE author_id = ? AND status != 'signed'
-       UNION ALL SELECT note_id FROM addenda WHERE author_id = ? AND status != 'signed'
+       SELECT visit_id, status FROM notes WHERE author_id = ? AND status != 'signed'
+       UNION ALL SELECT notes.visit_id, notes.status
+         FROM addenda CROSS JOIN notes ON notes.id = addenda.note_id
+         WHERE addenda.author_id = ? AND addenda.status != 'signed'
+       UNION ALL SELECT visit_id, NULL FROM missing_notes WHERE clinician_id = ?
      ) AS unsigned_notes
-     CROSS JOIN notes ON notes.id = unsigned_notes.id
-     CROSS JOIN visits ON visits.id = notes.visit_id ${VISIBLE_PATIENT_JOIN}
+     CROSS JOIN visits ON visits.id = unsigned_notes.visit_id ${VISIBLE_PATIENT_JOIN}
      GROUP BY visits.id ORDER BY appointments.start LIMIT ${MAX_UNSIGNED_NOTE_COUNT}`,
-    [userId, userId],
+    [userId, userId, userId],
   );
   return rows.map(row => ({ ...row, patient: JSON.parse(row.patient) }));
 }

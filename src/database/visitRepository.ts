@@ -65,25 +65,3 @@ export async function getVisitNoteStatus(
   );
   return row?.status ?? null;
 }
-
-/** The user's earliest scheduled appointment from `startInstant` until before `endInstant`. */
-export async function getNextStop(
-  database: Database,
-  userId: string,
-  [startInstant, endInstant]: [string, string],
-): Promise<Omit<VisitDetail, 'visit'> | null> {
-  const [row] = await database.query<{ appointment: string; patient: string }>(
-    `SELECT appointments.payload AS appointment, patients.payload AS patient
-     FROM appointments CROSS JOIN patients ON patients.id = appointments.patient_id
-     WHERE appointments.clinician_id = ? AND appointments.start >= ? AND appointments.start < ?
-       AND appointments.status = 'scheduled' AND patients.is_deleted = 0
-     ORDER BY appointments.start LIMIT 1`,
-    [userId, startInstant, endInstant],
-  );
-  return row
-    ? {
-        appointment: JSON.parse(row.appointment),
-        patient: JSON.parse(row.patient),
-      }
-    : null;
-}

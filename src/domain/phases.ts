@@ -1,5 +1,6 @@
 import { toInstant } from './dates';
 import type { Visit } from './records';
+import type { VisitAttempt } from './visitAttempts';
 
 export type Phase = Visit['phase'];
 export type TimedPhase = Exclude<Phase, 'done'>;
@@ -57,8 +58,37 @@ export function getPhaseSeconds(
   );
 }
 
-export function getTotalSeconds(visit: Visit): number {
+export function getTotalSeconds(visit: VisitAttempt): number {
   return visit.travelSec + visit.onSiteSec + visit.docSec;
+}
+
+/**
+ * When the attempt began. Corrected times that exceed the elapsed time move this back, because
+ * the timer was started late.
+ */
+export function getStartMs(attempt: VisitAttempt): number | null {
+  const { startedAt, phaseStartedAt } = attempt;
+  return startedAt && phaseStartedAt
+    ? Math.min(
+        Date.parse(startedAt),
+        Date.parse(phaseStartedAt) - getTotalSeconds(attempt) * 1000,
+      )
+    : null;
+}
+
+/** After a correction, arrival and departure follow from the counters, not from the taps. */
+function alignWithCorrections(visit: Visit): Visit {
+  const startMs = getStartMs(visit);
+  if (startMs === null || visit.timeCorrections.length === 0) {
+    return visit;
+  }
+  const arrivalMs = startMs + visit.travelSec * 1000;
+  return {
+    ...visit,
+    arrivedAt: visit.arrivedAt && toInstant(arrivalMs),
+    departedAt:
+      visit.departedAt && toInstant(arrivalMs + visit.onSiteSec * 1000),
+  };
 }
 
 /** Adds the running time to the current phase's counter. */
@@ -79,12 +109,12 @@ export function enterPhase(
   currentTimeMs: number,
 ): Visit {
   const instant = toInstant(currentTimeMs);
-  return {
+  return alignWithCorrections({
     ...storeElapsedTime(visit, currentTimeMs),
     phase,
     arrivedAt: visit.phase === 'traveling' ? instant : visit.arrivedAt,
     departedAt: visit.phase === 'on_site' ? instant : visit.departedAt,
-  };
+  });
 }
 
 /** Keeps `phaseStartedAt`, so the time since the undone tap counts in the previous phase. */
@@ -125,12 +155,7 @@ export function correctPhaseTimes(
       ];
     }
   }
-  if (visit.startedAt) {
-    const arrivalMs = Date.parse(visit.startedAt) + corrected.travelSec * 1000;
-    corrected.arrivedAt &&= toInstant(arrivalMs);
-    corrected.departedAt &&= toInstant(arrivalMs + corrected.onSiteSec * 1000);
-  }
-  return corrected;
+  return alignWithCorrections(corrected);
 }
 
 /** The first phase that is so long that its timer was probably left running. */

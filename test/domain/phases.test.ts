@@ -89,6 +89,29 @@ test('a correction moves the arrival to match', () => {
   ).toBe('1970-01-01T00:15:00.000Z');
 });
 
+test('the departure follows a correction that was made while still on site', () => {
+  const onSite = enterPhase(TRAVELING_VISIT, 'on_site', HOUR_MS);
+  const corrected = correctPhaseTimes(
+    onSite,
+    { on_site: 2700 },
+    'Timer left running',
+    20 * HOUR_MS,
+  );
+
+  expect(enterPhase(corrected, 'documenting', 20 * HOUR_MS).departedAt).toBe(
+    '1970-01-01T01:45:00.000Z',
+  );
+});
+
+test('adding travel time to a visit that was started on arrival keeps the arrival', () => {
+  const onSite = enterPhase(TRAVELING_VISIT, 'on_site', 0);
+
+  expect(
+    correctPhaseTimes(onSite, { traveling: 1200 }, 'Forgot to tap', HOUR_MS)
+      .arrivedAt,
+  ).toBe(START);
+});
+
 test.each([
   [3, undefined],
   [3.1, 'traveling'],

@@ -13,6 +13,7 @@ import {
 } from './support/fixtures';
 import {
   dictateNote,
+  DICTATION,
   DRAFTED_NOTE,
   openRunningVisit,
   openVisitNote,
@@ -21,6 +22,7 @@ import {
   speak,
   typeSections,
 } from './support/notes';
+import { pullPayloads } from './support/records';
 
 const SIGNED_NOTE = { ...SECTION_TEXTS, status: 'signed' };
 
@@ -303,6 +305,79 @@ notesTest(
       );
   },
 );
+
+notesTest(
+  'addendum text survives an app kill before signing',
+  async ({ account, openVisit }) => {
+    const page = await openVisit({ note: SIGNED_NOTE });
+    await openVisitNote(page);
+    await tapButton(page, 'Add addendum');
+    await fillField(page, 'What do you want to add?', 'Daughter called.');
+    await expect.poll(() => pullPayloads(account, 'addendum')).toHaveLength(1);
+
+    await page.reload();
+    await tapButton(page, '1 note to sign');
+    await tapButton(page, 'Review oldest note');
+    await tapButton(page, 'Review and sign');
+    await tapButton(page, 'Sign addendum');
+
+    await expect
+      .poll(() => pullPayloads(account, 'addendum'))
+      .toMatchObject([{ body: 'Daughter called.', status: 'signed' }]);
+  },
+);
+
+test('Today lists a finished visit without a note until it needs none', async ({
+  account,
+  openPhone,
+}) => {
+  await seedVisitNote(account, { visit: { phase: 'done' } });
+  const page = await openPhone(account);
+  await tapButton(page, '1 note to sign');
+  await page.getByRole('button', { name: /Walter Okafor.*No note/ }).click();
+
+  await tapButton(page, 'No note needed');
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await expect(findText(page, '1 note to sign')).toBeHidden();
+});
+
+test('typing offline on a second phone can be restored after a later draft from the first', async ({
+  account,
+  openPhone,
+}) => {
+  const { note } = await seedVisitNote(account, {
+    note: { status: 'recording', transcript: DICTATION },
+  });
+  const [firstPage, secondPage] = [
+    await openPhone(account),
+    await openPhone(account),
+  ];
+  for (const page of [firstPage, secondPage]) {
+    await openRunningVisit(page);
+    await openVisitNote(page);
+  }
+  await setAirplaneMode(secondPage, true);
+  await tapButton(secondPage, 'Write the note myself');
+  await fillField(secondPage, 'Plan', 'Call the surgeon.');
+  await tapButton(secondPage, 'Save draft');
+  await tapButton(firstPage, 'Write the draft');
+  await expect
+    .poll(() => pullPayloads(account, 'note'))
+    .toMatchObject([{ status: 'draft' }]);
+
+  await setAirplaneMode(secondPage, false);
+  await openVisitNote(secondPage);
+  await tapButton(secondPage, '1 of your edits was replaced');
+  await secondPage.getByRole('button', { name: /Walter Okafor/ }).click();
+  await tapButton(secondPage, 'Restore my edit');
+
+  await expect
+    .poll(() => pullPayloads(account, 'note'))
+    .toMatchObject([
+      { id: note.id, plan: 'Call the surgeon.', transcript: DICTATION },
+    ]);
+});
 
 test('an offline edit of a note that another device signed can be signed as an addendum', async ({
   account,

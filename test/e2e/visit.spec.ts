@@ -9,6 +9,7 @@ import {
   tapButton,
   test,
 } from './support/fixtures';
+import { pullPayloads } from './support/records';
 import { findVisitCards } from './support/schedule';
 import {
   chooseOption,
@@ -19,13 +20,6 @@ import {
 } from './support/travel';
 
 const MINUTE_MS = 60_000;
-
-async function pullPayloads({ api }, entity) {
-  const { changes } = await api.get('/sync/pull');
-  return changes
-    .filter(change => change.entity === entity && change.op === 'upsert')
-    .map(change => change.payload);
-}
 
 async function startRoute(openPhone, account) {
   const page = await openTwoVisitDay(openPhone, account);
@@ -166,6 +160,9 @@ test('a signal gap makes the trip need review, with the reason', async ({
 test('the summary leads to the next visit', async ({ openPhone, account }) => {
   const page = await startRoute(openPhone, account);
   await finishVisit(page);
+  await expect(
+    findText(page, /^11:30 AM · \d+ min · [\d.]+ mi$/),
+  ).toBeVisible();
 
   await tapButton(page, 'Directions');
 
@@ -194,6 +191,7 @@ test('a second attempt after Not seen uploads both trips', async ({
   await finishVisit(page);
 
   await expect.poll(pullMiles).toEqual([1, 3.11]);
+  await expect(findText(page, 'Earlier attempt: Not home')).toBeVisible();
 });
 
 test('a mistaken start puts the visit back on the schedule', async ({

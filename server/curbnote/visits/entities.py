@@ -19,10 +19,9 @@ class TimeCorrection(ApiModel):
     corrected_at: Instant
 
 
-class Visit(RecordPayload):
-    appointment_id: UUID
-    clinician_id: UUID
-    phase: Literal["traveling", "on_site", "documenting", "done"]
+class VisitAttempt(ApiModel):
+    """The times and distance of one attempt to see the patient."""
+
     travel_sec: Seconds = 0
     on_site_sec: Seconds = 0
     doc_sec: Seconds = 0
@@ -42,6 +41,16 @@ class Visit(RecordPayload):
     manual_miles: float | None = Field(default=None, ge=0, le=MAX_TRIP_MILES)
     manual_reason: Text | None = Field(default=None, max_length=500)
     time_corrections: list[TimeCorrection] = Field(default=[], max_length=300)
+
+
+class Visit(RecordPayload, VisitAttempt):
+    appointment_id: UUID
+    clinician_id: UUID
+    phase: Literal["traveling", "on_site", "documenting", "done"]
+    # The attempts that ended as not seen before the current one, oldest first.
+    earlier_attempts: list[VisitAttempt] = Field(default=[], max_length=300)
+    # The clinician chose to write no note.
+    is_note_skipped: bool = False
 
 
 VISIT = EntityDefinition(

@@ -18,20 +18,36 @@ export function buildUnsignedAddendum(
   };
 }
 
-/** Signs `body` as the unsigned addendum `addendumId`, or as a new one. */
+/** `id` is that of an unsigned addendum, or a new one. */
+export type AddendumInput = Pick<Addendum, 'id' | 'noteId' | 'body'>;
+
+/** Stores typing as an unsigned addendum, and removes that addendum when `input.body` is blank. */
+export function saveAddendumDraft(
+  session: SessionContext,
+  input: AddendumInput,
+): Promise<void> {
+  const { records, userId } = session;
+  if (!input.body.trim()) {
+    return discardAddendum(session, input.id);
+  }
+  return records.transact(async transaction => {
+    const stored = await records.get('addendum', input.id);
+    if (stored?.status !== 'signed') {
+      transaction.save('addendum', {
+        ...(stored ?? buildUnsignedAddendum({ ...input, authorId: userId })),
+        ...input,
+      });
+    }
+  });
+}
+
 export function signAddendum(
   { records, services }: SessionContext,
   user: User,
-  {
-    noteId,
-    addendumId,
-    body,
-  }: { noteId: string; addendumId?: string; body: string },
+  { id, noteId, body }: AddendumInput,
 ): Promise<void> {
   return records.transact(async transaction => {
-    const stored = addendumId
-      ? await records.get('addendum', addendumId)
-      : null;
+    const stored = await records.get('addendum', id);
     transaction.save('addendum', {
       // One that another phone has signed or discarded meanwhile is left alone.
       ...(stored?.status === 'draft'

@@ -17,16 +17,11 @@ import {
   type NoteContent,
   type Section,
   type SectionTexts,
+  type TypedText,
 } from '../../domain/notes/note';
 import type { User } from '../../domain/records';
 import type { SessionContext } from '../../session/types';
 import { buildUnsignedAddendum } from './addendumActions';
-
-export interface TypedText {
-  text: string;
-  /** What the section showed before the user typed `text`. */
-  baseText: string;
-}
 
 /** The visit's note, or an empty one that is not stored yet. Throws unless the user is its author. */
 export async function loadOwnNote(
@@ -127,4 +122,12 @@ export function signNote(
     transaction.execute(DRAFT_JOB_TABLE, buildDeleteJobStatement(note.id));
     return true;
   });
+}
+
+/** Takes a finished visit off the list of notes to sign. It can still get a note later. */
+export function skipNote(
+  { records }: SessionContext,
+  visitId: string,
+): Promise<void> {
+  return records.update('visit', visitId, { isNoteSkipped: true });
 }

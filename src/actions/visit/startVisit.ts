@@ -4,11 +4,12 @@ import {
   type VisitDetail,
 } from '../../database/visitRepository';
 import { toInstant, toLocalDate } from '../../domain/dates';
-import { createId, deriveId } from '../../domain/ids';
+import { deriveId } from '../../domain/ids';
 import type { Visit } from '../../domain/records';
+import { listAttempts, type VisitAttempt } from '../../domain/visitAttempts';
 import type { Session } from '../../session/openSession';
 import { finishDrive } from '../mileage/tripActions';
-import { buildVisitTripDetails, getVisitTripId } from './visitTrip';
+import { buildVisitTripDetails } from './visitTrip';
 
 export type StartPhase = 'traveling' | 'on_site';
 
@@ -20,6 +21,7 @@ function buildVisit(
   { userId, services }: Session,
   appointmentId: string,
   phase: StartPhase,
+  earlierAttempts: VisitAttempt[],
 ): Visit {
   const instant = toInstant(services.clock.getTime());
   return {
@@ -43,6 +45,8 @@ function buildVisit(
     manualReason: null,
     notSeenReason: null,
     timeCorrections: [],
+    earlierAttempts,
+    isNoteSkipped: false,
     updatedAt: instant,
   };
 }
@@ -80,13 +84,16 @@ export async function startVisit(
     if (!appointment || !patient) {
       throw new Error(`appointmentId=${appointmentId} is not on this phone`);
     }
-    const visit = buildVisit(session, appointmentId, phase);
-    // The trip of an earlier attempt is kept under a new id.
-    const earlierTrip = await records.get('trip', getVisitTripId(visit));
-    if (earlierTrip) {
-      transaction.save('trip', { ...earlierTrip, id: createId() });
-      transaction.remove('trip', earlierTrip.id);
-    }
+    const notSeenVisit = await records.get(
+      'visit',
+      deriveId('visit', session.userId, appointmentId),
+    );
+    const visit = buildVisit(
+      session,
+      appointmentId,
+      phase,
+      notSeenVisit ? listAttempts(notSeenVisit) : [],
+    );
     transaction.save('appointment', { ...appointment, status: 'in_progress' });
     transaction.save('visit', visit);
     if (visit.hasTravel) {

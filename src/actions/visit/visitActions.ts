@@ -17,6 +17,7 @@ import {
   type TimedPhase,
 } from '../../domain/phases';
 import type { Visit } from '../../domain/records';
+import { revertAttempt } from '../../domain/visitAttempts';
 import type { Session } from '../../session/openSession';
 import { logVisitTrip } from '../mileage/tripActions';
 import { buildVisitTrip, getVisitTripId } from './visitTrip';
@@ -127,7 +128,10 @@ export function markNotSeen(
   });
 }
 
-/** Puts the appointment back on the schedule and keeps any miles. Refuses a visit with a note. */
+/**
+ * Returns the appointment to its state before the start, and keeps any miles. Refuses a visit
+ * with a note.
+ */
 export function cancelStart(
   session: Session,
   shownVisit: Visit,
@@ -145,11 +149,16 @@ export function cancelStart(
         visitId: null,
       });
     }
+    const notSeenVisit = revertAttempt(visit);
     transaction.save('appointment', {
       ...detail.appointment,
-      status: 'scheduled',
+      status: notSeenVisit ? 'missed' : 'scheduled',
     });
-    transaction.remove('visit', visit.id);
+    if (notSeenVisit) {
+      transaction.save('visit', notSeenVisit);
+    } else {
+      transaction.remove('visit', visit.id);
+    }
     clearTrack(transaction);
     return true;
   });

@@ -9,8 +9,11 @@ import {
   type TripDistance,
 } from '../../domain/trips';
 
+/** Each attempt has its own trip. */
 export function getVisitTripId(visit: Visit): string {
-  return deriveId('trip', visit.clinicianId, visit.appointmentId);
+  const attemptIndex = visit.earlierAttempts.length;
+  const suffix = attemptIndex > 0 ? `:${attemptIndex}` : '';
+  return deriveId('trip', visit.clinicianId, visit.appointmentId + suffix);
 }
 
 export function getVisitDistance(visit: Visit): TripDistance {

@@ -411,6 +411,46 @@ export const LIMITS = {
     },
     "timeCorrections": {
       "maxItems": 300
+    },
+    "earlierAttempts": {
+      "maxItems": 300
+    }
+  },
+  "VisitAttempt": {
+    "travelSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "onSiteSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "docSec": {
+      "maximum": 1000000000,
+      "minimum": 0
+    },
+    "distanceMeters": {
+      "maximum": 100000000,
+      "minimum": 0
+    },
+    "timeZone": {
+      "maxLength": 64
+    },
+    "notSeenReason": {
+      "maxLength": 300
+    },
+    "reviewReasons": {
+      "maxItems": 4
+    },
+    "manualMiles": {
+      "maximum": 2000,
+      "minimum": 0
+    },
+    "manualReason": {
+      "maxLength": 500
+    },
+    "timeCorrections": {
+      "maxItems": 300
     }
   }
 } as const;

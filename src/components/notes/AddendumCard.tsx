@@ -14,13 +14,19 @@ import AppText from '../AppText';
 import Card from '../Card';
 import ConfirmSheet from '../ConfirmSheet';
 import IconCircle from '../IconCircle';
-import AddendumSheet from './AddendumSheet';
 import SectionNotice from './SectionNotice';
 
-export default function AddendumCard({ addendum }: { addendum: Addendum }) {
+interface AddendumCardProps {
+  addendum: Addendum;
+  onReview(): void;
+}
+
+export default function AddendumCard({
+  addendum,
+  onReview,
+}: AddendumCardProps) {
   const session = useSession();
-  const [openSheet, setOpenSheet] = useState<'review' | 'discard' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const labels = TEXT.notes.addendum;
   const isSigned = addendum.status === 'signed';
   const time = addendum.signedAt ?? addendum.updatedAt;
@@ -48,22 +54,16 @@ export default function AddendumCard({ addendum }: { addendum: Addendum }) {
           tone="warning"
           icon={TriangleAlert}
           title={labels.unsigned}
-          message={labels.conflict}
+          message={labels.unsignedMessages[addendum.source]}
           links={[
-            { label: labels.review, onPress: () => setOpenSheet('review') },
-            { label: labels.discard, onPress: () => setOpenSheet('discard') },
+            { label: labels.review, onPress: onReview },
+            { label: labels.discard, onPress: () => setIsDiscarding(true) },
           ]}
         />
       )}
-      <AddendumSheet
-        isOpen={openSheet === 'review'}
-        noteId={addendum.noteId}
-        addendum={addendum}
-        onClose={closeSheet}
-      />
       <ConfirmSheet
-        isOpen={openSheet === 'discard'}
-        onClose={closeSheet}
+        isOpen={isDiscarding}
+        onClose={() => setIsDiscarding(false)}
         icon={Trash}
         title={labels.discardTitle}
         message={labels.discardMessage}

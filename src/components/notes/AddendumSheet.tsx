@@ -1,51 +1,61 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { signAddendum } from '../../actions/notes/addendumActions';
+import {
+  saveAddendumDraft,
+  signAddendum,
+  type AddendumInput,
+} from '../../actions/notes/addendumActions';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
 import { formatSigner, getSigner } from '../../domain/notes/note';
-import type { Addendum } from '../../domain/records';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAutosave } from '../../hooks/useAutosave';
 import { useSession, useUser } from '../../hooks/useSession';
+import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import FormSheet, { useSheetDiscardGuard } from '../FormSheet';
 import FormTextField from '../FormTextField';
 import { showToast } from '../Toast';
 
 const { maxLength } = LIMITS.Addendum.body;
 const ADDENDUM_SCHEMA = z.object({
-  body: z
-    .string()
-    .trim()
-    .min(1, TEXT.notes.addendum.required)
-    .max(maxLength, TEXT.common.errors.formatTooLong(maxLength)),
+  body: z.string().trim().min(1, TEXT.notes.addendum.required),
 });
 
 interface AddendumFormProps {
-  noteId: string;
-  /** An unsigned addendum to review. Without one, the form starts empty. */
-  addendum?: Addendum;
+  addendum: AddendumInput;
   onClose(): void;
 }
 
-function AddendumForm({ noteId, addendum, onClose }: AddendumFormProps) {
+function AddendumForm({ addendum, onClose }: AddendumFormProps) {
   const session = useSession();
   const user = useUser();
   const labels = TEXT.notes.addendum;
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(ADDENDUM_SCHEMA),
-    defaultValues: { body: addendum?.body ?? '' },
+    defaultValues: { body: addendum.body },
   });
-  useSheetDiscardGuard(formState.isDirty);
+  const autosave = useAutosave<'body'>((_field, { text }) =>
+    saveAddendumDraft(session, { ...addendum, body: text }),
+  );
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          autosave.queue('body', {
+            text: values.body,
+            baseText: addendum.body,
+          }),
+      }),
+    [addendum.body, autosave, subscribe],
+  );
   const [sign, isSigning] = useAsyncAction(
     handleSubmit(async ({ body }) => {
-      await signAddendum(session, user, {
-        noteId,
-        addendumId: addendum?.id,
-        body,
-      });
+      await autosave.flush();
+      await signAddendum(session, user, { ...addendum, body });
       session.services.haptics.trigger('notificationSuccess');
       onClose();
       showToast({ message: labels.signed });
@@ -59,7 +69,8 @@ function AddendumForm({ noteId, addendum, onClose }: AddendumFormProps) {
         label={labels.field}
         help={labels.formatHelp(formatSigner(getSigner(user)))}
         multiline
-        autoFocus={!addendum}
+        maxLength={maxLength}
+        autoFocus={!addendum.body}
       />
       <Button
         label={labels.sign}
@@ -71,17 +82,26 @@ function AddendumForm({ noteId, addendum, onClose }: AddendumFormProps) {
   );
 }
 
+interface AddendumSheetProps {
+  /** The sheet is open while this is set. */
+  addendum: AddendumInput | null;
+  onClose(): void;
+}
+
+/** Saves as the user types, so closing the sheet leaves an unsigned addendum. */
 export default function AddendumSheet({
-  isOpen,
-  ...formProps
-}: AddendumFormProps & { isOpen: boolean }) {
+  addendum,
+  onClose,
+}: AddendumSheetProps) {
   return (
-    <FormSheet
-      isOpen={isOpen}
-      onClose={formProps.onClose}
+    <BottomSheet
+      isOpen={addendum !== null}
+      onClose={onClose}
       title={TEXT.notes.addendum.title}
     >
-      <AddendumForm {...formProps} />
-    </FormSheet>
+      {addendum && (
+        <AddendumForm key={addendum.id} addendum={addendum} onClose={onClose} />
+      )}
+    </BottomSheet>
   );
 }

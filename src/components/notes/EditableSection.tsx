@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import type { SectionAutosave } from '../../actions/notes/sectionAutosave';
+import type { Autosave } from '../../actions/notes/autosave';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
 import type { NoteContent, Section } from '../../domain/notes/note';
@@ -25,7 +25,7 @@ interface EditableSectionProps {
   section: Section;
   highlights: TextSpan[];
   isInvalid: boolean;
-  autosave: SectionAutosave;
+  autosave: Autosave<Section>;
   /** Null unless this section has the keyboard. */
   editTarget: EditTarget | null;
   onEdit(target: EditTarget): void;

@@ -4,7 +4,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { changeNote, loadOwnNote } from '../../actions/notes/noteActions';
+import {
+  changeNote,
+  loadOwnNote,
+  saveTyping,
+} from '../../actions/notes/noteActions';
 import { TEXT } from '../../constant/text';
 import type { VisitNote } from '../../database/noteRepository';
 import { listOpenFlags, type OpenFlag } from '../../domain/notes/flags';
@@ -17,9 +21,9 @@ import {
   type Section,
 } from '../../domain/notes/note';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAutosave } from '../../hooks/useAutosave';
 import { useIsOpenedFromVisit } from '../../hooks/useIsOpenedFromVisit';
 import { useNoteSharing } from '../../hooks/useNoteSharing';
-import { useSectionAutosave } from '../../hooks/useSectionAutosave';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
@@ -45,7 +49,9 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
   const navigation = useAppNavigation();
   const session = useSession();
   const isOpenedFromVisit = useIsOpenedFromVisit();
-  const autosave = useSectionAutosave(visit.id);
+  const autosave = useAutosave<Section>((section, typedText) =>
+    saveTyping(session, visit.id, section, typedText),
+  );
   const { copyNote } = useNoteSharing(visit.id, autosave.flush);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [noteToSign, setNoteToSign] = useState<NoteContent | null>(null);

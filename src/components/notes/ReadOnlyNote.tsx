@@ -5,9 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { AddendumInput } from '../../actions/notes/addendumActions';
 import { TEXT } from '../../constant/text';
 import type { Database } from '../../database/Database';
 import { listAddenda } from '../../database/noteRepository';
+import { createId } from '../../domain/ids';
 import { formatSigner, SECTIONS } from '../../domain/notes/note';
 import type { Addendum, Note } from '../../domain/records';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -35,12 +37,6 @@ interface ReadOnlyNoteProps {
   isAuthor: boolean;
 }
 
-function renderAddenda(addenda: Addendum[], status: Addendum['status']) {
-  return addenda
-    .filter(addendum => addendum.status === status)
-    .map(addendum => <AddendumCard key={addendum.id} addendum={addendum} />);
-}
-
 function SignatureBanner({ note }: { note: Note }) {
   const { sign, readOnly } = TEXT.notes;
   return note.signedAt ? (
@@ -63,12 +59,27 @@ export default function ReadOnlyNote({ note, isAuthor }: ReadOnlyNoteProps) {
   const { userId } = useSession();
   const runGated = useSubscriptionGate();
   const { copyNote, sharePdf, isSharing } = useNoteSharing(note.visitId);
-  const [isAdding, setIsAdding] = useState(false);
+  const [editedAddendum, setEditedAddendum] = useState<AddendumInput | null>(
+    null,
+  );
   const load = useCallback(
     (database: Database) => listAddenda(database, note.id, userId),
     [note.id, userId],
   );
   const addendaQuery = useLocalQuery(['addenda'], load);
+
+  const editAddendum = (id: string, body: string) =>
+    setEditedAddendum({ id, noteId: note.id, body });
+  const renderAddenda = (addenda: Addendum[], status: Addendum['status']) =>
+    addenda
+      .filter(addendum => addendum.status === status)
+      .map(addendum => (
+        <AddendumCard
+          key={addendum.id}
+          addendum={addendum}
+          onReview={() => editAddendum(addendum.id, addendum.body)}
+        />
+      ));
 
   return (
     <>
@@ -114,7 +125,7 @@ export default function ReadOnlyNote({ note, isAuthor }: ReadOnlyNoteProps) {
                 icon={Plus}
                 variant="secondary"
                 isFlexible
-                onPress={() => runGated(() => setIsAdding(true))}
+                onPress={() => runGated(() => editAddendum(createId(), ''))}
               />
             )}
             <Button
@@ -128,9 +139,8 @@ export default function ReadOnlyNote({ note, isAuthor }: ReadOnlyNoteProps) {
         </ActionBar>
       )}
       <AddendumSheet
-        isOpen={isAdding}
-        noteId={note.id}
-        onClose={() => setIsAdding(false)}
+        addendum={editedAddendum}
+        onClose={() => setEditedAddendum(null)}
       />
     </>
   );

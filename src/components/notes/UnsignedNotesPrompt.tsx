@@ -30,6 +30,17 @@ import Touchable from '../Touchable';
 // A longer list fills the screen and is virtualized.
 const MAX_SHORT_LIST_LENGTH = 5;
 
+function PendingWorkBadge({ status }: Pick<UnsignedNote, 'status'>) {
+  switch (status) {
+    case null:
+      return <Badge label={TEXT.notes.unsigned.missing} tone="danger" />;
+    case 'signed':
+      return <Badge label={TEXT.notes.addendum.title} tone="warning" />;
+    default:
+      return <NoteStatusBadge status={status} />;
+  }
+}
+
 export default function UnsignedNotesPrompt() {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -60,13 +71,7 @@ export default function UnsignedNotesPrompt() {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={`${date}, ${formatTime(note.start).replace(' ', '\u00a0')}`}
-        trailing={
-          note.status === 'signed' ? (
-            <Badge label={TEXT.notes.addendum.title} tone="warning" />
-          ) : (
-            <NoteStatusBadge status={note.status} />
-          )
-        }
+        trailing={<PendingWorkBadge status={note.status} />}
         hasChevron
         onPress={() => openNote(note)}
       />

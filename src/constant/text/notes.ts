@@ -25,6 +25,7 @@ export const notes = {
   unsigned: {
     formatCount: (count: number) => `${formatCount(count, 'note')} to sign`,
     review: 'Review',
+    missing: 'No note',
     reviewOldest: 'Review oldest note',
   },
   sections: {
@@ -57,6 +58,8 @@ export const notes = {
     message: 'Only its author can edit and sign this note.',
   },
   record: 'Record',
+  skip: 'No note needed',
+  skipped: 'Taken off your notes to sign',
   typeNote: 'Type note',
   backToVisit: 'Back to visit',
   saveDraft: 'Save draft',
@@ -169,8 +172,11 @@ export const notes = {
     sign: 'Sign addendum',
     signed: 'Addendum signed',
     unsigned: 'Not signed.',
-    conflict:
-      'This edit reached the note after it was signed, so it was kept here.',
+    unsignedMessages: {
+      author: 'It’s saved, and joins the note when you sign it.',
+      conflict:
+        'This edit reached the note after it was signed, so it was kept here.',
+    },
     review: 'Review and sign',
     discard: 'Discard',
     discardTitle: 'Discard this addendum?',

@@ -55,6 +55,7 @@ export const visit = {
     reasons: ['Not home', 'Declined', 'In the hospital'],
     reasonRequired: 'Say why the patient wasn’t seen.',
     submit: 'Mark as not seen',
+    formatAttempt: (reason: string) => `Earlier attempt: ${reason}`,
     tryAgain: 'Start this visit again',
   },
   cancelStart: {
@@ -62,6 +63,8 @@ export const visit = {
     title: 'Undo this start?',
     message:
       'The visit goes back on your schedule and its timers are cleared. Any miles you drove stay in Mileage.',
+    laterAttemptMessage:
+      'The visit goes back to Not seen. Any miles you drove stay in Mileage.',
     confirm: 'Undo start',
     cancel: 'Keep going',
   },

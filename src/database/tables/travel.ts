@@ -1,4 +1,5 @@
 import { getRateStartDate } from '../../domain/deduction';
+import { isNoteExpected } from '../../domain/notes/note';
 import type { MileageRate, Trip, Visit } from '../../domain/records';
 import { getTripStatus, toCentimiles } from '../../domain/trips';
 import type { RecordTable } from './RecordTable';
@@ -9,6 +10,7 @@ export const VISIT_TABLE: RecordTable<Visit> = {
     appointment_id: visit => visit.appointmentId,
     clinician_id: visit => visit.clinicianId,
     phase: visit => visit.phase,
+    is_note_expected: visit => Number(isNoteExpected(visit)),
   },
 };
 

@@ -16,6 +16,12 @@ export type ReviewFlag = Note['reviewFlags'][number];
 export type Suggestion = Note['suggestions'][number];
 export type Signer = Pick<Note, 'signerName' | 'signerCredentials'>;
 
+export interface TypedText {
+  text: string;
+  /** What the input showed before the user typed `text`. */
+  baseText: string;
+}
+
 export function buildSectionTexts(
   getText: (section: Section) => string,
 ): SectionTexts {
@@ -46,6 +52,11 @@ export function buildEmptyNote(visit: Visit): NoteContent {
   };
 }
 
+/** Whether the visit belongs on the list of notes to sign for as long as it has no note. */
+export function isNoteExpected(visit: Visit): boolean {
+  return visit.phase === 'done' && !visit.notSeenReason && !visit.isNoteSkipped;
+}
+
 export function listEmptySections(note: SectionTexts): Section[] {
   return SECTIONS.filter(section => !note[section].trim());
 }
@@ -73,7 +84,7 @@ export function appendText(text: string, addition: string): string {
 export function applyTyping(
   note: NoteContent,
   section: Section,
-  { text, baseText }: { text: string; baseText: string },
+  { text, baseText }: TypedText,
 ): NoteContent {
   const storedText = note[section];
   const unseenText = storedText.startsWith(baseText.trimEnd())

@@ -156,7 +156,11 @@ export default function RunningVisit({ detail, phase }: RunningVisitProps) {
         {...getSheetProps('cancelStart')}
         icon={Undo2}
         title={TEXT.visit.cancelStart.title}
-        message={TEXT.visit.cancelStart.message}
+        message={
+          visit.earlierAttempts.length > 0
+            ? TEXT.visit.cancelStart.laterAttemptMessage
+            : TEXT.visit.cancelStart.message
+        }
         confirmLabel={TEXT.visit.cancelStart.confirm}
         cancelLabel={TEXT.visit.cancelStart.cancel}
         onConfirm={async () => {

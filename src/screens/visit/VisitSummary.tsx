@@ -21,13 +21,14 @@ import EditTripSheet from '../../components/mileage/EditTripSheet';
 import TripStatusBadge from '../../components/mileage/TripStatusBadge';
 import CorrectTimesSheet from '../../components/visit/CorrectTimesSheet';
 import LongPhaseBanner from '../../components/visit/LongPhaseBanner';
-import NextStopBar from '../../components/visit/NextStopBar';
 import PhaseTimesCard from '../../components/visit/PhaseTimesCard';
 import { TEXT } from '../../constant/text';
 import type { VisitDetail } from '../../database/visitRepository';
 import { formatPatientName } from '../../domain/names';
-import { getTotalSeconds } from '../../domain/phases';
+import { getStartMs, getTotalSeconds } from '../../domain/phases';
+import { getPin } from '../../domain/pins';
 import { formatMiles, getTripStatus } from '../../domain/trips';
+import type { VisitAttempt } from '../../domain/visitAttempts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecord } from '../../hooks/useLocalQuery';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
@@ -37,6 +38,7 @@ import { useVisitNote } from '../../hooks/useVisitNote';
 import { useAppNavigation } from '../../navigation/routes';
 import { formatShortDate, formatTime } from '../../utils/format';
 import { spacing } from '../../utils/theme';
+import NextStopBar from './NextStopBar';
 
 const CHECK_ANIMATION_MS = 240;
 const NO_BREAK_SPACE = '\u00A0';
@@ -45,6 +47,16 @@ const LABELS = TEXT.visit.summary;
 interface VisitSummaryProps {
   detail: VisitDetail;
   hasJustEnded: boolean;
+}
+
+function formatTimeRange(attempt: VisitAttempt): string | null {
+  const startMs = getStartMs(attempt);
+  return startMs === null
+    ? null
+    : LABELS.formatTimeRange(
+        formatTime(startMs),
+        formatTime(startMs + getTotalSeconds(attempt) * 1000),
+      ).replace(/ /g, NO_BREAK_SPACE);
 }
 
 function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
@@ -58,15 +70,13 @@ function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
       useNativeDriver: true,
     }).start();
   }, [scale]);
-  const startMs = Date.parse(visit.startedAt ?? appointment.start);
-  const subtitleParts = [
+  const subtitle = [
     formatPatientName(patient),
-    !hasJustEnded && formatShortDate(visit.date ?? startMs),
-    LABELS.formatTimeRange(
-      formatTime(startMs),
-      formatTime(startMs + getTotalSeconds(visit) * 1000),
-    ).replace(/ /g, NO_BREAK_SPACE),
-  ];
+    !hasJustEnded && formatShortDate(visit.date ?? appointment.start),
+    formatTimeRange(visit),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View style={styles.heading}>
       <Animated.View style={[styles.mark, { transform: [{ scale }] }]}>
@@ -80,7 +90,7 @@ function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
         {visit.notSeenReason ? TEXT.visit.notSeen.title : LABELS.title}
       </AppText>
       <AppText color="textSecondary" isCentered>
-        {subtitleParts.filter(Boolean).join(' · ')}
+        {subtitle}
       </AppText>
       {visit.notSeenReason ? (
         <AppText isCentered>{visit.notSeenReason}</AppText>
@@ -134,6 +144,22 @@ export default function VisitSummary(props: VisitSummaryProps) {
             hasChevron
             onPress={() => navigation.navigate('Note', { visitId: visit.id })}
           />
+          {visit.earlierAttempts.map((attempt, index) => (
+            <ListRow
+              key={index}
+              icon={UserX}
+              tone="warning"
+              title={TEXT.visit.notSeen.formatAttempt(
+                attempt.notSeenReason ?? '',
+              )}
+              subtitle={[
+                attempt.date && formatShortDate(attempt.date),
+                formatTimeRange(attempt),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            />
+          ))}
         </ListGroup>
         {isOwnVisit && (
           <ButtonRow>
@@ -154,7 +180,7 @@ export default function VisitSummary(props: VisitSummaryProps) {
           </ButtonRow>
         )}
       </ScreenScroll>
-      {props.hasJustEnded && <NextStopBar />}
+      {props.hasJustEnded && <NextStopBar origin={getPin(patient)} />}
       <CorrectTimesSheet
         visit={visit}
         isOpen={openSheet === 'times'}

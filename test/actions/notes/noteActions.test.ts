@@ -2,8 +2,12 @@ import {
   buildNotePdf,
   buildNoteText,
 } from '../../../src/actions/notes/noteExport';
-import { saveTyping, signNote } from '../../../src/actions/notes/noteActions';
-import { createSectionAutosave } from '../../../src/actions/notes/sectionAutosave';
+import {
+  saveTyping,
+  signNote,
+  skipNote,
+} from '../../../src/actions/notes/noteActions';
+import { createAutosave } from '../../../src/actions/notes/autosave';
 import {
   getLastPlan,
   listAddenda,
@@ -78,7 +82,11 @@ describe('on a device', () => {
 
   test('autosave keeps keystrokes that arrive during a failed or running save', async () => {
     const { note } = await saveVisitNote(device, { note: {} });
-    const autosave = createSectionAutosave(session, note.visitId, () => {});
+    const autosave = createAutosave(
+      (section, typedText) =>
+        saveTyping(session, note.visitId, section, typedText),
+      () => {},
+    );
     jest
       .spyOn(session.database, 'write')
       .mockRejectedValueOnce(new Error('disk full'));
@@ -116,6 +124,50 @@ describe('on a device', () => {
       older.visit.id,
       newer.visit.id,
     ]);
+  });
+
+  describe('a finished visit without a note', () => {
+    const listStatuses = async () =>
+      (await listUnsignedNotes(session.database, session.userId)).map(
+        ({ status }) => status,
+      );
+
+    test.each([
+      ['is listed', {}, [null]],
+      ['is not listed while it runs', { phase: 'on_site' }, []],
+      ['is not listed when not seen', { notSeenReason: 'Not home' }, []],
+      ['is not listed for a colleague', { clinicianId: createId() }, []],
+    ])('%s', async (_name, visit, expected) => {
+      await saveVisitNote(device, { visit: { phase: 'done', ...visit } });
+
+      expect(await listStatuses()).toEqual(expected);
+    });
+
+    test('leaves the list after skipNote', async () => {
+      const { visit } = await saveVisitNote(device, {
+        visit: { phase: 'done' },
+      });
+
+      await skipNote(session, visit.id);
+
+      expect(await listStatuses()).toEqual([]);
+    });
+
+    test('is listed exactly while its signed note is absent, in any order of writes', async () => {
+      const { visit, note } = await saveVisitNote(device, {
+        visit: { phase: 'done' },
+        note: SIGNED_NOTE,
+      });
+      await session.records.save('visit', visit);
+      expect(await listStatuses()).toEqual([]);
+
+      await session.database.write(
+        [['DELETE FROM notes WHERE id = ?', [note.id]]],
+        ['notes'],
+      );
+
+      expect(await listStatuses()).toEqual([null]);
+    });
   });
 
   test('getLastPlan takes the latest signed note of another visit', async () => {

@@ -96,7 +96,10 @@ test('markNotSeen marks the appointment missed and keeps the miles', async () =>
 
   await markNotSeen(device.session, await getVisit(), 'Not home');
 
-  expect([await getStatus(), (await getTrip()).miles]).toEqual(['missed', 3.11]);
+  expect([await getStatus(), (await getTrip()).miles]).toEqual([
+    'missed',
+    3.11,
+  ]);
 });
 
 test('a second attempt after not seen keeps both trips', async () => {
@@ -112,6 +115,36 @@ test('a second attempt after not seen keeps both trips', async () => {
     { miles: 1 },
     { miles: 3.11 },
   ]);
+});
+
+test('a second attempt keeps the times and the reason of the first', async () => {
+  const { appointment, getVisit } = await startTestVisit(device);
+  device.fakes.environment.advanceClock(900_000);
+  await markNotSeen(device.session, await getVisit(), 'Not home');
+  const { startedAt, travelSec } = await getVisit();
+
+  await startVisit(device.session, appointment.id);
+
+  expect(await getVisit()).toMatchObject({
+    notSeenReason: null,
+    travelSec: 0,
+    earlierAttempts: [{ notSeenReason: 'Not home', startedAt, travelSec }],
+  });
+});
+
+test('cancelStart of a second attempt restores the first', async () => {
+  const { appointment, getVisit, getStatus } = await startTestVisit(device);
+  await markNotSeen(device.session, await getVisit(), 'Not home');
+  const notSeenVisit = await getVisit();
+  await startVisit(device.session, appointment.id, 'on_site');
+
+  await cancelStart(device.session, await getVisit());
+
+  expect(await getVisit()).toEqual({
+    ...notSeenVisit,
+    updatedAt: expect.any(String),
+  });
+  expect(await getStatus()).toBe('missed');
 });
 
 test('cancelStart reschedules the appointment and keeps the miles', async () => {

@@ -1,5 +1,19 @@
 import { buildRecordTableSql } from './recordTable';
 
+/** A trigger that recomputes the row of missing_notes for the visit whose id is `visitIdSql`. */
+function buildMissingNoteTriggerSql(
+  table: string,
+  event: 'INSERT' | 'DELETE',
+  visitIdSql: string,
+): string {
+  return `CREATE TRIGGER ${table}_after_${event.toLowerCase()} AFTER ${event} ON ${table} BEGIN
+    DELETE FROM missing_notes WHERE visit_id = ${visitIdSql};
+    INSERT INTO missing_notes SELECT id, clinician_id FROM visits
+      WHERE id = ${visitIdSql} AND is_note_expected = 1
+        AND NOT EXISTS (SELECT 1 FROM notes WHERE visit_id = ${visitIdSql});
+  END`;
+}
+
 export const NOTE_SCHEMA = [
   buildRecordTableSql('notes', [
     'visit_id TEXT NOT NULL',
@@ -8,6 +22,13 @@ export const NOTE_SCHEMA = [
   ]),
   'CREATE INDEX notes_by_visit ON notes (visit_id)',
   "CREATE INDEX notes_unsigned ON notes (author_id) WHERE status != 'signed'",
+  // The visits that expect a note and have none, so that listing them does not scan every visit.
+  // Records are written with INSERT OR REPLACE, so no UPDATE trigger is needed.
+  'CREATE TABLE missing_notes (visit_id TEXT PRIMARY KEY, clinician_id TEXT NOT NULL)',
+  buildMissingNoteTriggerSql('visits', 'INSERT', 'NEW.id'),
+  buildMissingNoteTriggerSql('visits', 'DELETE', 'OLD.id'),
+  buildMissingNoteTriggerSql('notes', 'INSERT', 'NEW.visit_id'),
+  buildMissingNoteTriggerSql('notes', 'DELETE', 'OLD.visit_id'),
   buildRecordTableSql('addenda', [
     'note_id TEXT NOT NULL',
     'author_id TEXT NOT NULL',

@@ -5,6 +5,7 @@ export const TRAVEL_SCHEMA = [
     'appointment_id TEXT NOT NULL',
     'clinician_id TEXT NOT NULL',
     'phase TEXT NOT NULL',
+    'is_note_expected INTEGER NOT NULL',
   ]),
   'CREATE INDEX visits_by_appointment ON visits (appointment_id)',
   "CREATE INDEX visits_active ON visits (clinician_id) WHERE phase != 'done'",

@@ -1,40 +1,51 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionBar, AppText, Button, LinkButton } from '..';
+import { ActionBar, AppText, Button, LinkButton } from '../../components';
+import DoubleTapGuard from '../../components/visit/DoubleTapGuard';
 import { TEXT } from '../../constant/text';
+import { listDayEntries } from '../../database/appointmentRepository';
 import type { Database } from '../../database/Database';
-import { getNextStop } from '../../database/visitRepository';
-import { getDayRange } from '../../domain/dates';
+import { buildDayStops, findCurrentStop } from '../../domain/dayPlan';
+import { computeHaversineMeters, type Coordinate } from '../../domain/distance';
 import { formatPatientName } from '../../domain/names';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useOpenDirections } from '../../hooks/useOpenDirections';
-import { useSession } from '../../hooks/useSession';
-import { useStartVisit } from '../../hooks/useStartVisit';
+import { useSession, useSetting } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 import { formatTime } from '../../utils/format';
 import { spacing } from '../../utils/theme';
-import DoubleTapGuard from './DoubleTapGuard';
+import { formatDrive } from '../schedule/formatDrive';
+import { useStartRoute } from '../schedule/useStartRoute';
+
+const NEXT_STOP_TABLES = ['appointments', 'patients', 'route_legs'];
+
+interface NextStopBarProps {
+  /** The pin of the visit that has just ended. */
+  origin: Coordinate | null;
+}
 
 /** Leads from a visit that has just ended to the day's next one. */
-export default function NextStopBar() {
+export default function NextStopBar({ origin }: NextStopBarProps) {
   const navigation = useAppNavigation();
   const { userId } = useSession();
   const date = useCurrentDate();
-  const startVisit = useStartVisit();
-  const openDirections = useOpenDirections();
+  const units = useSetting('units');
+  const [startRoute] = useStartRoute();
   const load = useCallback(
-    (database: Database) => getNextStop(database, userId, getDayRange(date)),
+    async (database: Database) =>
+      findCurrentStop(
+        buildDayStops(await listDayEntries(database, userId, date)),
+      ) ?? null,
     [userId, date],
   );
-  const { data: stop } = useLocalQuery(['appointments', 'patients'], load);
-  const [startDriving] = useAsyncAction(async () => {
-    if (stop && (await startVisit(stop.appointment))) {
-      await openDirections(stop.patient);
-    }
-  });
+  const { data: stop } = useLocalQuery(NEXT_STOP_TABLES, load);
+  // After a visit out of order, the planned drive starts somewhere else.
+  const leg = stop?.leg;
+  const drive =
+    origin && leg?.from && computeHaversineMeters(origin, leg.from) === 0
+      ? formatDrive(leg, units)
+      : null;
   const { summary } = TEXT.visit;
   const backProps = {
     label: summary.backToToday,
@@ -56,7 +67,10 @@ export default function NextStopBar() {
                   color="textSecondary"
                   numberOfLines={1}
                 >
-                  {[formatTime(stop.appointment.start), stop.patient.city]
+                  {[
+                    formatTime(stop.appointment.start),
+                    drive ?? stop.patient.city,
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
                 </AppText>
@@ -66,7 +80,7 @@ export default function NextStopBar() {
             <Button
               icon={Navigation}
               label={TEXT.visit.directions}
-              onPress={startDriving}
+              onPress={() => startRoute(stop)}
             />
           </>
         ) : (
