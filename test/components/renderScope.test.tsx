@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDevice } from '../support/device';
 import { renderApp } from '../support/renderApp';
 import { startTestVisit } from '../support/travel';
 
-const TIMER_PATTERN = /^\d+:\d\d$/;
+const TIMER_PATTERN = /^(of )?\d+:\d\d$/;
 const mockRenderedTexts = new Set();
 
 // A component that re-renders also re-renders its AppText children.
@@ -32,11 +32,10 @@ async function openRunningVisit() {
   return device;
 }
 
-async function advanceTimer({ fakes }) {
-  fakes.environment.advanceClock(600_000);
-  await waitFor(() =>
-    expect(screen.getByRole('timer')).toHaveTextContent(/^10:/),
-  );
+/** Returns once the timer shows the new time, by which time earlier queries have rendered too. */
+async function advanceTimer({ fakes }, expectedPattern) {
+  fakes.environment.advanceClock(20 * 60_000);
+  await screen.findAllByText(expectedPattern);
 }
 
 function listRenderedNonTimerTexts() {
@@ -45,10 +44,10 @@ function listRenderedNonTimerTexts() {
 
 test('a timer tick re-renders only the timers', async () => {
   const device = await openRunningVisit();
-  await screen.findAllByText(/^00:0[2-9]$/);
+  await advanceTimer(device, /^2\d:/);
   mockRenderedTexts.clear();
 
-  await advanceTimer(device);
+  await advanceTimer(device, /^4\d:/);
 
   expect(mockRenderedTexts.size).toBeGreaterThan(0);
   expect(listRenderedNonTimerTexts()).toEqual([]);
@@ -65,7 +64,7 @@ test('a dictated word re-renders only the transcript', async () => {
   fireEvent.press(screen.getByText('Record'));
   await screen.findByText('Recording');
   await speakAndSave('first');
-  await screen.findByText(/^00:0[2-9]/);
+  await advanceTimer({ fakes }, /^2\d:.* of /);
   mockRenderedTexts.clear();
 
   await speakAndSave('second');

@@ -45,7 +45,6 @@ test('a new user signs up, runs a visit, signs its note and reads it on a second
   await completeAboutYou(page);
   await tapButton(page, 'Start free trial');
   await addPatient(page);
-  await tapButton(page, 'Back');
   await openTab(page, 'Today');
   await scheduleVisit(page, 'Irene Novak', '10:00 AM');
 

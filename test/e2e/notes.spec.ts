@@ -342,6 +342,34 @@ test('Today lists a finished visit without a note until it needs none', async ({
   await expect(findText(page, '1 note to sign')).toBeHidden();
 });
 
+test('signing a note from Today leads to the next note to sign', async ({
+  account,
+  openPhone,
+}) => {
+  for (const [firstName, start] of [
+    ['Walter', '2026-01-05T15:00:00.000Z'],
+    ['Rosa', '2026-01-06T15:00:00.000Z'],
+  ]) {
+    await seedVisitNote(account, {
+      patient: { firstName },
+      appointment: { start },
+      visit: { phase: 'done' },
+      note: SECTION_TEXTS,
+    });
+  }
+  const page = await openPhone(account);
+  await tapButton(page, '2 notes to sign');
+  await tapButton(page, 'Review oldest note');
+  await signOpenNote(page);
+
+  await page.getByRole('button', { name: /^Next: Rosa/ }).click();
+  await signOpenNote(page);
+
+  await expect
+    .poll(() => pullPayloads(account, 'note'))
+    .toMatchObject([{ status: 'signed' }, { status: 'signed' }]);
+});
+
 test('typing offline on a second phone can be restored after a later draft from the first', async ({
   account,
   openPhone,

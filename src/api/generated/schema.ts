@@ -2285,6 +2285,86 @@ export interface components {
         /** Visit */
         Visit: {
             /**
+             * Travelsec
+             * @default 0
+             */
+            travelSec: number;
+            /**
+             * Onsitesec
+             * @default 0
+             */
+            onSiteSec: number;
+            /**
+             * Docsec
+             * @default 0
+             */
+            docSec: number;
+            /**
+             * Phasestartedat
+             * @default null
+             */
+            phaseStartedAt: string | null;
+            /**
+             * Distancemeters
+             * @default 0
+             */
+            distanceMeters: number;
+            /**
+             * Arrivedat
+             * @default null
+             */
+            arrivedAt: string | null;
+            /**
+             * Departedat
+             * @default null
+             */
+            departedAt: string | null;
+            /**
+             * Timezone
+             * @default null
+             */
+            timeZone: string | null;
+            /**
+             * Notseenreason
+             * @default null
+             */
+            notSeenReason: string | null;
+            /**
+             * Startedat
+             * @default null
+             */
+            startedAt: string | null;
+            /**
+             * Date
+             * @default null
+             */
+            date: string | null;
+            /**
+             * Hastravel
+             * @default true
+             */
+            hasTravel: boolean;
+            /**
+             * Reviewreasons
+             * @default []
+             */
+            reviewReasons: ("gap" | "mocked" | "approximate" | "no_location")[];
+            /**
+             * Manualmiles
+             * @default null
+             */
+            manualMiles: number | null;
+            /**
+             * Manualreason
+             * @default null
+             */
+            manualReason: string | null;
+            /**
+             * Timecorrections
+             * @default []
+             */
+            timeCorrections: components["schemas"]["TimeCorrection"][];
+            /**
              * Id
              * Format: uuid
              */
@@ -2309,6 +2389,22 @@ export interface components {
              * @enum {string}
              */
             phase: "traveling" | "on_site" | "documenting" | "done";
+            /**
+             * Earlierattempts
+             * @default []
+             */
+            earlierAttempts: components["schemas"]["VisitAttempt"][];
+            /**
+             * Isnoteskipped
+             * @default false
+             */
+            isNoteSkipped: boolean;
+        };
+        /**
+         * VisitAttempt
+         * @description The times and distance of one attempt to see the patient.
+         */
+        VisitAttempt: {
             /**
              * Travelsec
              * @default 0

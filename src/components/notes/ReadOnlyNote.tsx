@@ -29,12 +29,15 @@ import QueryView from '../QueryView';
 import ScreenScroll from '../ScreenScroll';
 import AddendumCard from './AddendumCard';
 import AddendumSheet from './AddendumSheet';
+import NextNoteCard from './NextNoteCard';
 import NoteSkeleton from './NoteSkeleton';
 import SectionHeading from './SectionHeading';
 
 interface ReadOnlyNoteProps {
   note: Note;
   isAuthor: boolean;
+  /** Whether the note was signed while this screen was open. */
+  isJustSigned: boolean;
 }
 
 function SignatureBanner({ note }: { note: Note }) {
@@ -55,7 +58,11 @@ function SignatureBanner({ note }: { note: Note }) {
 }
 
 /** A signed note, or a colleague's unsigned one. Addenda that need review come first. */
-export default function ReadOnlyNote({ note, isAuthor }: ReadOnlyNoteProps) {
+export default function ReadOnlyNote({
+  note,
+  isAuthor,
+  isJustSigned,
+}: ReadOnlyNoteProps) {
   const { userId } = useSession();
   const runGated = useSubscriptionGate();
   const { copyNote, sharePdf, isSharing } = useNoteSharing(note.visitId);
@@ -87,6 +94,7 @@ export default function ReadOnlyNote({ note, isAuthor }: ReadOnlyNoteProps) {
         {addenda => (
           <ScreenScroll>
             <SignatureBanner note={note} />
+            {isJustSigned && <NextNoteCard visitId={note.visitId} />}
             {renderAddenda(addenda, 'draft')}
             <Card style={styles.sections}>
               {SECTIONS.map(section => (

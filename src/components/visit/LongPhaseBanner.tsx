@@ -29,7 +29,11 @@ export default function LongPhaseBanner({
         phases[phase],
         formatDuration(getPhaseSeconds(visit, phase, currentTimeMs)),
       )}
-      message={correction.longPhaseMessage}
+      message={
+        phase === 'traveling'
+          ? correction.longTravelMessage
+          : correction.longPhaseMessage
+      }
       links={[{ label: correction.action, icon: Pencil, onPress: onCorrect }]}
     />
   ) : null;

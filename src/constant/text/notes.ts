@@ -25,6 +25,7 @@ export const notes = {
   unsigned: {
     formatCount: (count: number) => `${formatCount(count, 'note')} to sign`,
     review: 'Review',
+    formatNext: (name: string) => `Next: ${name}`,
     missing: 'No note',
     reviewOldest: 'Review oldest note',
   },
@@ -110,7 +111,8 @@ export const notes = {
     dismissed: 'Left out of the note',
   },
   flags: {
-    formatTitle: (text: string) => `Check ${text}.`,
+    formatTitle: (text: string) =>
+      /^\d/.test(text) ? `Check ${text}.` : `Check “${text}”.`,
     reasons: {
       number_not_in_transcript: 'It isn’t in your dictation.',
       side_not_in_transcript: 'You didn’t say this side.',

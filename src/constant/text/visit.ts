@@ -81,6 +81,8 @@ export const visit = {
     formatLongPhase: (phase: string, duration: string) =>
       `${phase} shows ${duration}`,
     longPhaseMessage: 'Was the timer left running?',
+    longTravelMessage:
+      'Was the timer left running? Check the trip’s distance too.',
     formatEntry: (phase: string, original: string, reason: string) =>
       `${phase} was ${original}. Corrected: ${reason}`,
   },

@@ -6,12 +6,7 @@ import {
   type MonthData,
 } from '../../actions/mileage/mileageQueries';
 import { getDefaultCategory } from '../../actions/mileage/tripActions';
-import {
-  hideToast,
-  QueryView,
-  ScreenLayout,
-  TabHeader,
-} from '../../components';
+import { QueryView, ScreenLayout, TabHeader } from '../../components';
 import AddTripSheet, {
   type NewTripDefaults,
 } from '../../components/mileage/AddTripSheet';
@@ -31,6 +26,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { useSubscriptionGate } from '../../hooks/useSubscriptionGate';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../utils/theme';
@@ -49,21 +45,12 @@ function MonthContent({ data, onMonthChange }: MonthContentProps) {
   const navigation = useAppNavigation();
   const gate = useSubscriptionGate();
   const currentDate = useCurrentDate();
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { showSheet, getSheetProps } = useSheets<SheetName>();
   const [editedEntry, setEditedEntry] = useState<TripEntry | null>(null);
   const [tripDefaults, setTripDefaults] = useState<NewTripDefaults | null>(
     null,
   );
 
-  function showSheet(name: SheetName) {
-    hideToast();
-    setOpenSheet(name);
-  }
-
-  const getSheetProps = (name: SheetName) => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
   const [addTrip] = useAsyncAction(async () => {
     const [date] = [currentDate, getMonthRange(data.month).lastDate].sort();
     setTripDefaults({

@@ -28,6 +28,8 @@ function NoteBody({ visitNote }: { visitNote: VisitNote }) {
   const isAuthor = (note?.authorId ?? visit.clinicianId) === userId;
   const startTyping = () => navigation.setParams({ isTyping: true });
 
+  const [wasSigned] = useState(note?.status === 'signed');
+
   // Once shown, the editor stays, even if the user deletes all the text.
   const [isEditorShown, setIsEditorShown] = useState(false);
   const needsEditor =
@@ -37,7 +39,13 @@ function NoteBody({ visitNote }: { visitNote: VisitNote }) {
   }
 
   if (note && (note.status === 'signed' || !isAuthor)) {
-    return <ReadOnlyNote note={note} isAuthor={isAuthor} />;
+    return (
+      <ReadOnlyNote
+        note={note}
+        isAuthor={isAuthor}
+        isJustSigned={isAuthor && !wasSigned}
+      />
+    );
   }
   if (isAuthor && isEditorShown) {
     return <NoteEditor visitNote={visitNote} />;

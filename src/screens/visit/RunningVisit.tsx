@@ -1,7 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { cancelStart } from '../../actions/visit/visitActions';
 import {
   Banner,
@@ -32,6 +31,7 @@ import { formatPatientName } from '../../domain/names';
 import { getPreviousPhase, type TimedPhase } from '../../domain/phases';
 import { useRecording } from '../../hooks/useRecording';
 import { useSession, useSetting } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { useVisitNote } from '../../hooks/useVisitNote';
 import { useAppNavigation } from '../../navigation/routes';
 import { formatTime } from '../../utils/format';
@@ -52,20 +52,11 @@ export default function RunningVisit({ detail, phase }: RunningVisitProps) {
   const note = useVisitNote(visit.id).data?.note;
   const problem = useRecording(recording => recording?.problem);
   const { advancePhase, undoPhase } = usePhaseActions(visit.id, phase);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { showSheet, getSheetProps } = useSheets<SheetName>();
   const patientName = formatPatientName(patient);
   const previousPhase = getPreviousPhase(visit);
   const isNoteSigned = note?.status === 'signed';
 
-  function showSheet(name: SheetName) {
-    hideToast();
-    setOpenSheet(name);
-  }
-
-  const getSheetProps = (name: SheetName) => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
   const renderAction = (label: string, onPress: () => void) => (
     <Button variant="outline" size="small" label={label} onPress={onPress} />
   );

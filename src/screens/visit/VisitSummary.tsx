@@ -9,7 +9,6 @@ import {
   AppText,
   Button,
   ButtonRow,
-  hideToast,
   IconCircle,
   ListGroup,
   ListRow,
@@ -33,6 +32,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecord } from '../../hooks/useLocalQuery';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useSession, useSetting } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { useStartVisit } from '../../hooks/useStartVisit';
 import { useVisitNote } from '../../hooks/useVisitNote';
 import { useAppNavigation } from '../../navigation/routes';
@@ -107,13 +107,7 @@ export default function VisitSummary(props: VisitSummaryProps) {
   const trip = useRecord('trip', getVisitTripId(visit)).data;
   const note = useVisitNote(visit.id).data?.note;
   const [restartVisit] = useAsyncAction(useStartVisit());
-  const [openSheet, setOpenSheet] = useState<'trip' | 'times' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
-
-  function showSheet(name: 'trip' | 'times') {
-    hideToast();
-    setOpenSheet(name);
-  }
+  const { showSheet, getSheetProps } = useSheets<'trip' | 'times'>();
 
   return (
     <>
@@ -181,17 +175,9 @@ export default function VisitSummary(props: VisitSummaryProps) {
         )}
       </ScreenScroll>
       {props.hasJustEnded && <NextStopBar origin={getPin(patient)} />}
-      <CorrectTimesSheet
-        visit={visit}
-        isOpen={openSheet === 'times'}
-        onClose={closeSheet}
-      />
+      <CorrectTimesSheet visit={visit} {...getSheetProps('times')} />
       {trip && (
-        <EditTripSheet
-          entry={{ trip, patient }}
-          isOpen={openSheet === 'trip'}
-          onClose={closeSheet}
-        />
+        <EditTripSheet entry={{ trip, patient }} {...getSheetProps('trip')} />
       )}
     </>
   );
