@@ -12,7 +12,7 @@ from sqlalchemy.orm import DeclarativeBase, Session
 from curbnote.settings import get_settings
 
 MAX_CONNECTION_COUNT = 20
-IDLE_CONNECTION_COUNT = 10
+POOL_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -36,6 +36,7 @@ def create_database_engine(*, pool_size: int, max_overflow: int) -> Engine:
         get_database_url(),
         pool_size=pool_size,
         max_overflow=max_overflow,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
         json_serializer=orjson.dumps,
@@ -45,9 +46,8 @@ def create_database_engine(*, pool_size: int, max_overflow: int) -> Engine:
 
 @cache
 def get_engine() -> Engine:
-    return create_database_engine(
-        pool_size=IDLE_CONNECTION_COUNT, max_overflow=MAX_CONNECTION_COUNT - IDLE_CONNECTION_COUNT
-    )
+    # No overflow: those connections would be reopened for each request when the load is highest.
+    return create_database_engine(pool_size=MAX_CONNECTION_COUNT, max_overflow=0)
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

@@ -9,6 +9,14 @@ from structlog.typing import EventDict, Processor, WrappedLogger
 
 from curbnote.settings import get_settings
 
+LOGGERS_WITH_OWN_HANDLER = (
+    "uvicorn",
+    "uvicorn.access",
+    "uvicorn.error",
+    "engineio.server",
+    "socketio.server",
+)
+
 
 def remove_exception_text(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     record: logging.LogRecord = event["_record"]
@@ -44,7 +52,7 @@ def configure_logging() -> None:
     # Libraries stay at WARNING: at INFO, the HTTP client logs the addresses that it geocodes.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("curbnote").setLevel(get_settings().log_level)
-    for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
+    for name in LOGGERS_WITH_OWN_HANDLER:
         logger = logging.getLogger(name)
         logger.handlers.clear()
         logger.setLevel(logging.WARNING)

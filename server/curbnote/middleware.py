@@ -16,6 +16,8 @@ MAX_BODY_BYTES = 5 * 1024 * 1024
 # An outer bound: each upload route enforces its own, lower limit while it streams.
 MAX_UPLOAD_BYTES = 64 * 1024 * 1024
 
+MAX_CONCURRENT_REQUEST_COUNT = 200
+
 logger = logging.getLogger(__name__)
 
 
@@ -47,6 +49,26 @@ class BodyLimitMiddleware:
             return message
 
         return await self.app(scope, receive_within_limit, send)
+
+
+@dataclass
+class LoadSheddingMiddleware:
+    """Refuses a request at once when so many are running that it would only time out."""
+
+    app: ASGIApp
+    running_count: int = 0
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or scope["path"] == "/health":
+            return await self.app(scope, receive, send)
+        if self.running_count >= MAX_CONCURRENT_REQUEST_COUNT:
+            error = UnavailableError("overloaded", f"{self.running_count} requests are running")
+            return await build_error_response(error)(scope, receive, send)
+        self.running_count += 1
+        try:
+            return await self.app(scope, receive, send)
+        finally:
+            self.running_count -= 1
 
 
 @dataclass

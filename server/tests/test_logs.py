@@ -6,6 +6,7 @@ import pytest
 from pydantic import TypeAdapter
 from sqlalchemy import text
 
+from curbnote.app import create_app
 from curbnote.logs import build_log_formatter
 from curbnote.users import service
 
@@ -59,3 +60,14 @@ def test_request_is_logged_by_route_without_its_query(client, log_stream):
 
     assert json.loads(log_stream.getvalue())["route"] == "/health"
     assert "Okafor" not in log_stream.getvalue()
+
+
+def test_socket_libraries_add_no_handler_of_their_own(monkeypatch):
+    monkeypatch.setattr(logging.getLogger(), "handlers", [])
+
+    create_app()
+
+    assert [logging.getLogger(f"{name}.server").handlers for name in ("engineio", "socketio")] == [
+        [],
+        [],
+    ]

@@ -1,5 +1,6 @@
 import pytest
 
+from curbnote import middleware
 from curbnote.middleware import MAX_BODY_BYTES
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -34,3 +35,11 @@ def test_malformed_body_gets_a_client_error(client, factory, body):
     headers = {**JSON_HEADERS, **factory.create_account().headers}
 
     assert client.patch("/me", content=body, headers=headers).status_code in (400, 422)
+
+
+def test_overloaded_process_refuses_at_once(client, monkeypatch):
+    monkeypatch.setattr(middleware, "MAX_CONCURRENT_REQUEST_COUNT", 0)
+
+    response = client.get("/ready")
+
+    assert (response.status_code, response.json()["code"]) == (503, "overloaded")

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from typing import Literal, NamedTuple
 from uuid import UUID
 
+import orjson
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
@@ -32,10 +33,8 @@ AuditAction = Literal[
 
 INSERT_EVENTS = text("""
     INSERT INTO audit_events (occurred_at, actor_id, org_id, action, entity, record_id)
-    SELECT :occurred_at, :actor_id, * FROM unnest(
-        CAST(:org_ids AS uuid[]), CAST(:actions AS text[]),
-        CAST(:entities AS text[]), CAST(:record_ids AS uuid[])
-    )
+    SELECT :occurred_at, :actor_id, * FROM json_to_recordset(CAST(:events AS json))
+        AS event(org_id uuid, action text, entity text, record_id uuid)
 """)
 
 
@@ -51,7 +50,9 @@ class Event(NamedTuple):
 def record_events(session: Session, actor_id: UUID, events: Sequence[Event]) -> None:
     """Append to the audit log with one statement, in the caller's transaction."""
     if events:
-        columns = (list(column) for column in zip(*events, strict=True))
-        arrays = dict(zip(("org_ids", "actions", "entities", "record_ids"), columns, strict=True))
-        parameters = {"occurred_at": clock.get_current_time(), "actor_id": actor_id, **arrays}
+        parameters = {
+            "occurred_at": clock.get_current_time(),
+            "actor_id": actor_id,
+            "events": orjson.dumps([event._asdict() for event in events]).decode(),
+        }
         session.execute(INSERT_EVENTS, parameters)
