@@ -68,6 +68,8 @@ export async function runSimulation(options: SimulationOptions) {
           totals.serverKillCount += Number(killsServer);
           options.onSeedFinished?.(seed, null);
         } catch (error) {
+          // An API that did not restart ends the run, and is no failure of this seed.
+          await server.waitUntilUp();
           failures.push({ seed, message: String(error) });
           options.onSeedFinished?.(seed, String(error));
         }
