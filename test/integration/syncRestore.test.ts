@@ -35,6 +35,7 @@ async function syncClients(...clients) {
 
 async function restoreBackup(backup) {
   const { DATABASE_URL: url } = server.environment;
+  await server.processes.worker.stop();
   manageDatabase('drop', url);
   manageDatabase('create', url);
   execFileSync('pg_restore', ['--dbname', url], { input: backup });

@@ -8,7 +8,6 @@ from sqlalchemy import TextClause, delete, func, select, text, tuple_, update
 from curbnote.audit.events import record_events
 from curbnote.errors import ConflictError
 from curbnote.sync.batch import Batch, RecordState
-from curbnote.sync.id_arrays import format_id_array
 from curbnote.sync.models import Record
 from curbnote.sync.records import mark_scopes_changed
 from curbnote.sync.registry import DEFINITIONS
@@ -25,7 +24,6 @@ UPDATE_RECORDS = text("""
         editor_id = new.editor_id, is_deleted = new.is_deleted, payload = new.payload
     FROM jsonb_populate_recordset(NULL::records, CAST(:rows AS jsonb)) AS new
     WHERE records.id = new.id AND records.entity = new.entity
-        AND records.id = ANY(CAST(:ids AS uuid[]))
 """)
 
 
@@ -50,10 +48,7 @@ def write_rows(batch: Batch, statement: TextClause, records: Iterable[RecordStat
     rows = list(records)
     if not rows:
         return 0
-    parameters = {
-        "rows": orjson.dumps(rows).decode(),
-        "ids": format_id_array(row.id for row in rows),
-    }
+    parameters = {"rows": orjson.dumps(rows).decode()}
     return batch.session.connection().execute(statement, parameters).rowcount
 
 
