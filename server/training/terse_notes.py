@@ -9,6 +9,9 @@ from training.corpus import LabelledStatement, Note
 NOTE_COUNT = 1800
 STATEMENT_COUNT_RANGE = (2, 8)
 TOKEN_COUNTS = range(3, 10)
+# A note written in telegraphic style has this many tokens per statement at most, on average.
+MAX_MEAN_TOKEN_COUNT = 5
+REPEAT_COUNT = 8
 
 
 def find_short_statements(notes: Sequence[Note]) -> Iterator[LabelledStatement]:
@@ -24,8 +27,11 @@ def find_short_statements(notes: Sequence[Note]) -> Iterator[LabelledStatement]:
 
 
 def build_terse_notes(notes: Sequence[Note], random: Random) -> list[Note]:
-    statements = list(find_short_statements([note for note in notes if note.weight == 1]))
-    return [
+    """Return recombined short statements, and copies of the notes that are terse as written."""
+    own_notes = [note for note in notes if note.weight == 1]
+    statements = list(find_short_statements(own_notes))
+    written = [n for n in own_notes if len(n.tokens) <= MAX_MEAN_TOKEN_COUNT * len(n.statements)]
+    return written * REPEAT_COUNT + [
         Note(random.choices(statements, k=random.randint(*STATEMENT_COUNT_RANGE)), weight=1)
         for _ in range(min(NOTE_COUNT, len(statements)))
     ]

@@ -14,6 +14,8 @@ ReviewReason = Literal[
     "negation_not_in_transcript",
     "value_missing_from_draft",
     "self_correction",
+    "ambiguous_number",
+    "negation_scope",
     "implausible_vital",
     "do_not_use_abbreviation",
 ]

@@ -95,10 +95,43 @@ def test_long_transcript_is_sorted_throughout():
     assert sections["objective"] == " ".join(["Blood pressure 130/80."] * 1000)
 
 
-def test_negated_list_stays_in_one_sentence():
-    [text] = draft_texts("she denies fever chills nausea or vomiting")
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "she denies fever chills nausea or vomiting",
+        "denies chest pain shortness of breath",
+        "denies suicidal ideation plan intent or access to weapons",
+    ],
+)
+def test_negated_list_stays_in_one_sentence(transcript):
+    [text] = draft_texts(transcript)
 
-    assert text.replace(",", "") == "She denies fever chills nausea or vomiting."
+    assert text.replace(",", "") == f"{transcript.capitalize()}."
+
+
+def test_side_stays_with_the_measurement_before_it():
+    texts = draft_texts("single leg stance four seconds right two seconds left carryover is poor")
+
+    assert "2 seconds left" in texts[0]
+
+
+def test_section_name_in_a_compound_noun_is_no_heading():
+    texts = draft_texts("i did with him the housing assessment he scored high")
+
+    assert "housing assessment" in " ".join(texts)
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected"),
+    [
+        ("he is wbat with a fww", "He is WBAT with a FWW."),
+        ("her peg tube is clean", "Her PEG tube is clean."),
+        ("she used the peg board", "She used the peg board."),
+        ("she went to the er", "She went to the ER."),
+    ],
+)
+def test_abbreviation_is_capitalized(transcript, expected):
+    assert draft_texts(transcript) == [expected]
 
 
 def test_line_break_ends_a_sentence():

@@ -19,10 +19,20 @@ def has_correction(text):
         ("She slept in the, um, recliner.", "She slept in the recliner."),
         ("one twenty uh over eighty", "120/80"),
         ("he was you know tired er she helped", "he was tired she helped"),
+        ("he fell on the on the steps", "he fell on the steps"),
+        ("i'll um i'll call", "i'll call"),
+        ("naming was 60% er with cues", "naming was 60% with cues"),
+        ("He turned with, like, min assist.", "He turned with min assist."),
     ],
 )
 def test_fillers_are_removed(spoken, expected):
     assert clean_text(spoken) == expected
+
+
+def test_two_sides_with_only_a_filler_between_them_are_kept_and_marked():
+    text = "the left uh right knee"
+
+    assert (clean_text(text), has_correction(text)) == ("the left right knee", True)
 
 
 def test_number_split_by_a_filler_stays_in_words():
@@ -38,6 +48,9 @@ def test_number_split_by_a_filler_stays_in_words():
         "she asked do you know my son",
         "sustained ah was loud",
         "he said uh huh",
+        "flexion 120 er 45",
+        "she gave her her pills",
+        "down to, like, 30 a day",
     ],
 )
 def test_words_that_resemble_fillers_are_kept(text):
@@ -52,6 +65,7 @@ def test_words_that_resemble_fillers_are_kept(text):
         ("twice a week period", "twice a week."),
         ("needs min a period gait is slow period", "needs min a. gait is slow."),
         ("she said open quote enough close quote period", "she said “enough”."),
+        ("got a quote and said quote too much unquote", "got a quote and said “too much”"),
         ("needed a rest period comma then walked period", "needed a rest period, then walked."),
         ("had colon cancer comma now well period", "had colon cancer, now well."),
     ],
@@ -90,6 +104,17 @@ def test_punctuation_words_in_their_ordinary_sense_are_kept(text):
         ("10 mg for 5 days sorry 20 mg for 5 days", "20 mg for 5 days"),
         ("left hip left knee sorry right knee right hip", "left hip right knee right hip"),
         ("at seven thirty, sorry, seven forty", "at seven forty"),
+        ("He has ten, no, eleven treatments left", "He has 11 treatments left"),
+        ("about fifty no about seventy percent", "about 70%"),
+        ("on the cheek no wait under the jaw", "under the jaw"),
+        ("swelling on the left, I mean on both sides.", "swelling on both sides."),
+        ("the left wall scratch that the back wall", "the back wall"),
+        ("needs min assist, scratch that, contact guard.", "needs contact guard."),
+        ("gave 12 units of lispro, no, 14 units.", "gave 14 units of lispro."),
+        ("90 degrees make that 95 and improving", "95 degrees and improving"),
+        ("the left wrist, not the left, the right wrist", "the right wrist"),
+        ("lives in Ohio, sorry, Indiana.", "lives in Indiana."),
+        ("done in twenty fifteen, no, twenty sixteen", "done in 2016"),
     ],
 )
 def test_self_correction_is_applied_and_marked(spoken, expected):
@@ -102,7 +127,13 @@ def test_self_correction_is_applied_and_marked(spoken, expected):
         "no redness sorry redness at the heel",
         "no left weakness sorry right weakness",
         "denies chest pain sorry has chest pain",
-        "20 mg daily sorry 40 mg and rest",
+        "20 mg daily sorry 40 mg at night",
+        "pain in the left knee sorry the hip",
+        "walks without a cane sorry with a cane",
+        "afraid of the stairs I mean the man fell twice",
+        "Asked about the stairs, no, the son carries her.",
+        "pain in the left knee no right knee pain",
+        "filled out the form let me rephrase that started the form",
         "128/70, sorry, 76",
         "saw [NAME_1] today sorry [NAME_2] today",
         "walked outside scratch that",
@@ -120,6 +151,12 @@ def test_unclear_self_correction_is_kept_and_marked(text):
         "good self correction of errors",
         "no correction was needed",
         "weakness rather than pain",
+        "no wait list for the program",
+        "pulse 72 no 24 hour care",
+        "stands 2 minutes not 2 hours",
+        "call for clots or no output",
+        "she said I'm sorry",
+        "can hold on to the rail",
         "It is better. I mean, it hurts less.",
     ],
 )

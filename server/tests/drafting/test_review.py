@@ -38,7 +38,7 @@ def test_faithful_draft_has_no_flags(transcript, drafted_text):
         ("the knee is sore", "The left knee is sore.", ("side_not_in_transcript", "left")),
         ("the calf is tender", "The calf is not tender.", ("negation_not_in_transcript", "not")),
         ("walked fifty feet", "Walked.", ("value_missing_from_draft", "fifty")),
-        ("no redness no odor", "Redness, no odor.", ("value_missing_from_draft", "no")),
+        ("no cane no walker", "Cane, no walker.", ("value_missing_from_draft", "no")),
         ("the left knee is sore", "The knee is sore.", ("value_missing_from_draft", "left")),
     ],
 )
@@ -106,3 +106,37 @@ def test_do_not_use_abbreviation_is_flagged(text, abbreviation):
 )
 def test_ordinary_values_are_not_flagged(text):
     assert review_text(text) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "number"),
+    [
+        ("Pulse eighty two liters by cannula.", "eighty two"),
+        ("Lasix forty two times a day.", "forty two"),
+        ("INR two point five two days ago.", "two point five two"),
+        ("Two twenty five milligram tablets.", "Two twenty five"),
+        ("Temp ninety nine seven.", "ninety nine seven"),
+    ],
+)
+def test_number_with_two_readings_is_flagged(text, number):
+    assert review_text(text) == [("ambiguous_number", number)]
+
+
+@pytest.mark.parametrize(
+    "text", ["Arrived at two thirty.", "Back in two three days.", "Two point discrimination."]
+)
+def test_time_range_or_name_in_words_is_not_flagged(text):
+    assert review_text(text) == []
+
+
+def test_finding_split_from_a_negated_list_is_flagged():
+    flags = review_text("denies fever chest pain at night", "Denies fever. Chest pain at night.")
+
+    assert flags == [("negation_scope", "Chest pain")]
+
+
+@pytest.mark.parametrize(
+    "transcript", ["Denies fever. Chest pain at night.", "denies fever or chills\npain at night"]
+)
+def test_finding_after_a_dictated_sentence_end_is_not_flagged(transcript):
+    assert review_text(transcript) == []

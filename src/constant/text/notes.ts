@@ -119,6 +119,8 @@ export const notes = {
       negation_not_in_transcript: 'You didn’t say this negative.',
       value_missing_from_draft: 'You said it, but it isn’t in the draft.',
       self_correction: 'You corrected yourself here.',
+      ambiguous_number: 'It can be read in more than one way.',
+      negation_scope: 'It may belong to the negative before it.',
       implausible_vital: 'It’s outside the usual range.',
       do_not_use_abbreviation: 'It’s easily misread. Write it out.',
     },

@@ -25,6 +25,8 @@ const REVIEW_REASONS = [
   'negation_not_in_transcript',
   'value_missing_from_draft',
   'self_correction',
+  'ambiguous_number',
+  'negation_scope',
   'implausible_vital',
   'do_not_use_abbreviation',
 ] as const satisfies ReviewFlag['reason'][];

@@ -21,7 +21,7 @@ OUTPUT_SIZE = 6
 UNKNOWN_FEATURE_INDEX = 0
 WINDOW_STRIDE = 384
 WINDOW_MARGIN = 64
-BATCH_SIZE = 12
+BATCH_SIZE = 6
 
 
 @dataclass
@@ -34,6 +34,15 @@ class NetworkWeights:
     gate_biases: FloatArray  # (2, 1, 4H)
     output_weights: FloatArray  # (2H, OUTPUT_SIZE)
     output_biases: FloatArray  # (OUTPUT_SIZE,)
+
+
+@dataclass(frozen=True)
+class LstmWeights:
+    """The LSTM arrays of several networks, concatenated along the direction axis."""
+
+    input_weights: FloatArray
+    recurrent_weights: FloatArray
+    gate_biases: FloatArray
 
 
 @dataclass(frozen=True)
@@ -60,13 +69,14 @@ def index_features(tokens: Sequence[Token], vocabulary: Mapping[str, int]) -> In
     return np.array(indexes, dtype=np.intp).reshape(-1, TOKEN_FEATURE_COUNT)
 
 
-def run_lstm(weights: NetworkWeights, inputs: FloatArray) -> LstmStates:
+def run_lstm(weights: NetworkWeights | LstmWeights, inputs: FloatArray) -> LstmStates:
     """`inputs` has the axes (direction, time, batch, E). Gates are input, forget, output, cell."""
-    _, step_count, batch_size, embedding_size = inputs.shape
+    direction_count, step_count, batch_size, embedding_size = inputs.shape
     size = weights.recurrent_weights.shape[1]
-    projected = inputs.reshape(2, -1, embedding_size) @ weights.input_weights + weights.gate_biases
-    gates = projected.reshape(2, step_count, batch_size, 4 * size)
-    cells = np.empty((2, step_count, batch_size, size), gates.dtype)
+    projected = inputs.reshape(direction_count, -1, embedding_size) @ weights.input_weights
+    projected += weights.gate_biases
+    gates = projected.reshape(direction_count, step_count, batch_size, 4 * size)
+    cells = np.empty((direction_count, step_count, batch_size, size), gates.dtype)
     hidden = np.empty_like(cells)
     cell = state = np.zeros_like(cells[:, 0])
     for step in range(step_count):
@@ -80,15 +90,31 @@ def run_lstm(weights: NetworkWeights, inputs: FloatArray) -> LstmStates:
     return LstmStates(gates, cells, hidden)
 
 
-def compute_batch_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
-    """`feature_indexes` has the axes (time, batch, feature)."""
-    embedded = weights.embeddings[feature_indexes].sum(axis=2)
-    forward, backward = run_lstm(weights, np.stack([embedded, embedded[::-1]])).hidden
-    hidden: FloatArray = np.concatenate([forward, backward[::-1]], axis=-1)
-    return hidden @ weights.output_weights + weights.output_biases
+def compute_batch_outputs(
+    members: Sequence[NetworkWeights], feature_indexes: IndexArray
+) -> FloatArray:
+    """Return the mean output of `members`. `feature_indexes` has the axes (time, batch, feature).
+
+    The members share one pass over the time steps, whose cost is mostly NumPy's call overhead.
+    """
+    weights = LstmWeights(
+        np.concatenate([member.input_weights for member in members]),
+        np.concatenate([member.recurrent_weights for member in members]),
+        np.concatenate([member.gate_biases for member in members]),
+    )
+    embedded = [member.embeddings[feature_indexes].sum(axis=2) for member in members]
+    inputs = np.stack([direction for item in embedded for direction in (item, item[::-1])])
+    hidden = run_lstm(weights, inputs).hidden
+    outputs = [
+        np.concatenate([forward, backward[::-1]], axis=-1) @ member.output_weights
+        + member.output_biases
+        for member, forward, backward in zip(members, hidden[::2], hidden[1::2], strict=True)
+    ]
+    mean: FloatArray = np.mean(outputs, axis=0)
+    return mean
 
 
-def compute_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> FloatArray:
+def compute_outputs(members: Sequence[NetworkWeights], feature_indexes: IndexArray) -> FloatArray:
     """Run a long transcript as batches of overlapping windows, which bounds time and memory."""
     token_count = len(feature_indexes)
     length = min(token_count, WINDOW_STRIDE + 2 * WINDOW_MARGIN)
@@ -98,7 +124,7 @@ def compute_outputs(weights: NetworkWeights, feature_indexes: IndexArray) -> Flo
     for batch_starts in np.split(core_starts, range(BATCH_SIZE, len(core_starts), BATCH_SIZE)):
         window_starts = np.clip(batch_starts - WINDOW_MARGIN, 0, token_count - length)
         steps = np.arange(length)[:, np.newaxis] + window_starts
-        outputs = compute_batch_outputs(weights, feature_indexes[steps])
+        outputs = compute_batch_outputs(members, feature_indexes[steps])
         for column, offset in enumerate(batch_starts - window_starts):
             parts.append(outputs[offset : offset + stride, column])
     return np.concatenate(parts)
@@ -111,7 +137,7 @@ class NetworkEnsemble:
 
     def score_tokens(self, tokens: Sequence[Token]) -> TokenScores:
         feature_indexes = index_features(tokens, self.vocabulary)
-        outputs = np.mean([compute_outputs(item, feature_indexes) for item in self.members], axis=0)
+        outputs = compute_outputs(self.members, feature_indexes)
         return TokenScores(
             compute_log_softmax(outputs[:, SECTION_COLUMNS]),
             outputs[:, START_COLUMN],

@@ -8,9 +8,13 @@ import numpy as np
 
 from curbnote.drafting.model.arrays import FloatArray
 from curbnote.drafting.model.network import TokenScores
-from curbnote.drafting.text.tokens import Token, split_words
+from curbnote.drafting.text.correction_markers import FIRST_WORDS as MARKER_FIRST_WORDS
+from curbnote.drafting.text.headings import is_compound_noun
+from curbnote.drafting.text.negation_scope import continues_negated_list
+from curbnote.drafting.text.number_words import NUMBER_WORDS
+from curbnote.drafting.text.tokens import Token, get_preceding_word, split_words
 from curbnote.drafting.text.units import UNIT_SYMBOLS, UNITS
-from curbnote.drafting.text.word_classes import is_negation
+from curbnote.drafting.text.word_classes import get_word_class, is_negation
 
 # How much a token's section score counts against its start score.
 SECTION_WEIGHT = 0.3
@@ -25,18 +29,37 @@ SHORT_FORM = re.compile(r"pt|ft|lbs?|oz|min|sec|wks?|yrs?|tabs?|appt|etc|[b-h]|(
 LIST_NUMBER = re.compile(r"[1-9]\. ")
 UNIT_WORDS = UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()}
 # These govern the next word, unlike "not" and "didn't", which can end a sentence.
-GOVERNING_WORDS = split_words("no without denies denied never nor")
+GOVERNING_WORDS = split_words("no without denies denied never nor or the an")
+OPPOSITE_SIDES = {"left": "right", "right": "left"}
+MAX_SIDE_DISTANCE = 5
 
 
 def is_inseparable(preceding: Token, token: Token) -> bool:
-    """Whether a boundary between the tokens would split a word, a negation or a dose."""
+    """Whether a boundary between the tokens would split a word, a value or a correction."""
     if preceding.suffix == "." and preceding.separator == " ":
         is_abbreviation = SHORT_FORM.fullmatch(preceding.word) is not None
         return not preceding.ends_sentence or (is_abbreviation and not token.text[0].isupper())
     if preceding.has_pause:
         return False
+    if token.is_correction and token.word in MARKER_FIRST_WORDS:
+        return True
     is_dose = preceding.text[-1].isdigit() and token.word in UNIT_WORDS
-    return is_dose or preceding.word in GOVERNING_WORDS or preceding.separator == ""
+    is_dose |= preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug"
+    is_number = preceding.is_ambiguous and (token.is_ambiguous or token.word in UNIT_WORDS)
+    is_number |= preceding.word in NUMBER_WORDS | {"uh"} and token.word == "oh"
+    return is_dose or is_number or preceding.word in GOVERNING_WORDS or preceding.separator == ""
+
+
+def is_trailing_side(tokens: Sequence[Token], index: int) -> bool:
+    """Whether `index` is the last word of "4 seconds right 2 seconds left"."""
+    opposite, preceding = OPPOSITE_SIDES.get(tokens[index].word), get_preceding_word(tokens, index)
+    if opposite is None or get_word_class(preceding) not in ("number", "unit", "duration"):
+        return False
+    return any(
+        tokens[position].word == opposite
+        and get_word_class(get_preceding_word(tokens, position)) == get_word_class(preceding)
+        for position in range(max(index - MAX_SIDE_DISTANCE, 0), index)
+    )
 
 
 def is_list_number(tokens: Sequence[Token], index: int) -> bool:
@@ -58,6 +81,9 @@ def may_be_negated(tokens: Sequence[Token], index: int) -> bool:
     return any(is_negation(token.word) for token in same_sentence)
 
 
+CONTINUATION_RULES = (continues_negated_list, is_trailing_side, is_compound_noun)
+
+
 def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> FloatArray:
     """Follow the transcript's own punctuation wherever it has some."""
     logits = start_logits.copy()
@@ -72,6 +98,8 @@ def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> Fl
             logits[index] = -CERTAIN_LOGIT
         elif preceding.ends_sentence:
             logits[index] = CERTAIN_LOGIT
+        elif any(rule(tokens, index) for rule in CONTINUATION_RULES):
+            logits[index] = -CERTAIN_LOGIT
         elif may_be_negated(tokens, index):
             logits[index] -= NEGATION_SCOPE_PENALTY
     return logits

@@ -36,6 +36,8 @@ def extract_word_values(word: str) -> list[Value]:
 
 
 def extract_values(token: Token) -> list[Value]:
+    if token.text.isalpha():
+        return extract_word_values(token.word)
     words = WORD_SEPARATOR.split(PLACEHOLDER.sub("-", token.text).lower().replace("’", "'"))
     return [value for word in words for value in extract_word_values(word)]
 
@@ -64,6 +66,8 @@ def find_unsupported_values(source: Sequence[Token], sentence: Sentence) -> Iter
     """A number in words is supported as it stands, or as the number that the words make."""
     available = count_values(source)
     for token in convert_numbers(tokenize_text(sentence.text)):
+        if not extract_values(token):
+            continue
         values = count_values([token])
         if consume_values(available, values):
             continue

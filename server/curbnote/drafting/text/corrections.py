@@ -5,93 +5,48 @@ Otherwise the text stays as spoken. Either way a token is marked for review.
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 from curbnote.drafting.text.correction_extent import (
     MAX_RETRACTED_LENGTH,
     Evidence,
-    find_replaced_offset,
+    find_replaced_span,
     find_retracted_length,
     is_substitute,
 )
-from curbnote.drafting.text.tokens import Token, get_preceding_word, get_word, split_words
+from curbnote.drafting.text.correction_markers import Marker, match_marker
+from curbnote.drafting.text.tokens import Token, get_word, split_words
+from curbnote.drafting.text.word_classes import SIDES, get_word_class
 
-MARKER_PHRASES = {
-    Evidence.EXPLICIT: (
-        "let me correct that, i meant to say, i'm sorry, no wait, wait no, no actually, "
-        "actually no, scratch that, strike that, excuse me, pardon me, i misspoke, my mistake, "
-        "or rather, correction, sorry, oops"
-    ),
-    Evidence.LIKELY: "make that, i mean, i meant, i should say",
-    Evidence.WEAK: "actually, rather, wait, make it",
-    # These only extend another marker: "sorry, that should be".
-    Evidence.NONE: "that should be, that was, that's, it was, it's",
-}
-MARKERS = {
-    tuple(phrase.split()): evidence
-    for evidence, phrases in MARKER_PHRASES.items()
-    for phrase in phrases.split(", ")
-}
-MAX_MARKER_LENGTH = max(map(len, MARKERS))
-FIRST_WORDS = frozenset(("no", *(marker[0] for marker in MARKERS)))
-# A word before the marker that gives it its ordinary sense: "she was sorry", "self correction".
-ORDINARY_SENSE_WORDS = {
-    "sorry": split_words(
-        "is was are were am be being feel feels felt feeling so very really say says said saying "
-        "she's he's they're how not"
-    ),
-    "correction": split_words(
-        "a the self for with without of and posture postural vision error insulin surgical no "
-        "needed needs required verbal tactile full"
-    ),
-    "i'm": split_words("said says saying say"),
-    "make": split_words("to will i'll we'll she'll he'll can can't not him her them didn't won't"),
-}
+WEAK_MARKER_REACH = 4
 # A word after "I mean" that shows it to be a figure of speech.
 CLAUSE_OPENERS = split_words("it it's he he's she she's they they're we i that that's there's to")
 
 
-@dataclass(frozen=True)
-class Marker:
-    end: int
-    evidence: Evidence
-
-
-def is_ordinary_sense(tokens: Sequence[Token], index: int) -> bool:
-    word = tokens[index].word
-    if word == "correction" and get_word(tokens, index + 1) in ("of", "dose", "factor", "scale"):
-        return True
-    return get_preceding_word(tokens, index) in ORDINARY_SENSE_WORDS.get(word, ())
-
-
-def match_marker(tokens: Sequence[Token], index: int) -> Marker | None:
-    """Match a run of marker phrases at `index`, such as "no, sorry, I mean"."""
-    if tokens[index].word not in FIRST_WORDS or is_ordinary_sense(tokens, index):
-        return None
-    is_led_by_no = tokens[index].word == "no"
-    if is_led_by_no and get_word(tokens, index + 1) == "correction" and not tokens[index].suffix:
-        return None
-    if is_led_by_no and get_word(tokens, index + 1) in ("the", "his", "her"):
-        return Marker(index + 1, Evidence.WEAK)
-    end = index + (is_led_by_no and ("no", get_word(tokens, index + 1)) not in MARKERS)
-    evidence = Evidence.NONE
-    while True:
-        words = tuple(token.word for token in tokens[end : end + MAX_MARKER_LENGTH])
-        phrases = (words[:length] for length in range(len(words), 0, -1))
-        phrase = next((phrase for phrase in phrases if phrase in MARKERS), None)
-        if phrase is None or max(evidence, MARKERS[phrase]) == Evidence.NONE:
-            return Marker(end, evidence) if evidence > Evidence.NONE else None
-        end, evidence = end + len(phrase), max(evidence, MARKERS[phrase])
+def may_be_unmarked_correction(spoken: Sequence[Token], token: Token) -> bool:
+    """Whether only a filler or "no" separates two values: "the left, uh, right knee"."""
+    if token.word in SIDES and get_word(spoken, len(spoken) - 1) == "no":
+        # "left knee no right knee" is a correction or a negation.
+        return any(is_substitute(old, token) and not old.ends_sentence for old in spoken[-3:-1])
+    return (
+        token.follows_filler
+        and len(spoken) > 0
+        and not spoken[-1].ends_sentence
+        and get_word_class(token.word) in ("number", "side")
+        and is_substitute(spoken[-1], token)
+        and not token.is_ambiguous
+    )
 
 
 def is_worth_review(tokens: Sequence[Token], index: int, marker: Marker) -> bool:
     """Whether a marker that changed nothing probably announces a correction."""
     if marker.evidence == Evidence.LIKELY:
-        is_idiom = get_word(tokens, marker.end) in CLAUSE_OPENERS
+        is_idiom = tokens[index].word == "i" and get_word(tokens, marker.end) in CLAUSE_OPENERS
         return index > 0 and not tokens[index - 1].ends_sentence and not is_idiom
     if marker.evidence == Evidence.WEAK:
-        has_neighbors = index > 0 and marker.end < len(tokens)
-        return has_neighbors and is_substitute(tokens[index - 1], tokens[marker.end])
+        recent = tokens[max(index - WEAK_MARKER_REACH, 0) : index]
+        repair = tokens[marker.end : marker.end + 1]
+        return any(is_substitute(old, new) for old in recent for new in repair)
     return True
 
 
@@ -111,7 +66,9 @@ def apply_corrections(tokens: Sequence[Token]) -> list[Token]:
     while index < len(tokens):
         marker = match_marker(tokens, index)
         if marker is None:
-            result.append(tokens[index])
+            token = tokens[index]
+            is_correction = may_be_unmarked_correction(result, token)
+            result.append(replace(token, is_correction=True) if is_correction else token)
             index += 1
             continue
         repair = tokens[marker.end : marker.end + MAX_RETRACTED_LENGTH]
@@ -119,13 +76,13 @@ def apply_corrections(tokens: Sequence[Token]) -> list[Token]:
             replacement = build_replacement(result[-length:], repair)
             result[-length:] = replacement
             index = marker.end + len(replacement)
-        elif offset := find_replaced_offset(result, repair, marker.evidence):
-            new = repair[0]
-            result[-offset] = replace(result[-offset], text=new.text, is_correction=True)
+        elif span := find_replaced_span(result, repair, marker.evidence):
+            old, last = result[span.start], repair[len(span) - 1]
+            result[span.start] = replace(old, text=repair[0].text, is_correction=True)
             result[-1] = replace(
-                result[-1], end=new.end, suffix=new.suffix, separator=new.separator
+                result[-1], end=last.end, suffix=last.suffix, separator=last.separator
             )
-            index = marker.end + 1
+            index = marker.end + len(span)
         else:
             is_correction = is_worth_review(tokens, index, marker)
             result.append(replace(tokens[index], is_correction=is_correction))

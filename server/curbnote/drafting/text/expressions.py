@@ -20,9 +20,11 @@ from curbnote.drafting.text.quantities import (
     read_quantity,
 )
 from curbnote.drafting.text.tokens import split_words
+from curbnote.drafting.text.word_classes import get_word_class
 
 MAX_STRENGTH_GRADE = 5
 MIN_SYSTOLIC, MIN_DIASTOLIC, VISUAL_ACUITY_NUMERATOR = 50, 20, 20
+MAX_OXYGEN_LITERS = 15
 SIGNS = {"plus": "+", "minus": "-"}
 RANGE_WORDS = split_words("to or")
 # Words that make "point" or "one" a noun: "at this point", "the one day that".
@@ -36,6 +38,7 @@ HOTLINES: dict[tuple[str, ...], str] = {
 HOURS = frozenset(str(hour) for hour in range(1, 13))
 YEARS = range(1920, 2040)
 YEAR_PREPOSITIONS = split_words("in since") | units.MONTHS
+SIZE_WORDS = split_words("by point centimeter centimeters cm millimeters mm inch inches")
 FRACTION_NOUNS = split_words("half third thirds quarter quarters fourth fourths")
 
 
@@ -51,7 +54,7 @@ def read_ratio(words: Sequence[str], numerator: Quantity) -> Expression | None:
     sign = SIGNS.get(get_item(words, index), "")
     index += bool(sign)
     is_score = list(words[index : index + 2]) == ["out", "of"]
-    if not is_score and get_item(words, index) != "over":
+    if not is_score and get_item(words, index) not in ("over", "slash"):
         return None
     index += 2 if is_score else 1
     denominator = read_denominator(words[index:], is_score=is_score)
@@ -98,9 +101,9 @@ def read_clock_time(words: Sequence[str]) -> Expression | None:
     return Expression(f"{hour}:{minutes:02}", length)
 
 
-def read_name(words: Sequence[str], preceding: str) -> Expression | None:
+def read_name(words: Sequence[str], context: Sequence[str]) -> Expression | None:
     """Read a number that is a name: "(stage) two", "nine one one", "(since) nineteen ninety"."""
-    run = tuple(words[: count_run_words(words)])
+    run, preceding = tuple(words[: count_run_words(words)]), context[-1]
     if words[0] in units.NAMED_NUMBERS.get(preceding, ()) and get_item(words, 1) not in SCALES:
         return Expression(str(VALUES[words[0]]), 1)
     if list(words[:3]) == ["a", "one", "c"]:
@@ -109,7 +112,9 @@ def read_name(words: Sequence[str], preceding: str) -> Expression | None:
         return Expression(HOTLINES[run], len(run))
     century, year = VALUES.get(words[0], 0), parse_below_hundred(run[1:]) or 0
     is_year = century * 100 + year in YEARS and year >= 10 and century in (19, 20)
-    if is_year and preceding in YEAR_PREPOSITIONS and get_item(words, len(run)) not in units.UNITS:
+    follows_year = any(len(word) == 4 and word.startswith(str(century)) for word in context[-4:])
+    is_introduced = preceding in YEAR_PREPOSITIONS or follows_year
+    if is_year and is_introduced and get_item(words, len(run)) not in units.UNITS:
         return Expression(f"{century}{year}", len(run))
     return None
 
@@ -123,6 +128,29 @@ def may_be_clock_time(quantity: Quantity, following: str, context: Sequence[str]
     is_introduced = context[-1] in units.CLOCK_PREPOSITIONS | units.WEEKDAYS
     is_introduced |= context[-1] == "to" and get_item(context, len(context) - 2) in HOURS
     return quantity.value % 100 < 60 and (follows_time or is_introduced)
+
+
+def is_schedule(words: Sequence[str]) -> bool:
+    """Whether `words` begins with "a day", "per week" or "daily"."""
+    is_rate = get_item(words, 0) in ("a", "per") and get_item(words, 1) in ("day", "week", "month")
+    return is_rate or get_item(words, 0) in ("daily", "weekly")
+
+
+def may_be_two_numbers(words: Sequence[str], quantity: Quantity, context: Sequence[str]) -> bool:
+    """Whether the last digit may count the next word: "pulse eighty two liters" is 82, or 80, 2."""
+    length = quantity.word_count
+    following = get_item(words, length)
+    if length < 2 or words[length - 1] not in DIGITS or words[length - 2] in ("point", "oh"):
+        return False
+    name = next((word for word in reversed(context) if word not in units.LINKING_WORDS), "")
+    if following in units.DOSE_FORMS:
+        return get_word_class(name) == "drug"
+    if following not in units.COUNTED_WORDS:
+        return False
+    is_flow = following.startswith("lit") and quantity.value > MAX_OXYGEN_LITERS
+    is_frequency = following == "times" and is_schedule(words[length + 1 :])
+    is_decimal = "." in quantity.text and not following.startswith("lit")
+    return is_flow or is_frequency or is_decimal or name in units.VITAL_NAMES
 
 
 def is_ambiguous(quantity: Quantity, rest: Sequence[str], context: Sequence[str]) -> bool:
@@ -156,6 +184,10 @@ def is_prose_digit(words: Sequence[str], context: Sequence[str]) -> bool:
     if words[0] == "one" and upper:
         unit = get_item(words, 2 + upper.word_count)
         return upper.value == 1 or (following == "or" and unit not in units.UNITS)
+    if list(context[-2:]) == ["of", "the"] and get_item(context, len(context) - 3) in DIGITS:
+        return following not in units.UNITS
+    if words[0] == "one" and following == "time":
+        return not is_schedule(words[2:])
     if words[0] == "one":
         is_idiom = following in ("day", "second", "foot") or preceding in DETERMINERS
         return is_idiom or following not in units.UNITS
@@ -174,11 +206,12 @@ def read_expression(words: Sequence[str], context: Sequence[str]) -> Expression 
     preceding = context[-1]
     is_noun = words[0] == "point" and preceding in DETERMINERS | POINT_MODIFIERS
     is_vague = words[0] in SCALES and (preceding in MULTIPLIERS or preceding[-1:].isdigit())
-    if is_noun or is_vague or list(words[:3]) == ["one", "by", "one"] and "by" not in words[3:4]:
+    is_idiom = list(words[:3]) == ["one", "by", "one"] and get_item(words, 3) not in SIZE_WORDS
+    if is_noun or is_vague or is_idiom:
         return None
     if words[0] == "eight" and list(context[-2:]) == ["figure", "of"]:
         return Expression("8", 1)
-    if name := read_name(words, preceding) or read_clock_time(words):
+    if name := read_name(words, context) or read_clock_time(words):
         return name
     quantity = read_quantity(words)
     if quantity is None:
@@ -188,7 +221,7 @@ def read_expression(words: Sequence[str], context: Sequence[str]) -> Expression 
     rest = words[quantity.word_count :]
     if NUMERAL.fullmatch(words[0]):
         return Expression(quantity.text, quantity.word_count)
-    if is_ambiguous(quantity, rest, context):
+    if is_ambiguous(quantity, rest, context) or may_be_two_numbers(words, quantity, context):
         return None
     is_sum = get_item(rest, 1) in NUMBER_WORDS | {"a", "an", "the"}
     if get_item(rest, 0) == "plus" and quantity.value < MAX_STRENGTH_GRADE and not is_sum:

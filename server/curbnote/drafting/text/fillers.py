@@ -8,6 +8,7 @@ from curbnote.drafting.text.number_words import NUMBER_WORDS
 from curbnote.drafting.text.tokens import (
     Token,
     get_following_words,
+    get_phrase,
     get_preceding_word,
     get_word,
     split_words,
@@ -16,13 +17,37 @@ from curbnote.drafting.text.word_classes import FUNCTION_WORDS, get_word_class
 
 HESITATION = re.compile(r"u+m+|u+h+m*|erm+|hm+")
 # "er" is also the emergency room, extended release and external rotation.
-ER_PREDECESSORS = FUNCTION_WORDS | split_words("no any ir active passive resisted recent last")
-ER_SUCCESSORS = split_words("visit visits trip trips doctor if for is was to and or at in with")
+ER_PREDECESSORS = split_words(
+    "the an to in at from of for with and or no any active passive resisted recent last local"
+)
+ER_SUCCESSORS = split_words("visit visits trip trips doctor nurse precautions if for")
+ROTATION_WORDS = split_words(
+    "shoulder shoulders hip hips ir rotation rotator flexion abduction degrees rom arom prom "
+    "strength"
+)
+ROTATION_DISTANCE = 8
 ER_PRECEDING_CLASSES = ("drug", "side", "body_part", "direction")
 # Words around "you know" that make it part of the sentence.
 YOU_KNOW_PREDECESSORS = split_words("do did don't if as let how what that when would")
 YOU_KNOW_SUCCESSORS = split_words("what how who where why when if me that")
-STUTTERED_WORDS = split_words("the and with she he")
+STUTTERED_WORDS = split_words(
+    "the and with but of she he we they my their i'll i'm he's she's it's we'll he'll she'll"
+)
+# A repeated pair is a stutter if it has a word of each group: "on the, on the", "she was, she was".
+STUTTERED_PAIRS = (
+    (split_words("in on at to of for with from"), split_words("the a his her")),
+    (split_words("i he she we they it"), split_words("is was has had will says said")),
+)
+# These are fillers only between commas.
+PARENTHETICALS = (
+    ("like",),
+    ("oh",),
+    ("let's", "see"),
+    ("let", "me", "see"),
+    ("let", "me", "think"),
+    ("what", "was", "it"),
+    ("what's", "it", "called"),
+)
 BULLETS = split_words("- – • *")
 # These can also be a finding: "appetite okay".
 APPROVING_WORDS = split_words("okay ok alright")
@@ -47,11 +72,42 @@ MEANINGFUL_CONTINUATIONS = split_words(
 )
 
 
-def is_er_filler(preceding: str, following: str) -> bool:
+def is_er_filler(tokens: Sequence[Token], index: int) -> bool:
+    preceding, following = get_preceding_word(tokens, index), get_following_words(tokens, index, 1)
+    if not preceding and not following:
+        return True
     if preceding in ER_PREDECESSORS or get_word_class(preceding) in ER_PRECEDING_CLASSES:
         return False
-    is_measured = following in NUMBER_WORDS or following[:1].isdigit()
-    return following not in ER_SUCCESSORS and not is_measured
+    nearby = tokens[max(index - ROTATION_DISTANCE, 0) : index + ROTATION_DISTANCE]
+    is_rotation = any(token.word in ROTATION_WORDS for token in nearby) and any(
+        word in NUMBER_WORDS | FUNCTION_WORDS or word[0].isdigit() for word in following
+    )
+    return not is_rotation and ER_SUCCESSORS.isdisjoint(following)
+
+
+def count_stutter_tokens(tokens: Sequence[Token], index: int) -> int:
+    """Return the length of the words at `index` that the speaker says again at once, or 0."""
+    first, second = tokens[index].word, get_word(tokens, index + 1)
+    is_pair = any(first in firsts and second in seconds for firsts, seconds in STUTTERED_PAIRS)
+    length = 2 if is_pair else int(first in STUTTERED_WORDS)
+    spoken = tokens[index : index + length]
+    if not spoken or spoken[-1].ends_sentence or spoken[0].ends_sentence:
+        return 0
+    end = index + length
+    end += HESITATION.fullmatch(get_word(tokens, end)) is not None
+    is_repeated = [token.word for token in tokens[end : end + length]] == [first, second][:length]
+    return length if is_repeated else 0
+
+
+def count_parenthetical_tokens(tokens: Sequence[Token], index: int) -> int:
+    if index == 0 or tokens[index - 1].suffix != ",":
+        return 0
+    words = tuple(get_phrase(tokens, index, 4))
+    if words not in PARENTHETICALS or tokens[index + len(words) - 1].suffix != ",":
+        return 0
+    # Before a number, "like" means "about".
+    is_estimate = words == ("like",) and get_word_class(get_word(tokens, index + 1)) == "number"
+    return 0 if is_estimate else len(words)
 
 
 def count_filler_tokens(tokens: Sequence[Token], index: int) -> int:
@@ -62,20 +118,20 @@ def count_filler_tokens(tokens: Sequence[Token], index: int) -> int:
     if token.text.isupper() or is_hyphenated or following in ("huh", "oh"):
         return 0
     if token.word == "er":
-        return int(is_er_filler(preceding, following))
+        return int(is_er_filler(tokens, index))
     if (token.word, following) == ("you", "know"):
         is_verb = preceding in YOU_KNOW_PREDECESSORS or after_following in YOU_KNOW_SUCCESSORS
         return 0 if is_verb else 2
-    if token.word in STUTTERED_WORDS and token.word == following:
+    if HESITATION.fullmatch(token.word):
         return 1
-    return int(HESITATION.fullmatch(token.word) is not None)
+    return count_stutter_tokens(tokens, index) or count_parenthetical_tokens(tokens, index)
 
 
 def transfer_punctuation(token: Token, filler: Token) -> Token:
     """Return the token before a removed filler, with the punctuation that should remain."""
     if filler.ends_sentence and not token.ends_sentence:
         return replace(token, suffix=filler.suffix or token.suffix, separator=filler.separator)
-    if token.suffix == "," and token.word in FUNCTION_WORDS:
+    if token.suffix == "," and (token.word in FUNCTION_WORDS or token.word.endswith("'s")):
         return replace(token, suffix="")
     return token
 
@@ -111,7 +167,7 @@ def count_opener_tokens(statement: Sequence[Token], preceding: Token | None = No
     while True:
         words = tuple(token.word for token in statement[count : count + 3])
         length = next((len(opener) for opener in OPENERS if words[: len(opener)] == opener), 0)
-        if not length or statement[count].prefix:
+        if not length or statement[count].prefix or statement[count].is_correction:
             return count
         last = statement[count + length - 1]
         following = get_word(statement, count + length)

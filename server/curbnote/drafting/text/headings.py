@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from curbnote.drafting.schemas import Section
-from curbnote.drafting.text.tokens import Token, get_word, split_words
+from curbnote.drafting.text.tokens import Token, get_preceding_word, get_word, split_words
 
 SECTION_BY_WORD: dict[str, Section] = {
     "subjective": "subjective",
@@ -32,6 +32,14 @@ SENTENCE_CONTINUATIONS = split_words(
     "reports reviewed discussed updated includes visit testing"
 )
 
+# Words that form a noun with the name after them: "a safety plan", "the housing assessment".
+NAME_MODIFIERS = split_words(
+    "game safety care treatment action backup meal payment discharge emergency insurance drug "
+    "housing risk needs caregiver skin pain wound home swallow cognitive initial full"
+)
+MODIFIER_DETERMINERS = split_words("a an the his her their my our")
+SUICIDE_RISK_WORDS = split_words("ideation thoughts intent si")
+
 
 @dataclass(frozen=True)
 class Heading:
@@ -39,6 +47,19 @@ class Heading:
 
     section: Section
     token_count: int
+
+
+def is_compound_noun(tokens: Sequence[Token], index: int) -> bool:
+    """Whether the section name at `index` belongs to the words before it, and so is no heading."""
+    if tokens[index].word not in ("plan", "assessment") or tokens[index].suffix == ":":
+        return False
+    preceding = get_preceding_word(tokens, index)
+    has_determiner = get_word(tokens, index - 2) in MODIFIER_DETERMINERS or (
+        get_word(tokens, index - 2) in NAME_MODIFIERS
+        and get_word(tokens, index - 3) in MODIFIER_DETERMINERS
+    )
+    is_risk = preceding in SUICIDE_RISK_WORDS and tokens[index].word == "plan"
+    return is_risk or (preceding in NAME_MODIFIERS and has_determiner)
 
 
 def match_heading(statement: Sequence[Token]) -> Heading | None:

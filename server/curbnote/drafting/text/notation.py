@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from curbnote.drafting.text import units
 from curbnote.drafting.text.expressions import Expression, read_expression
-from curbnote.drafting.text.number_words import DIGITS, NUMBER_WORDS, VALUES
+from curbnote.drafting.text.number_words import DIGITS, NUMBER_WORDS, SCALES, VALUES
 from curbnote.drafting.text.quantities import NUMERAL, count_run_words, get_item, read_quantity
 from curbnote.drafting.text.tokens import Token, get_phrase, get_preceding_word, merge_tokens
 
@@ -14,6 +14,7 @@ MAX_EXPRESSION_LENGTH = 24
 CONTEXT_LENGTH = 8
 FIRST_WORDS = NUMBER_WORDS | {"a", "point"}
 CODES = {("o", "2"): "O2", ("spo", "2"): "SpO2", ("b", "12"): "B12"}
+MIN_FLAGGED_VALUE = 10
 
 
 def count_spoken_words(words: Sequence[str]) -> int:
@@ -33,6 +34,18 @@ def has_hesitation(tokens: Sequence[Token]) -> bool:
         token.follows_filler and {preceding.word, token.word} <= NUMBER_WORDS
         for preceding, token in pairwise(tokens)
     )
+
+
+def mark_spoken_number(tokens: Sequence[Token], preceding: str) -> Sequence[Token]:
+    """Mark a number that stays in words, unless it is a time or a range such as "two three"."""
+    values = [VALUES.get(token.word, 0) for token in tokens]
+    is_time = preceding in units.CLOCK_PREPOSITIONS | units.WEEKDAYS and 1 <= values[0] <= 12
+    is_large = max(values) >= MIN_FLAGGED_VALUE or any(
+        token.word in ("point", *SCALES) for token in tokens[:-1]
+    )
+    if len(tokens) < 2 or not is_large or (is_time and len(tokens) <= 3):
+        return tokens
+    return [replace(token, is_ambiguous=True) for token in tokens]
 
 
 def write_expression(tokens: Sequence[Token], index: int, expression: Expression) -> list[Token]:
@@ -76,7 +89,8 @@ def convert_numbers(tokens: Sequence[Token]) -> list[Token]:
             context.append("")
         expression = read_expression(words, context)
         if expression is None or has_hesitation(tokens[index : index + expression.word_count]):
-            result.extend(tokens[index : index + count_spoken_words(words)])
+            spoken = tokens[index : index + count_spoken_words(words)]
+            result.extend(mark_spoken_number(spoken, context[-1]))
         else:
             result.extend(write_expression(tokens, index, expression))
         while index < len(tokens) and tokens[index].end <= result[-1].end:

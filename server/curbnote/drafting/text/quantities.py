@@ -14,7 +14,7 @@ from curbnote.drafting.text.number_words import (
     parse_integer,
     parse_shorthand,
 )
-from curbnote.drafting.text.units import UNITS
+from curbnote.drafting.text.units import COUNTED_WORDS, UNITS
 
 NUMERAL = re.compile(r"[0-9]{1,9}(\.[0-9]{1,9})?")
 MAX_FRACTION_LENGTH = 3
@@ -117,7 +117,7 @@ def read_denominator(words: Sequence[str], *, is_score: bool) -> Quantity | None
         if quantity is None or (quantity.is_shorthand and quantity.value > MAX_DENOMINATOR):
             continue
         # In "one twenty over eighty two liters", "two" belongs to the unit.
-        takes_digit = length > 1 and get_item(words, length) in ("liters", "minutes", "plus")
+        takes_digit = length > 1 and get_item(words, length) in COUNTED_WORDS
         if is_score or not takes_digit:
             return quantity
     return None

@@ -31,11 +31,16 @@ MARKS = {
     ("open", "parenthesis"): "(",
     ("close", "paren"): ")",
     ("close", "parenthesis"): ")",
+    ("open", "parentheses"): "(",
+    ("close", "parentheses"): ")",
     ("open", "quote"): "“",
+    ("quote",): "“",
+    ("unquote",): "”",
     ("close", "quote"): "”",
     ("end", "quote"): "”",
 }
 OPENING_MARKS = ("(", "“")
+MAX_QUOTATION_LENGTH = 40
 DETERMINERS = split_words("a an the his their my our your each every per any another")
 # A word that makes the following "period" or "colon" a noun.
 NOUN_MODIFIERS = {
@@ -79,10 +84,24 @@ def is_period_noun(tokens: Sequence[Token], index: int) -> bool:
     return False
 
 
+def has_closing_quote(tokens: Sequence[Token], index: int) -> bool:
+    """Whether a closing mark follows the "quote" at `index`, with words between the two."""
+    marks = (
+        (position, MARKS.get(match_mark(tokens, position)))
+        for position in range(index + 1, min(index + MAX_QUOTATION_LENGTH, len(tokens)))
+    )
+    position, mark = next((item for item in marks if item[1] in ("“", "”")), (0, None))
+    return mark == "”" and position > index + 1
+
+
 def is_ordinary_word(tokens: Sequence[Token], index: int, *, is_dictating_marks: bool) -> bool:
     word, preceding = tokens[index].word, get_preceding_word(tokens, index)
     if index > 0 and tokens[index - 1].suffix == "-":
         return True
+    if word == "quote":
+        return not has_closing_quote(tokens, index)
+    if word == "unquote":
+        return preceding == "quote"
     if word == "colon" and preceding in COLON_LABELS:
         return False
     is_article = preceding in DETERMINERS and get_word(tokens, index - 2) not in (

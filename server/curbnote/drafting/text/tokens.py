@@ -17,7 +17,7 @@ def split_words(words: str) -> frozenset[str]:
     return frozenset(words.split())
 
 
-ABBREVIATIONS = split_words("dr mr mrs ms st vs approx e.g i.e")
+ABBREVIATIONS = split_words("dr mr mrs ms st vs approx cont e.g i.e")
 
 
 @dataclass(frozen=True)
@@ -33,6 +33,8 @@ class Token:
     follows_filler: bool = False
     # The token begins the new wording of a self-correction, applied or not.
     is_correction: bool = False
+    # The token is part of a number that stays as spoken because it has two readings.
+    is_ambiguous: bool = False
 
     @cached_property
     def word(self) -> str:

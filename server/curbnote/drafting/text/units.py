@@ -43,9 +43,19 @@ NAMED_NUMBERS = {
 }
 MEASUREMENT_NAMES = split_words(
     "pressure bp systolic diastolic pulse rate hr weight weighed weighs weights sugar sugars "
-    "glucose fingerstick fasting reading readings temp temperature fever score scored inr "
+    "glucose fingerstick fasting reading readings temp temperature fever febrile score scored inr "
     "respirations flexion extension abduction range meter glucometer stick seal vac suction"
 )
+VITAL_NAMES = split_words(
+    "pulse rate hr respirations resps sat sats saturation oxygen spo2 o2 ox temp temperature "
+    "sugar glucose fingerstick systolic diastolic weight"
+)
+LINKING_WORDS = split_words("is was of at about around to up down now today")
+# These are usually counted by one digit, which can run into the number before it.
+COUNTED_WORDS = split_words(
+    "liter liters litres minutes hours days nights weeks months times person plus"
+)
+DOSE_FORMS = split_words("tablet tablets tab tabs pill pills capsule capsules puff puffs")
 # Words that form a name with the number before them: "four wheeled walker", "nine hole peg test".
 COMPOUND_WORDS = split_words("wheeled wheel hole point way handed sided prong pronged step")
 CLOCK_PREPOSITIONS = split_words("at by until till around about since before after from for")

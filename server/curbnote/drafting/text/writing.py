@@ -3,7 +3,8 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import replace
 
-from curbnote.drafting.text.tokens import SENTENCE_END_MARKS, Token, join_tokens
+from curbnote.drafting.text.capitals import SPELLINGS, SPELLINGS_BY_PHRASE, TEST_NAMES
+from curbnote.drafting.text.tokens import SENTENCE_END_MARKS, Token, get_word, join_tokens
 
 TITLES = frozenset(("mr", "mrs", "dr"))
 
@@ -13,7 +14,23 @@ def restore_capitals(token: Token, spellings: Mapping[str, str]) -> Token:
         return token
     if token.word == "i" or token.word.startswith("i'") or token.word in TITLES:
         return replace(token, text=token.text.capitalize())
-    return replace(token, text=spellings[token.text]) if token.text in spellings else token
+    spelling = SPELLINGS.get(token.text) or spellings.get(token.text)
+    return replace(token, text=spelling) if spelling else token
+
+
+def restore_phrase_capitals(statement: Sequence[Token]) -> list[Token]:
+    """Write "peg tube" as "PEG tube", and leave "peg board" unchanged."""
+    tokens = list(statement)
+    words = tuple(token.word for token in tokens)
+    for index, word in enumerate(words):
+        spellings = SPELLINGS_BY_PHRASE.get(words[index : index + 2], [])
+        spellings = SPELLINGS_BY_PHRASE.get(words[index : index + 3], spellings)
+        if word in TEST_NAMES and get_word(tokens, index + 1)[:1].isdigit():
+            spellings = [word.upper()]
+        for position, spelling in enumerate(spellings, index):
+            if spelling.isupper():
+                tokens[position] = replace(tokens[position], text=spelling)
+    return tokens
 
 
 def capitalize_token(token: Token) -> Token:
@@ -31,7 +48,7 @@ def end_sentence(token: Token) -> Token:
 
 
 def write_sentence(statement: Sequence[Token], spellings: Mapping[str, str]) -> str:
-    tokens = [restore_capitals(token, spellings) for token in statement]
+    tokens = [restore_capitals(token, spellings) for token in restore_phrase_capitals(statement)]
     tokens[0] = capitalize_token(tokens[0])
     tokens[-1] = end_sentence(tokens[-1])
     return join_tokens(tokens)
