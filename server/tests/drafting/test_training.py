@@ -1,5 +1,6 @@
 import numpy as np
 import pytest
+from threadpoolctl import threadpool_info, threadpool_limits
 
 from curbnote.drafting.builtin import draft_sentences
 from curbnote.drafting.model.storage import MODEL_PATH, NETWORK_ARRAYS, load_model, save_model
@@ -9,7 +10,7 @@ from training.evaluate import evaluate_records
 from training.examples import Example
 from training.gradients import DropoutRates, build_batch, compute_gradients
 from training.network_training import Hyperparameters, initialize_weights
-from training.train import train_model
+from training.train import fine_tune_model, train_model
 
 LABELLED_TEXTS = {
     "subjective": "She reports soreness.",
@@ -51,6 +52,27 @@ def test_trained_model_labels_its_notes_after_saving_and_loading(tmp_path):
     sentences = draft_sentences(tokens, load_model(tmp_path / "model.npz"))
 
     assert {sentence.section: sentence.text for sentence in sentences} == LABELLED_TEXTS
+
+
+def test_fine_tuning_updates_the_networks_and_keeps_their_vocabulary():
+    statements = [{"text": text, "section": section} for section, text in LABELLED_TEXTS.items()]
+    notes = [build_note({"statements": statements})] * 4
+    model = train_model(notes, Hyperparameters(epoch_count=1), network_count=1)
+    initial_weights = model.networks.members[0].output_weights.copy()
+
+    networks = fine_tune_model(model, notes).networks
+
+    assert networks.vocabulary == model.networks.vocabulary
+    assert not np.array_equal(networks.members[0].output_weights, initial_weights)
+
+
+def test_loading_a_model_limits_blas_to_one_thread():
+    load_model.cache_clear()
+    with threadpool_limits(2, user_api="blas"):
+        load_model()
+        pools = [pool for pool in threadpool_info() if pool["user_api"] == "blas"]
+
+    assert {pool["num_threads"] for pool in pools} <= {1}
 
 
 def test_model_file_is_under_15_megabytes():

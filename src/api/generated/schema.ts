@@ -1422,7 +1422,7 @@ export interface components {
              * Reason
              * @enum {string}
              */
-            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "implausible_vital" | "do_not_use_abbreviation";
+            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "ambiguous_number" | "negation_scope" | "implausible_vital" | "do_not_use_abbreviation";
             /** Section */
             section: ("subjective" | "objective" | "assessment" | "plan") | null;
             /** Sentence */
@@ -1868,7 +1868,7 @@ export interface components {
              * Reason
              * @enum {string}
              */
-            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "implausible_vital" | "do_not_use_abbreviation";
+            reason: "number_not_in_transcript" | "side_not_in_transcript" | "negation_not_in_transcript" | "value_missing_from_draft" | "self_correction" | "ambiguous_number" | "negation_scope" | "implausible_vital" | "do_not_use_abbreviation";
             /** Section */
             section: ("subjective" | "objective" | "assessment" | "plan") | null;
             /** Sentence */

@@ -8,6 +8,7 @@ from pathlib import Path
 from typing import Any
 
 import numpy as np
+from threadpoolctl import threadpool_limits
 
 from curbnote.drafting.model.classifier import StatementClassifier
 from curbnote.drafting.model.network import NetworkEnsemble, NetworkWeights
@@ -45,6 +46,8 @@ def save_model(model: SectionModel, path: Path) -> None:
 
 @cache
 def load_model(path: Path = MODEL_PATH) -> SectionModel:
+    """Also limits BLAS to one thread in this process, since more slow down small matrices."""
+    threadpool_limits(1, user_api="blas")
     with np.load(path, allow_pickle=False) as archive:
         strings = json.loads(archive["strings"].tobytes())
         network_arrays = [archive[name].astype(np.float32) for name in NETWORK_ARRAYS]

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import takewhile
 
-from curbnote.drafting.text.tokens import Token, split_words
+from curbnote.drafting.text.tokens import Token, get_word, split_words
 from curbnote.drafting.text.word_classes import is_negation
 
 MAX_LIST_LENGTH = 14
@@ -13,8 +13,8 @@ CONJUNCTIONS = split_words("or nor")
 # A word that belongs to a clause, and so to no list of findings.
 CLAUSE_WORDS = split_words(
     "i we he she they it that there his her the a an patient pt is are was were has have had "
-    "does did will can but so because when if says said reports endorses states still today since to for "
-    "subjective objective assessment"
+    "does did will can but so because when if says said reports endorses states "
+    "still today since to for subjective objective assessment"
 )
 FINDINGS = split_words(
     "pain pains fever fevers chills sweats nausea vomiting diarrhea constipation dizziness "
@@ -65,8 +65,13 @@ def count_finding_tokens(tokens: Sequence[Token], index: int) -> int:
 def may_continue_negated_list(tokens: Sequence[Token], index: int) -> bool:
     """Whether a finding starts at `index`, and no "or" has announced the last item before it."""
     is_closed = any(token.word in CONJUNCTIONS for token in tokens[max(index - 3, 0) : index])
-    is_finding = count_finding_tokens(tokens, index) > 0
-    return is_finding and not is_closed and follows_negated_list(tokens, index)
+    length = count_finding_tokens(tokens, index)
+    if not length or is_closed:
+        return False
+    # "pain 6/10" and "cough is dry" are statements of their own.
+    following = get_word(tokens, index + length)
+    is_statement = following[:1].isdigit() or following in ("is", "was", "are", "were")
+    return not is_statement and follows_negated_list(tokens, index)
 
 
 def continues_negated_list(tokens: Sequence[Token], index: int) -> bool:
