@@ -35,6 +35,22 @@ function createMailPlugin(mailboxDirectory: string): Plugin {
   };
 }
 
+/** Gives the app's own modules a react-native-web that has a system text size. */
+function createFontScalePlugin(): Plugin {
+  const sourceDirectory = join(ROOT_DIRECTORY, 'src');
+  return {
+    name: 'font-scale',
+    enforce: 'pre',
+    resolveId: {
+      filter: { id: /^react-native(-web)?$/ },
+      handler: (_id, importer) =>
+        importer?.startsWith(sourceDirectory)
+          ? join(ROOT_DIRECTORY, 'dev/preview/scaledReactNative.tsx')
+          : null,
+    },
+  };
+}
+
 function buildViteConfig(
   server: ServerAddress,
   port: number,
@@ -67,7 +83,10 @@ function buildViteConfig(
       reportCompressedSize: false,
       rolldownOptions: { moduleTypes },
     },
-    plugins: [createMailPlugin(server.mailboxDirectory)],
+    plugins: [
+      createMailPlugin(server.mailboxDirectory),
+      createFontScalePlugin(),
+    ],
     server: serverOptions,
     preview: serverOptions,
   };

@@ -125,6 +125,7 @@ export default function FakeMapView(props: MapViewProps) {
   const [size, setSize] = useState<Size>();
   return (
     <View
+      testID="map"
       style={[StyleSheet.absoluteFill, styles.map]}
       // A screen under another one has no size.
       onLayout={({ nativeEvent: { layout } }) =>
