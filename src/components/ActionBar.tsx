@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { createStyles, spacing } from '../utils/theme';
+import { useToastAvoidance } from './toastOffset';
 
 interface ActionBarProps {
   children: ReactNode;
@@ -15,8 +16,12 @@ export default function ActionBar({
 }: ActionBarProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const onLayout = useToastAvoidance();
   return (
-    <View style={[styles.bar, !isPlain && styles.surface, { paddingBottom }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.bar, !isPlain && styles.surface, { paddingBottom }]}
+    >
       {children}
     </View>
   );

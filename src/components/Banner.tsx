@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, TONES, useTheme, type Tone } from '../utils/theme';
 import AppText from './AppText';
+import FadeIn from './FadeIn';
 import Icon, { type IconSource } from './Icon';
 import LinkButton, { type LinkButtonProps } from './LinkButton';
 
@@ -22,7 +23,7 @@ export default function Banner({
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   return (
-    <View
+    <FadeIn
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[tint] }]}
@@ -43,7 +44,7 @@ export default function Banner({
           </View>
         )}
       </View>
-    </View>
+    </FadeIn>
   );
 }
 

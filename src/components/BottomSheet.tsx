@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TEXT } from '../constant/text';
 import { useBackButton } from '../hooks/useBackButton';
 import { useReduceMotion } from '../hooks/useReduceMotion';
-import { createStyles, radius, spacing } from '../utils/theme';
+import { createStyles, MOTION_MS, radius, spacing } from '../utils/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { SHEET_HOST_NAME, SheetCountContext } from './SheetHost';
@@ -83,10 +83,10 @@ function SheetFrame({
   useBackButton(isOpen, onClose);
 
   useEffect(() => {
-    const duration = isMotionReduced ? 120 : isOpen ? 260 : 200;
+    const slideMs = isOpen ? MOTION_MS.enter : MOTION_MS.exit;
     Animated.timing(progress, {
       toValue: isOpen ? 1 : 0,
-      duration,
+      duration: isMotionReduced ? MOTION_MS.reduced : slideMs,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     }).start(({ finished }) => finished && setIsMounted(isOpen));

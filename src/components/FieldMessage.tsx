@@ -2,8 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { TONES } from '../utils/theme';
+import { MOTION_MS, TONES } from '../utils/theme';
 import AppText from './AppText';
+import FadeIn from './FadeIn';
 import Icon from './Icon';
 
 const ICONS = {
@@ -25,7 +26,9 @@ export default function FieldMessage({
   const { color } = TONES[tone];
   const icon = ICONS[tone];
   return (
-    <View
+    <FadeIn
+      key={tone}
+      durationMs={MOTION_MS.message}
       style={styles.row}
       accessible
       role={tone === 'danger' ? 'alert' : undefined}
@@ -39,7 +42,7 @@ export default function FieldMessage({
       <AppText variant="caption" color={color} style={styles.text}>
         {message}
       </AppText>
-    </View>
+    </FadeIn>
   );
 }
 

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import {
+  useWindowDimensions,
   View,
   type PressableProps,
   type StyleProp,
@@ -11,6 +12,8 @@ import AppText from './AppText';
 import Icon, { type IconSource } from './Icon';
 import IconCircle from './IconCircle';
 import Touchable from './Touchable';
+
+const MIN_TEXT_WIDTH = 105;
 
 export interface ListRowProps
   extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -44,6 +47,8 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * fontScale;
   const rowStyle = [styles.row, !!subtitle && styles.twoLines, style];
   const content = (
     <>
@@ -55,7 +60,7 @@ export default function ListRow({
           <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} />
         ))}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText
             variant="bodyStrong"
             weight={subtitle ? 'semibold' : 'medium'}
@@ -115,7 +120,7 @@ const useStyles = createStyles(colors => ({
   },
   text: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexShrink: 1,
     paddingVertical: spacing.xxs,
     gap: spacing.xxs,
   },

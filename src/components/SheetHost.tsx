@@ -7,6 +7,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSheetToastAvoidance } from './toastOffset';
 
 export const SHEET_HOST_NAME = 'sheets';
 export const SheetCountContext = createContext<
@@ -19,6 +20,7 @@ export const SheetCountContext = createContext<
  */
 export default function SheetHost({ children }: { children: ReactNode }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  useSheetToastAvoidance(openSheetCount > 0);
   return (
     <SheetCountContext.Provider value={setOpenSheetCount}>
       <View

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../utils/theme';
+import { MOTION_MS, spacing } from '../utils/theme';
 import AppText from './AppText';
+import FadeIn from './FadeIn';
 import SyncBanner from './sync/SyncBanner';
 
 interface TabHeaderProps {
   title: string;
   belowTitle?: ReactNode;
   trailing?: ReactNode;
+  /** Shows the small centered title of a scrolled screen. */
+  isCollapsed?: boolean;
 }
 
 /** A tab's large title, with the offline and sync banner under it. */
@@ -15,14 +18,23 @@ export default function TabHeader({
   title,
   belowTitle,
   trailing,
+  isCollapsed = false,
 }: TabHeaderProps) {
   return (
     <>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="titleLarge">
-            {title}
-          </AppText>
+          {isCollapsed ? (
+            <FadeIn durationMs={MOTION_MS.message}>
+              <AppText role="heading" variant="headline" isCentered>
+                {title}
+              </AppText>
+            </FadeIn>
+          ) : (
+            <AppText role="heading" variant="titleLarge">
+              {title}
+            </AppText>
+          )}
           {belowTitle}
         </View>
         {trailing}

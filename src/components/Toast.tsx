@@ -1,18 +1,33 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import { AccessibilityInfo, Easing } from 'react-native';
+import ToastMessage, {
+  type ToastConfig,
+  type ToastProps,
+} from 'react-native-toast-message';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
-import { createStyles, radius, shadow, spacing } from '../utils/theme';
+import { useReduceMotion } from '../hooks/useReduceMotion';
+import {
+  createStyles,
+  MOTION_MS,
+  radius,
+  shadow,
+  spacing,
+} from '../utils/theme';
 import AppText from './AppText';
+import FadeIn from './FadeIn';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
+import { useToastOffset } from './toastOffset';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 6000;
-// The tab bar and an action bar.
-const BOTTOM_BARS_HEIGHT = 146;
+const EASING = Easing.out(Easing.cubic);
+const SLIDE: ToastProps['animationConfig'] = {
+  enter: { type: 'timing', duration: MOTION_MS.enter, easing: EASING },
+  exit: { type: 'timing', duration: MOTION_MS.exit, easing: EASING },
+};
+const NO_SLIDE: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
 
 interface ToastOptions {
   message: string;
@@ -35,8 +50,9 @@ export function hideToast(): void {
 
 function ToastContent({ message, isError = false, action }: ToastOptions) {
   const styles = useStyles();
+  const marginBottom = useToastOffset() + spacing.sm;
   return (
-    <View style={styles.toast}>
+    <FadeIn testID="toast" style={[styles.toast, { marginBottom }]}>
       <Icon source={isError ? CircleAlert : CircleCheck} color="accent" />
       <AppText variant="label" color="onEmphasis" style={styles.message}>
         {message}
@@ -52,7 +68,7 @@ function ToastContent({ message, isError = false, action }: ToastOptions) {
           }}
         />
       )}
-    </View>
+    </FadeIn>
   );
 }
 
@@ -62,14 +78,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReduceMotion();
   // The library avoids the keyboard only on iOS.
-  const keyboardOffset = useKeyboardHeight() + spacing.md;
+  const keyboardHeight = useKeyboardHeight();
   return (
     <ToastMessage
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + Math.max(BOTTOM_BARS_HEIGHT, keyboardOffset)}
+      bottomOffset={keyboardHeight}
+      animationConfig={isMotionReduced ? NO_SLIDE : SLIDE}
     />
   );
 }

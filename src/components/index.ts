@@ -17,6 +17,7 @@ export { default as DateField } from './DateField';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
+export { default as FadeIn } from './FadeIn';
 export { default as Field, useFieldStyles } from './Field';
 export { default as FieldMessage } from './FieldMessage';
 export {

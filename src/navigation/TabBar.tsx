@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components';
+import { useToastAvoidance } from '../components/toastOffset';
 import ActiveVisitBar from '../components/visit/ActiveVisitBar';
 import { TEXT } from '../constant/text';
 import { useUnreadCount } from '../hooks/useUnreadCount';
@@ -28,8 +29,9 @@ export default function TabBar({
 }: BottomTabBarProps) {
   const styles = useStyles();
   const unreadCount = useUnreadCount();
+  const onLayout = useToastAvoidance();
   return (
-    <View>
+    <View onLayout={onLayout}>
       <ActiveVisitBar />
       <View
         role="tablist"

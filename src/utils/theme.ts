@@ -46,3 +46,6 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheet;
   };
 }
+
+/** `reduced` is the fade that replaces movement under Reduce Motion. */
+export const MOTION_MS = { enter: 260, exit: 200, message: 150, reduced: 120 };

@@ -56,8 +56,14 @@ export function findViolations(appStrings) {
         style.overflowX !== 'visible' ||
         style.backgroundColor !== 'rgba(0, 0, 0, 0)';
       const bounds = parent.getBoundingClientRect();
-      const excessX = Math.max(bounds.left - box.left, box.right - bounds.right);
-      const excessY = Math.max(bounds.top - box.top, box.bottom - bounds.bottom);
+      const excessX = Math.max(
+        bounds.left - box.left,
+        box.right - bounds.right,
+      );
+      const excessY = Math.max(
+        bounds.top - box.top,
+        box.bottom - bounds.bottom,
+      );
       if (isBoundary && excessX > TOLERANCE) {
         return addViolation('horizontal overflow', getName(element));
       }
@@ -95,7 +101,10 @@ export function findViolations(appStrings) {
 
   for (const element of [...root.querySelectorAll('*')].filter(isExposed)) {
     // A map positions its markers outside the viewport.
-    if (!(element instanceof HTMLElement) || element.closest("[data-testid=map]")) {
+    if (
+      !(element instanceof HTMLElement) ||
+      element.closest('[data-testid=map]')
+    ) {
       continue;
     }
     if (element.matches(CONTROL_SELECTOR)) {

@@ -43,5 +43,7 @@ export async function captureScreen(page, name) {
       violations.push(...lines.map(line => `${variant}/${name}: ${line}`));
     }
   }
-  expect.soft(violations.length, violations.join('\n')).toBe(0);
+  // The reporter prints failures only at the end of a long run.
+  violations.forEach(violation => console.warn(violation));
+  expect.soft(violations).toEqual([]);
 }

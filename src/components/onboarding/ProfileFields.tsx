@@ -5,12 +5,13 @@ import Hand from 'lucide-react-native/icons/hand';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Speech from 'lucide-react-native/icons/speech';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
 import type { Discipline } from '../../domain/records';
+import { useAppForm } from '../../hooks/useAppForm';
 import { spacing, type Tone } from '../../utils/theme';
 import {
   Field,
@@ -51,7 +52,7 @@ const schema = z.object({
 type ProfileValues = z.infer<typeof schema>;
 
 export function useProfileForm(defaultValues: Partial<ProfileValues>) {
-  return useForm<ProfileValues>({
+  return useAppForm<ProfileValues>({
     resolver: zodResolver(schema),
     defaultValues,
   });

@@ -28,7 +28,7 @@ export const audit = {
     member_left: 'Left',
     member_removed: 'Removed a member',
     member_role_changed: 'Changed a member’s role',
-    quarantine_accepted: 'Accepted a former member’s work',
+    quarantine_accepted: 'Added a former member’s work to a chart',
     quarantine_discarded: 'Discarded a former member’s work',
     record_written: 'Saved',
     record_signed: 'Signed',
@@ -38,7 +38,7 @@ export const audit = {
   },
   records: {
     patient: 'a chart',
-    appointment: 'an appointment',
+    appointment: 'a scheduled visit',
     visit: 'a visit',
     note: 'a note',
     addendum: 'an addendum',

@@ -1,14 +1,8 @@
+import { formatList } from './list';
 import { formatCount } from './plural';
 
-/** "Priya", "Priya and Tom", "Priya, Tom and Elena" */
-function joinNames(names: string[]): string {
-  return names.length < 2
-    ? names.join('')
-    : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-}
-
 function formatNames(names: string[]): string {
-  return joinNames(
+  return formatList(
     names.length > 3
       ? [...names.slice(0, 2), formatCount(names.length - 2, 'other')]
       : names,

@@ -17,8 +17,7 @@ export const organization = {
     last_admin: 'Make someone else an admin first.',
     member_not_found: 'They’re no longer in your organization.',
     invite_used: 'That invite has already been accepted.',
-    has_held_children:
-      'A note depends on this. Accept or discard the note first.',
+    has_held_children: 'A note depends on this. Add or discard the note first.',
     quarantined_item_not_found: 'Another admin has already reviewed it.',
     record_not_found:
       'Its patient or visit no longer exists, so it can’t be added.',
@@ -188,7 +187,7 @@ export const organization = {
   quarantine: {
     title: 'Work to review',
     intro:
-      'Former members recorded this before their phones learned that they had left. It joins the chart only if you accept it.',
+      'This work hadn’t synced when its author left. It goes in the chart only if you add it.',
     empty: {
       title: 'Nothing to review',
       message:
@@ -196,7 +195,7 @@ export const organization = {
     },
     formatCount: (count: number) =>
       `${formatCount(count, 'item')} from former members`,
-    bannerMessage: 'This work isn’t in the chart until you accept it.',
+    bannerMessage: 'This work isn’t in the chart until you add it.',
     review: 'Review',
     formatReceived: (author: string, date: string) =>
       `${author} · received ${date}`,
@@ -223,7 +222,7 @@ export const organization = {
     accepted: 'Added to the chart',
     discard: 'Discard',
     discardTitle: 'Discard this for good?',
-    discardMessage: 'This is the only copy. It can’t be brought back.',
+    discardMessage: 'This is the only copy. This can’t be undone.',
     discardConfirm: 'Discard for good',
   },
 };

@@ -1,3 +1,4 @@
+import { formatList } from './list';
 import { formatCount } from './plural';
 
 export const settings = {
@@ -27,10 +28,7 @@ export const settings = {
     formatMessages: (count: number) => formatCount(count, 'message'),
     formatUploads: (count: number) => formatCount(count, 'upload'),
     activeVisit: 'a visit under way',
-    formatList: (items: string[]) =>
-      items.length > 1
-        ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
-        : items[0],
+    formatList,
   },
   signOut: {
     label: 'Sign out',

@@ -72,7 +72,7 @@ export const subscription = {
     noCheckout: {
       title: 'How to subscribe',
       message:
-        'Ask whoever runs Curbnote for you to add a plan to your account, then tap Restore. You haven’t been charged.',
+        'Ask your Curbnote administrator to add a plan to your account, then tap Restore. You haven’t been charged.',
     },
   },
 };

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { signInWithPassword } from '../../actions/auth/signInActions';
 import {
@@ -13,6 +12,7 @@ import {
 import PasswordField from '../../components/auth/PasswordField';
 import PageIntro from '../../components/onboarding/PageIntro';
 import { TEXT } from '../../constant/text';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRouteParams } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';
@@ -31,7 +31,7 @@ export default function PasswordSignInScreen() {
   const dispatch = useAppDispatch();
   const { email } = useRouteParams<'PasswordSignIn'>();
   const { control, getValues, handleSubmit, setError, setFocus, trigger } =
-    useForm({
+    useAppForm({
       resolver: zodResolver(schema),
       defaultValues: { email, password: '' },
     });

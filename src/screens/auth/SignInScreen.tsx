@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Info from 'lucide-react-native/icons/info';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { AppText, Banner, Button, FormTextField, Logo } from '../../components';
 import HeroLayout from '../../components/auth/HeroLayout';
 import { TEXT } from '../../constant/text';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
@@ -50,7 +50,7 @@ function Hero({ hasNotice }: { hasNotice: boolean }) {
 export default function SignInScreen() {
   const navigation = useAppNavigation();
   const notice = useAppSelector(state => state.auth.notice);
-  const { control, getValues, handleSubmit, setError } = useForm({
+  const { control, getValues, handleSubmit, setError } = useAppForm({
     resolver,
     values: { email: notice?.email ?? '' },
     resetOptions: { keepDirtyValues: true },

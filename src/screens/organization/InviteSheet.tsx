@@ -4,7 +4,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
@@ -23,6 +22,7 @@ import {
 } from '../../components';
 import { TEXT } from '../../constant/text';
 import { formatInviteCode } from '../../domain/invites';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useServices } from '../../hooks/useServices';
@@ -50,7 +50,7 @@ interface InviteSheetProps {
 
 function InviteForm({ onCreated }: { onCreated(invite: Invite): void }) {
   const session = useSession();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useAppForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '' },
   });

@@ -3,7 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import Hospital from 'lucide-react-native/icons/hospital';
 import House from 'lucide-react-native/icons/house';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { LIMITS } from '../../api/generated/limits';
@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { TEXT } from '../../constant/text';
 import type { Organization } from '../../domain/records';
+import { useAppForm } from '../../hooks/useAppForm';
 import { spacing } from '../../utils/theme';
 
 const text = TEXT.organization.form;
@@ -41,7 +42,7 @@ const schema = z.object({
 type OrganizationValues = z.infer<typeof schema>;
 
 export function useOrganizationForm({ name, kind }: OrganizationValues) {
-  return useForm<OrganizationValues>({
+  return useAppForm<OrganizationValues>({
     resolver: zodResolver(schema),
     defaultValues: { name, kind },
   });

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import SyncRow from '../../components/sync/SyncRow';
 import { TEXT } from '../../constant/text';
+import { useScrollThreshold } from '../../hooks/useScrollThreshold';
 import { useServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,17 +26,19 @@ import ExportRow from './security/ExportRow';
 import SignOutRow from './SignOutRow';
 import SubscriptionBadge from './subscription/SubscriptionBadge';
 
+const TITLE_COLLAPSE_OFFSET = 24;
 const text = TEXT.settings;
 
 export default function SettingsScreen() {
   const navigation = useAppNavigation();
   const { config } = useServices();
   const { displayName, credentials, email, hasPassword } = useUser();
+  const [isScrolled, scrollProps] = useScrollThreshold(TITLE_COLLAPSE_OFFSET);
   const { password, devices, deletion } = TEXT.security;
   return (
     <ScreenLayout>
-      <TabHeader title={text.title} />
-      <ScreenScroll>
+      <TabHeader title={text.title} isCollapsed={isScrolled} />
+      <ScreenScroll {...scrollProps}>
         <ListGroup>
           <ListRow
             title={[displayName, credentials].filter(Boolean).join(', ')}

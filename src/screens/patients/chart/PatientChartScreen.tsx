@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import {
   ActionBar,
   Button,
@@ -15,6 +14,7 @@ import { TEXT } from '../../../constant/text';
 import { formatPatientName } from '../../../domain/names';
 import type { Patient } from '../../../domain/records';
 import { useRecord } from '../../../hooks/useLocalQuery';
+import { useScrollThreshold } from '../../../hooks/useScrollThreshold';
 import { useSetting } from '../../../hooks/useSession';
 import { useSubscriptionGate } from '../../../hooks/useSubscriptionGate';
 import { useAppNavigation, useRouteParams } from '../../../navigation/routes';
@@ -43,7 +43,7 @@ export default function PatientChartScreen() {
     UPCOMING_ROW_COUNT,
   );
   const historyQuery = useChartVisits(patientId, 'history', HISTORY_ROW_COUNT);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isScrolled, scrollProps] = useScrollThreshold(PROFILE_HEIGHT);
   const shownPatient = patientQuery.data?.deletedAt ? null : patientQuery.data;
 
   function renderVisits(patient: Patient) {
@@ -88,12 +88,7 @@ export default function PatientChartScreen() {
     }
     return (
       <>
-        <ScreenScroll
-          scrollEventThrottle={50}
-          onScroll={event =>
-            setIsScrolled(event.nativeEvent.contentOffset.y > PROFILE_HEIGHT)
-          }
-        >
+        <ScreenScroll {...scrollProps}>
           <PatientSummary patient={patient} />
           {renderVisits(patient)}
         </ScreenScroll>

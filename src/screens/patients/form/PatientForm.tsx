@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
   createPatient,
@@ -18,6 +18,7 @@ import { isLikelyDuplicate } from '../../../domain/duplicatePatients';
 import { createId } from '../../../domain/ids';
 import { formatPatientName } from '../../../domain/names';
 import type { Patient } from '../../../domain/records';
+import { useAppForm } from '../../../hooks/useAppForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -50,7 +51,7 @@ export default function PatientForm({
   const [original] = useState(patient);
   const [id] = useState(() => patient?.id ?? newPatientId ?? createId());
   const [duplicates, setDuplicates] = useState<Patient[]>([]);
-  const form = useForm({
+  const form = useAppForm({
     defaultValues: buildFormValues(original),
     resolver: zodResolver(buildPatientSchema(today, original?.phone)),
   });
@@ -95,9 +96,7 @@ export default function PatientForm({
   }
 
   const [submitForm, isSaving] = useAsyncAction(
-    form.handleSubmit(saveUnlessDuplicate, () =>
-      session.services.haptics.trigger('notificationError'),
-    ),
+    form.handleSubmit(saveUnlessDuplicate),
   );
 
   return (

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
   removePassword,
@@ -21,6 +20,7 @@ import CodeForm from '../../../components/auth/CodeForm';
 import PasswordField from '../../../components/auth/PasswordField';
 import PageIntro from '../../../components/onboarding/PageIntro';
 import { TEXT } from '../../../constant/text';
+import { useAppForm } from '../../../hooks/useAppForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useUser } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -46,7 +46,7 @@ export default function PasswordScreen() {
   const { hasPassword } = useUser();
   const { email, isCodeSent, isSending, sendCode, onBack } = useCodeStep();
   const [isRemoving, setIsRemoving] = useState(false);
-  const { control, formState, getValues, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit } = useAppForm({
     resolver: zodResolver(schema),
     defaultValues: { password: '' },
   });
