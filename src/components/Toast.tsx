@@ -101,6 +101,8 @@ const useStyles = createStyles(colors => ({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.borderEmphasis,
     backgroundColor: colors.surfaceEmphasis,
     ...shadow.floating,
   },

@@ -26,6 +26,7 @@ export {
 } from './FloatingActionButton';
 export { default as FormSheet, useSheetDiscardGuard } from './FormSheet';
 export { default as FormTextField } from './FormTextField';
+export { default as HelpText } from './HelpText';
 export { default as Icon, type IconSource } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconCircle } from './IconCircle';

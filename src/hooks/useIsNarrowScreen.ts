@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_WIDE_SCREEN_WIDTH = 360;
 
-/** True where large figures need a smaller size to fit on one line. */
+/** True where two labeled buttons or large figures do not fit side by side. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_WIDE_SCREEN_WIDTH;
 }

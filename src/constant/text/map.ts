@@ -74,7 +74,7 @@ export const map = {
     message: 'A pin appears for each patient who has an address.',
   },
   unavailable: {
-    title: 'The map isn’t set up in this app',
+    title: 'The map isn’t available',
     message: 'Directions still open in your navigation app.',
     stops: 'Stops',
     nearbyPatients: 'Patients nearby',

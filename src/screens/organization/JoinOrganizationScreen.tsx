@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinOrganization } from '../../actions/organization/organizationActions';
 import {
-  AppText,
   Button,
   CODE_LENGTH,
   CodeInput,
+  HelpText,
   LinkButton,
   ListGroup,
   ListRow,
@@ -21,7 +21,6 @@ import { useUser } from '../../hooks/useSession';
 import { useRouteParams } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';
 import { describeError } from '../../utils/describeError';
-import { spacing } from '../../utils/theme';
 import SetupLayout from './SetupLayout';
 import { useFinishSetup } from './useFinishSetup';
 
@@ -106,9 +105,7 @@ function JoinForm({ initialCode }: { initialCode: string }) {
         <ListRow icon={Users} tone="info" {...benefits.patients} />
         <ListRow icon={MessageCircle} tone="onSite" {...benefits.messages} />
       </ListGroup>
-      <AppText variant="caption" color="textSecondary" style={styles.help}>
-        {text.help}
-      </AppText>
+      <HelpText>{text.help}</HelpText>
     </SetupLayout>
   );
 }
@@ -120,5 +117,4 @@ export default function JoinOrganizationScreen() {
 
 const styles = StyleSheet.create({
   paste: { alignSelf: 'flex-start' },
-  help: { paddingHorizontal: spacing.xs },
 });

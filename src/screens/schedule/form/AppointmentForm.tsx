@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import moment from 'moment';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import {
   createAppointments,
@@ -18,8 +17,10 @@ import { TEXT } from '../../../constant/text';
 import { listFollowingAppointments } from '../../../database/appointmentRepository';
 import { listSeriesDates } from '../../../domain/appointments';
 import type { Appointment } from '../../../domain/records';
+import { useAppForm } from '../../../hooks/useAppForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useReduceMotion } from '../../../hooks/useReduceMotion';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../utils/theme';
@@ -41,9 +42,10 @@ export default function AppointmentForm({
   const session = useSession();
   const navigation = useAppNavigation();
   const showUndoToast = useUndoToast();
+  const isMotionReduced = useReduceMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [series, setSeries] = useState<Appointment[]>([]);
-  const { control, formState, getValues, handleSubmit, watch } = useForm({
+  const { control, formState, getValues, handleSubmit, watch } = useAppForm({
     resolver: zodResolver(appointmentSchema),
     defaultValues,
   });
@@ -90,9 +92,8 @@ export default function AppointmentForm({
         }
       },
       errors => {
-        session.services.haptics.trigger('notificationError');
         if (errors.patientId || errors.recurrence) {
-          scrollRef.current?.scrollTo({ y: 0 });
+          scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
         }
       },
     ),

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Badge, Banner, IconButton } from '../../../components';
+import { useToastAvoidance } from '../../../components/toastOffset';
 import { TEXT } from '../../../constant/text';
 import {
   clusterPins,
@@ -63,6 +64,7 @@ export default function RouteMap(props: RouteViewProps) {
   const position = usePhonePosition();
   const [focus, setFocus] = useFocus(props);
   const [region, setRegion] = useState(focus);
+  const onBarLayout = useToastAvoidance();
   const [cardHeight, setCardHeight] = useState<number>();
   const [listedIds, setListedIds] = useState<string[]>([]);
   const [showPosition] = useLocateAction(point => setFocus(fitRegion([point])));
@@ -141,9 +143,13 @@ export default function RouteMap(props: RouteViewProps) {
       </View>
       <View
         style={styles.card}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setCardHeight(layout.height)
-        }
+        onLayout={event => {
+          const { width, height } = event.nativeEvent.layout;
+          onBarLayout(event);
+          if (width > 0) {
+            setCardHeight(height);
+          }
+        }}
       >
         {currentStop ? (
           <NextStopCard stop={currentStop} isToday={isToday} />

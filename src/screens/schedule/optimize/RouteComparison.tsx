@@ -11,6 +11,7 @@ import type {
   PreviewOrder,
   PreviewRow,
 } from '../../../domain/optimizePreview';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDuration, formatTime } from '../../../utils/format';
 import {
@@ -21,7 +22,6 @@ import {
   useTheme,
 } from '../../../utils/theme';
 import StopNumber from '../StopNumber';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 
 const ROW_HEIGHT = 46;
 const ROW_GAP = 6;

@@ -22,13 +22,14 @@ import { TEXT } from '../../../constant/text';
 import { computeDayTotals, findCurrentStop } from '../../../domain/dayPlan';
 import { useActiveVisit } from '../../../hooks/useActiveVisit';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSubscriptionGate } from '../../../hooks/useSubscriptionGate';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../utils/theme';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { useStartRoute } from '../useStartRoute';
 import DaySummary from './DaySummary';
+import ReorderableRow from './ReorderableRow';
 import RouteLegRow from './RouteLegRow';
 import type { Day } from './useDay';
 import VisitCard from './VisitCard';
@@ -108,14 +109,14 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
         )}
         <View>
           {stops.map((stop, index) => (
-            <View key={stop.appointment.id}>
+            <ReorderableRow key={stop.appointment.id} index={index}>
               {index > 0 && <RouteLegRow leg={stop.leg} />}
               <VisitCard
                 stop={stop}
                 isCurrent={stop === currentStop}
                 onPress={() => setSelectedId(stop.appointment.id)}
               />
-            </View>
+            </ReorderableRow>
           ))}
         </View>
         {footnote && (

@@ -19,13 +19,13 @@ import {
 import { TEXT } from '../../../constant/text';
 import { toLocalDate } from '../../../domain/dates';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import {
   formatLongDate,
   formatShortDate,
   formatWeekdayDate,
 } from '../../../utils/format';
 import { MIN_TOUCH_SIZE, spacing } from '../../../utils/theme';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { useVisitDates } from './useDay';
 
 export type DayViewKind = 'list' | 'map';

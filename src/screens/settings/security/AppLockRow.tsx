@@ -1,12 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
-import { Banner } from '../../../components';
+import { Banner, HelpText } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSession';
 import ChoiceRow from '../ChoiceRow';
-import HelpText from '../HelpText';
 import { useUpdateSettings } from '../useUpdateSettings';
 
 const text = TEXT.security.lock;

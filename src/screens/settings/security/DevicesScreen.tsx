@@ -7,6 +7,7 @@ import {
 import {
   Badge,
   ConfirmSheet,
+  HelpText,
   LinkButton,
   ListGroup,
   ListRow,
@@ -22,7 +23,6 @@ import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { formatRelativeDate } from '../../../utils/format';
-import HelpText from '../HelpText';
 
 type Device = Schemas['Device'];
 

@@ -9,6 +9,7 @@ import {
   Banner,
   Button,
   Card,
+  HelpText,
   ListGroup,
   ListRow,
   Logo,
@@ -24,7 +25,6 @@ import { useUser } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatLongDate } from '../../../utils/format';
 import { createStyles, spacing } from '../../../utils/theme';
-import HelpText from '../HelpText';
 import { formatPrice } from './formatPrice';
 import SubscriptionBadge from './SubscriptionBadge';
 import { useRestore, useSubscription } from './useSubscription';

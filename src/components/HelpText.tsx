@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components';
-import { spacing } from '../../utils/theme';
+import { spacing } from '../utils/theme';
+import AppText from './AppText';
 
 export default function HelpText({ children }: { children: string }) {
   return (

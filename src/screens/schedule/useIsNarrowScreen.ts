@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_WIDE_SCREEN_WIDTH = 360;
-
-/** True where two labelled buttons do not fit side by side. */
-export function useIsNarrowScreen(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_WIDE_SCREEN_WIDTH;
-}
