@@ -10,6 +10,7 @@ from curbnote.error_handlers import install_error_handlers
 from curbnote.features import import_feature_modules
 from curbnote.logs import configure_logging
 from curbnote.middleware import BodyLimitMiddleware, LoadSheddingMiddleware, RequestLogMiddleware
+from curbnote.preload import start_preload
 from curbnote.realtime.server import wrap_with_sockets
 from curbnote.schemas import ErrorResponse
 
@@ -46,4 +47,5 @@ def create_api() -> FastAPI:
 def create_app() -> ASGIApp:
     """The ASGI factory. Raises if a required setting is missing."""
     configure_logging()
+    start_preload()
     return wrap_with_sockets(create_api())

@@ -3,7 +3,7 @@ from typing import Literal, NamedTuple
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from curbnote import clock
@@ -19,6 +19,11 @@ TOKEN_LIFETIMES: dict[Audience, timedelta] = {
     "api": timedelta(days=30),
     "export": timedelta(minutes=5),
 }
+
+# Built once, because every request runs it.
+SELECT_DEVICE = (
+    select(DeviceSession, User).outerjoin(User).where(DeviceSession.id == bindparam("id"))
+)
 
 
 class SignedInDevice(NamedTuple):
@@ -64,8 +69,7 @@ def authenticate_device(session: Session, token: str, audience: Audience = "api"
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("token_invalid", "token is malformed") from None
-    query = select(DeviceSession, User).outerjoin(User)
-    row = session.execute(query.where(DeviceSession.id == UUID(claims["sid"]))).first()
+    row = session.execute(SELECT_DEVICE, {"id": UUID(claims["sid"])}).first()
     if row is None:
         raise UnauthorizedError("token_invalid", "token has no device session")
     device_session, user = row

@@ -5,9 +5,11 @@ from sqlalchemy.orm import Session
 
 from curbnote.imports.keys import build_text_key
 from curbnote.imports.problems import RowError
-from curbnote.sync.models import Record
+from curbnote.sync.models import Payload, Record
 from curbnote.sync.records import list_scope_ids
 from curbnote.users.models import User
+
+IDENTITY_KEYS = ("firstName", "lastName", "dob", "mrn")
 
 
 class Identity(NamedTuple):
@@ -21,6 +23,10 @@ def build_identity(first_name: str, last_name: str, dob: str, mrn: str | None) -
     return Identity(
         build_text_key(first_name + last_name), dob, build_text_key(mrn or "").lstrip("0")
     )
+
+
+def build_payload_identity(payload: Payload) -> Identity:
+    return build_identity(*(payload[key] for key in IDENTITY_KEYS))
 
 
 class PatientIndex:
@@ -42,9 +48,14 @@ class PatientIndex:
             raise RowError("mrn_conflict", "mrn")
         return holder is not None
 
+    def is_new(self, identity: Identity) -> bool:
+        """Whether `identity` is neither a duplicate nor in conflict with a patient's MRN."""
+        is_known = (identity.name, identity.dob) in self.names_and_dobs
+        return not is_known and identity.mrn not in self.identities_by_mrn
+
 
 def load_caseload(session: Session, user: User) -> PatientIndex:
-    values = (Record.payload[key].astext for key in ("firstName", "lastName", "dob", "mrn"))
+    values = (Record.payload[key].astext for key in IDENTITY_KEYS)
     query = select(*values).where(
         Record.entity == "patient",
         Record.scope_id.in_(list_scope_ids(user)),

@@ -39,7 +39,8 @@ def preview_patient_import(
     upload: CsvFile, choices: Choices, session: DatabaseSession, user: CurrentUser
 ) -> ImportPreview:
     """Stores nothing: the import sends the file again."""
-    return service.preview_import(session, user, upload.file.read(), choices)
+    preview, _ = service.plan_file_import(session, user, upload.file.read(), choices)
+    return preview
 
 
 @router.post("/imports/patients", openapi_extra=FILE_REQUEST_SCHEMA)

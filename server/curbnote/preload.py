@@ -1,0 +1,19 @@
+"""Loads at startup what the first geocode, draft and code search would otherwise wait for."""
+
+from threading import Thread
+
+from curbnote.codes.service import load_entries
+from curbnote.drafting.model.storage import load_model
+from curbnote.geocoding.gazetteer import find_zip_area
+
+
+def load_reference_data() -> None:
+    # The library reads its data on the first lookup.
+    find_zip_area("10001")
+    load_model()
+    load_entries()
+
+
+def start_preload() -> None:
+    """Requests are served meanwhile."""
+    Thread(target=load_reference_data, name="preload", daemon=True).start()
