@@ -5,7 +5,6 @@ const FIT_MARGIN_FACTOR = 1.5;
 // Pins stand above their coordinate, so a fitted region has more room at the top.
 const FIT_NORTH_SHIFT = 0.1;
 const OFFSCREEN_MARGIN = 0.4;
-const MAX_UNCLUSTERED_COUNT = 120;
 const MAX_CELLS_PER_SIDE = 7;
 const SPREAD_STEP = 0.1;
 
@@ -22,12 +21,16 @@ export const UNITED_STATES: MapRegion = {
   lngSpan: 60,
 };
 
-export interface PatientPin extends Coordinate {
-  id: string;
+export interface MapBounds {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
 }
 
-export interface PinCluster extends Coordinate {
-  pins: PatientPin[];
+/** One or more patients' pins, at their mean position. */
+export interface PinCluster extends Coordinate, MapBounds {
+  patientIds: string[];
 }
 
 export function fitRegion(
@@ -44,7 +47,13 @@ export function fitRegion(
     bounds.west = Math.min(bounds.west, lng);
     bounds.east = Math.max(bounds.east, lng);
   }
-  const { south, north, west, east } = bounds;
+  return fitBounds(bounds, minSpan);
+}
+
+export function fitBounds(
+  { south, north, west, east }: MapBounds,
+  minSpan = MIN_SPAN_DEGREES,
+): MapRegion {
   const addMargin = (span: number, maxSpan: number) =>
     Math.min(maxSpan, Math.max(minSpan, span * FIT_MARGIN_FACTOR));
   return {
@@ -76,38 +85,19 @@ function groupByKey<Item>(
 const getSpotKey = ({ lat, lng }: Coordinate) => `${lat},${lng}`;
 
 /** A power of two, so that clusters stay the same while the map is panned. */
-function getCellSize(span: number): number {
+export function getCellSize(span: number): number {
   return 2 ** Math.ceil(Math.log2(span / MAX_CELLS_PER_SIDE));
 }
 
-/**
- * The pins in and around `region`, merged on a grid when there are many, so that the number of
- * markers is bounded whatever the caseload. Pins on one spot always merge.
- */
-export function clusterPins(
-  pins: PatientPin[],
-  region: MapRegion,
-): PinCluster[] {
+/** `region` with a margin, so that a short pan finds its markers in place. */
+export function getMarkerBounds(region: MapRegion): MapBounds {
   const reach = 0.5 + OFFSCREEN_MARGIN;
-  const visiblePins = pins.filter(
-    pin =>
-      Math.abs(pin.lat - region.lat) <= region.latSpan * reach &&
-      Math.abs(pin.lng - region.lng) <= region.lngSpan * reach,
-  );
-  const cellHeight = getCellSize(region.latSpan);
-  const cellWidth = getCellSize(region.lngSpan);
-  const getCellKey = ({ lat, lng }: Coordinate) =>
-    Math.floor(lat / cellHeight) * 1000 + Math.floor(lng / cellWidth);
-  return groupByKey<PatientPin>(
-    visiblePins,
-    visiblePins.length > MAX_UNCLUSTERED_COUNT ? getCellKey : getSpotKey,
-  ).map(group => {
-    const computeMean = (axis: keyof Coordinate) =>
-      group[0][axis] +
-      group.reduce((sum, pin) => sum + pin[axis] - group[0][axis], 0) /
-        group.length;
-    return { lat: computeMean('lat'), lng: computeMean('lng'), pins: group };
-  });
+  return {
+    south: region.lat - region.latSpan * reach,
+    north: region.lat + region.latSpan * reach,
+    west: region.lng - region.lngSpan * reach,
+    east: region.lng + region.lngSpan * reach,
+  };
 }
 
 /** Sets markers that share a spot side by side, as approximate pins in one ZIP code do. */

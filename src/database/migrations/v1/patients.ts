@@ -13,6 +13,8 @@ export const PATIENT_SCHEMA = [
   // Covers the search, which then reads no payload outside its page. It is partial, so that a
   // join that filters on is_deleted does not choose it as its outer loop.
   "CREATE INDEX patients_by_name ON patients (is_deleted, sort_name, search_text) WHERE sort_name != ''",
+  'CREATE INDEX patients_by_pin ON patients (lat, lng, is_deleted, id)',
+  'CREATE INDEX patients_by_scope ON patients (scope_id, is_deleted)',
   'CREATE INDEX patients_by_dob ON patients (dob)',
   'CREATE INDEX patients_by_mrn ON patients (mrn_key)',
   `CREATE TABLE recent_codes (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { QueryView } from '../../../components';
-import { listPatientPins } from '../../../database/pinRepository';
+import { getPinBounds } from '../../../database/pinRepository';
 import { findCurrentStop, isRouted } from '../../../domain/dayPlan';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
@@ -15,25 +15,26 @@ export default function DayMap({ day }: { day: Day }) {
   const navigation = useAppNavigation();
   const RouteView = useServices().config.isMapAvailable ? RouteMap : RouteList;
   const currentDate = useCurrentDate();
-  const pinQuery = useLocalQuery(['patients'], listPatientPins);
+  const boundsQuery = useLocalQuery(['patients'], getPinBounds);
   const stops = useMemo(
     () => day.stops.filter(stop => isRouted(stop.appointment)),
     [day],
   );
-  const otherPins = useMemo(() => {
-    const visitedIds = new Set(stops.map(stop => stop.patient.id));
-    return pinQuery.data?.filter(pin => !visitedIds.has(pin.id)) ?? [];
-  }, [pinQuery.data, stops]);
+  const stopPatientIds = useMemo(
+    () => stops.map(stop => stop.patient.id),
+    [stops],
+  );
   return (
-    <QueryView query={pinQuery} skeleton={null}>
-      {() => (
+    <QueryView query={boundsQuery} skeleton={null}>
+      {caseloadBounds => (
         <RouteView
           stops={stops}
           currentStop={
             day.date < currentDate ? undefined : findCurrentStop(stops)
           }
           isToday={day.date === currentDate}
-          otherPins={otherPins}
+          stopPatientIds={stopPatientIds}
+          caseloadBounds={caseloadBounds}
           onOpenPatient={patientId =>
             navigation.navigate('PatientChart', { patientId })
           }

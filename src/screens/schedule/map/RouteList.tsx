@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import {
   Banner,
   ListGroup,
@@ -8,17 +8,19 @@ import {
   SectionHeader,
 } from '../../../components';
 import { TEXT } from '../../../constant/text';
+import type { Database } from '../../../database/Database';
+import { listNearestPatients } from '../../../database/pinRepository';
 import { isOpen } from '../../../domain/dayPlan';
-import { computeHaversineMeters } from '../../../domain/distance';
+import { UNITED_STATES } from '../../../domain/mapLayout';
 import { formatPatientName } from '../../../domain/names';
 import { formatShortAddress, getPin } from '../../../domain/pins';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDrive } from '../formatDrive';
 import PatientAddressRow from '../PatientAddressRow';
 import StopNumber from '../StopNumber';
 import NextStopCard from './NextStopCard';
 import type { RouteViewProps } from './RouteViewProps';
-import { usePatientsByIds } from './usePatientsByIds';
 import { usePhonePosition } from './usePhonePosition';
 
 const NEARBY_PATIENT_COUNT = 10;
@@ -27,21 +29,24 @@ export default function RouteList({
   stops,
   currentStop,
   isToday,
-  otherPins,
+  stopPatientIds,
   onOpenPatient,
 }: RouteViewProps) {
   const units = useSetting('units');
   const position = usePhonePosition();
-  const nearbyIds = useMemo(() => {
-    const center =
-      (currentStop && getPin(currentStop.patient)) ?? position ?? otherPins[0];
-    return otherPins
-      .map(pin => ({ id: pin.id, meters: computeHaversineMeters(center, pin) }))
-      .sort((first, second) => first.meters - second.meters)
-      .slice(0, NEARBY_PATIENT_COUNT)
-      .map(pin => pin.id);
-  }, [currentStop, position, otherPins]);
-  const nearbyPatients = usePatientsByIds(nearbyIds);
+  const { lat, lng } =
+    (currentStop && getPin(currentStop.patient)) ?? position ?? UNITED_STATES;
+  const loadNearby = useCallback(
+    (database: Database) =>
+      listNearestPatients(
+        database,
+        { lat, lng },
+        stopPatientIds,
+        NEARBY_PATIENT_COUNT,
+      ),
+    [lat, lng, stopPatientIds],
+  );
+  const nearbyPatients = useLocalQuery(['patients'], loadNearby).data ?? [];
   const text = TEXT.map.unavailable;
   return (
     <ScreenScroll>

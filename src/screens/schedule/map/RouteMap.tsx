@@ -1,13 +1,18 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Badge, Banner, IconButton } from '../../../components';
 import { useToastAvoidance } from '../../../components/toastOffset';
 import { TEXT } from '../../../constant/text';
+import type { Database } from '../../../database/Database';
 import {
-  clusterPins,
+  listPatientsByIds,
+  listPinClusters,
+} from '../../../database/pinRepository';
+import {
+  fitBounds,
   fitRegion,
   spreadCoincidentMarkers,
   type MapRegion,
@@ -15,6 +20,7 @@ import {
 } from '../../../domain/mapLayout';
 import { formatPatientName } from '../../../domain/names';
 import { getPin } from '../../../domain/pins';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useLocateAction } from '../../../hooks/useLocateAction';
 import { useServices } from '../../../hooks/useServices';
 import {
@@ -33,16 +39,15 @@ import {
   buildStopMarker,
 } from './overlays';
 import type { RouteViewProps } from './RouteViewProps';
-import { usePatientsByIds } from './usePatientsByIds';
 import { usePhonePosition } from './usePhonePosition';
 
 // About 50 m. A cluster this small is listed, since zooming would not separate its pins.
 const MIN_CLUSTER_SPAN_DEGREES = 0.0005;
 
 /** Fits the day's pins, or else the caseload, and fits again when the day's pins change. */
-function useFocus({ stops, otherPins }: RouteViewProps) {
+function useFocus({ stops, caseloadBounds }: RouteViewProps) {
   const stopPins = stops.flatMap(stop => getPin(stop.patient) ?? []);
-  const contentKey = JSON.stringify([stopPins, otherPins.length > 0]);
+  const contentKey = JSON.stringify([stopPins, caseloadBounds !== null]);
   const [state, setState] = useState<{
     contentKey: string;
     focus: MapRegion;
@@ -51,13 +56,38 @@ function useFocus({ stops, otherPins }: RouteViewProps) {
   if (state?.contentKey === contentKey) {
     return [state.focus, setFocus] as const;
   }
-  const focus = fitRegion(stopPins.length > 0 ? stopPins : otherPins);
+  const focus =
+    stopPins.length === 0 && caseloadBounds
+      ? fitBounds(caseloadBounds)
+      : fitRegion(stopPins);
   setFocus(focus);
   return [focus, setFocus] as const;
 }
 
+/** The other patients in and around `region`, with the names of those who have a pin alone. */
+function useClusters(region: MapRegion, excludedIds: string[]) {
+  const loadClusters = useCallback(
+    async (database: Database) => {
+      const clusters = await listPinClusters(database, region, excludedIds);
+      const patients = await listPatientsByIds(
+        database,
+        clusters.flatMap(({ patientIds }) =>
+          patientIds.length === 1 ? patientIds : [],
+        ),
+      );
+      const namesById = new Map(
+        patients.map(patient => [patient.id, formatPatientName(patient)]),
+      );
+      return { clusters, namesById };
+    },
+    [region, excludedIds],
+  );
+  const { data } = useLocalQuery(['patients'], loadClusters);
+  return data ?? { clusters: [], namesById: new Map<string, string>() };
+}
+
 export default function RouteMap(props: RouteViewProps) {
-  const { stops, currentStop, isToday, otherPins, onOpenPatient } = props;
+  const { stops, currentStop, isToday, caseloadBounds, onOpenPatient } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const { MapView } = useServices();
@@ -69,27 +99,19 @@ export default function RouteMap(props: RouteViewProps) {
   const [listedIds, setListedIds] = useState<string[]>([]);
   const [showPosition] = useLocateAction(point => setFocus(fitRegion([point])));
 
-  const clusters = useMemo(
-    () => clusterPins(otherPins, region),
-    [otherPins, region],
-  );
-  const singlePatients = usePatientsByIds(
-    clusters.flatMap(({ pins }) => (pins.length === 1 ? pins[0].id : [])),
-  );
-  const namesById = new Map(
-    singlePatients.map(patient => [patient.id, formatPatientName(patient)]),
-  );
+  const { clusters, namesById } = useClusters(region, props.stopPatientIds);
 
-  function openCluster({ pins }: PinCluster) {
-    const bounds = fitRegion(pins, MIN_CLUSTER_SPAN_DEGREES);
-    if (pins.length === 1) {
-      onOpenPatient(pins[0].id);
+  function openCluster(cluster: PinCluster) {
+    const { patientIds } = cluster;
+    const bounds = fitBounds(cluster, MIN_CLUSTER_SPAN_DEGREES);
+    if (patientIds.length === 1) {
+      onOpenPatient(patientIds[0]);
     } else if (
       Math.max(bounds.latSpan, bounds.lngSpan) > MIN_CLUSTER_SPAN_DEGREES
     ) {
       setFocus(bounds);
     } else {
-      setListedIds(pins.map(pin => pin.id));
+      setListedIds(patientIds);
     }
   }
 
@@ -100,7 +122,7 @@ export default function RouteMap(props: RouteViewProps) {
     ),
   );
   const clusterMarkers = clusters.map(cluster =>
-    buildClusterMarker(cluster, namesById.get(cluster.pins[0].id), () =>
+    buildClusterMarker(cluster, namesById.get(cluster.patientIds[0]), () =>
       openCluster(cluster),
     ),
   );
@@ -154,7 +176,7 @@ export default function RouteMap(props: RouteViewProps) {
         {currentStop ? (
           <NextStopCard stop={currentStop} isToday={isToday} />
         ) : (
-          stopMarkers.length + otherPins.length === 0 && (
+          caseloadBounds === null && (
             <Banner tone="primary" icon={MapPin} {...TEXT.map.empty} />
           )
         )}

@@ -1,11 +1,13 @@
 import type { DayStop } from '../../../domain/dayPlan';
-import type { PatientPin } from '../../../domain/mapLayout';
+import type { MapBounds } from '../../../domain/mapLayout';
 
 export interface RouteViewProps {
   stops: DayStop[];
   currentStop: DayStop | undefined;
   isToday: boolean;
-  /** The located patients who have no visit on this day. */
-  otherPins: PatientPin[];
+  /** The patients of `stops`. */
+  stopPatientIds: string[];
+  /** Null if no patient has a pin. */
+  caseloadBounds: MapBounds | null;
   onOpenPatient(patientId: string): void;
 }

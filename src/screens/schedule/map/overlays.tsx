@@ -46,19 +46,20 @@ export function buildStopMarker(
 }
 
 export function buildClusterMarker(
-  { lat, lng, pins }: PinCluster,
+  { lat, lng, patientIds }: PinCluster,
   patientName: string | undefined,
   onPress: () => void,
 ): MapMarker {
-  const isSingle = pins.length === 1;
+  const isSingle = patientIds.length === 1;
   return {
-    key: `${pins[0].id},${pins.length}`,
+    key: `${patientIds[0]},${patientIds.length}`,
     coordinate: { lat, lng },
-    label: (isSingle && patientName) || TEXT.map.formatCluster(pins.length),
+    label:
+      (isSingle && patientName) || TEXT.map.formatCluster(patientIds.length),
     view: isSingle ? (
       <Pin width={PIN_WIDTHS.patient} color="borderStrong" />
     ) : (
-      <ClusterBubble count={pins.length} />
+      <ClusterBubble count={patientIds.length} />
     ),
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
