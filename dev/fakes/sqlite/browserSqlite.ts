@@ -22,7 +22,11 @@ export function createBrowserSqlite(): SqliteService {
   return {
     async open(name) {
       const database = new (await sqlJs).Database(await get<Uint8Array>(name));
-      const persist = createSerialTask(() => set(name, database.export()));
+      const persist = createSerialTask(async () => {
+        if (!localStorage.getItem('isDatabaseVolatile')) {
+          await set(name, database.export());
+        }
+      });
       return {
         async query<Row>(sql: string, parameters?: SqlValue[]) {
           const rows: Row[] = [];
