@@ -92,7 +92,7 @@ function alignWithCorrections(visit: Visit): Visit {
 }
 
 /** Adds the running time to the current phase's counter. */
-function storeElapsedTime(visit: Visit, currentTimeMs: number): Visit {
+export function storeElapsedTime(visit: Visit, currentTimeMs: number): Visit {
   const { phase } = visit;
   return phase === 'done'
     ? visit

@@ -9,6 +9,7 @@ import {
 } from '../e2e/support/fixtures';
 import {
   chooseOption,
+  finishVisit,
   openTwoVisitDay,
   setLocationValue,
   simulateDrive,
@@ -33,6 +34,7 @@ test('visit phases', async ({ openPhone, account }) => {
   await tapButton(page, 'Start documenting');
   await expect(findText(page, 'Finish visit')).toBeVisible();
   await advanceClock(page, 6 * MINUTE_MS);
+  await captureScreen(page, 'visit-3-documenting');
   await tapButton(page, 'Finish visit');
   await tapButton(page, 'Correct times');
   await captureScreen(page, 'visit-5-correct-times');
@@ -68,7 +70,15 @@ test('visit problems', async ({ openPhone, account }) => {
   await captureScreen(page, 'visit-9-not-seen-reason');
   await tapButton(page, 'Mark as not seen');
   await captureScreen(page, 'visit-9-not-seen');
+  await tapButton(page, 'Start this visit again');
+  await finishVisit(page);
+  await findText(page, 'Earlier attempt: Not home').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'visit-9-second-attempt');
   await tapButton(page, 'Back to Today');
+  await tapButton(page, '1 note to sign');
+  await tapButton(page, 'Review oldest note');
+  await captureScreen(page, 'notes-missing');
+  await tapButton(page, 'Back');
   await openTab(page, 'Mileage');
-  await captureScreen(page, 'mileage-one-trip');
+  await captureScreen(page, 'mileage-two-trips');
 });

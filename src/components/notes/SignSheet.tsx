@@ -2,7 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { signNote } from '../../actions/notes/noteActions';
 import { TEXT } from '../../constant/text';
-import { listOpenFlags } from '../../domain/notes/flags';
+import { countUncheckedItems } from '../../domain/notes/flags';
 import {
   formatSigner,
   getSigner,
@@ -24,9 +24,7 @@ export default function SignSheet({ note, onClose, onSigned }: SignSheetProps) {
   const session = useSession();
   const user = useUser();
   const labels = TEXT.notes.sign;
-  const uncheckedCount = note
-    ? listOpenFlags(note).length + note.suggestions.length
-    : 0;
+  const uncheckedCount = note ? countUncheckedItems(note) : 0;
 
   async function sign() {
     if (note && (await signNote(session, user, note.visitId, note))) {

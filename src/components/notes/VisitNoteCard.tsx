@@ -1,5 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { TEXT } from '../../constant/text';
+import { countUncheckedItems } from '../../domain/notes/flags';
+import type { Note } from '../../domain/records';
 import { useVisitNote } from '../../hooks/useVisitNote';
 import { useAppNavigation } from '../../navigation/routes';
 import Card from '../Card';
@@ -8,6 +10,14 @@ import { NoteStatusBadge } from '../StatusBadges';
 
 interface VisitNoteCardProps {
   visitId: string;
+}
+
+function describeNote(note: Note): string {
+  const uncheckedCount =
+    note.status === 'draft' ? countUncheckedItems(note) : 0;
+  return uncheckedCount > 0
+    ? TEXT.notes.formatCheckCount(uncheckedCount)
+    : TEXT.notes.cardHints[note.status];
 }
 
 /** Shows the state of the visit's note, and opens it. */
@@ -24,9 +34,7 @@ export default function VisitNoteCard({ visitId }: VisitNoteCardProps) {
         icon={FileText}
         tone="documenting"
         title={TEXT.notes.soapNote}
-        subtitle={
-          note ? TEXT.notes.cardHints[note.status] : TEXT.notes.notStarted
-        }
+        subtitle={note ? describeNote(note) : TEXT.notes.notStarted}
         trailing={note && <NoteStatusBadge status={note.status} />}
         hasChevron
         onPress={() => navigation.navigate('Note', { visitId })}

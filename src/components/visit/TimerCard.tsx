@@ -11,7 +11,7 @@ import { createStyles, spacing } from '../../utils/theme';
 import TimerText from './TimerText';
 
 interface StatisticProps {
-  value: string;
+  value: ReactNode;
   label: string;
   icon?: IconSource;
 }

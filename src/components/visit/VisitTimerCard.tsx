@@ -1,6 +1,11 @@
 import { getVisitDistance } from '../../actions/visit/visitTrip';
 import { TEXT } from '../../constant/text';
-import { getPhaseSeconds, type TimedPhase } from '../../domain/phases';
+import {
+  getPhaseSeconds,
+  getTotalSeconds,
+  storeElapsedTime,
+  type TimedPhase,
+} from '../../domain/phases';
 import type { Appointment, Visit } from '../../domain/records';
 import { formatMiles, getTripStatus } from '../../domain/trips';
 import { useRecording } from '../../hooks/useRecording';
@@ -8,6 +13,7 @@ import { useSetting } from '../../hooks/useSession';
 import { formatDuration, formatTime } from '../../utils/format';
 import { TRIP_STATUS_APPEARANCES } from '../mileage/TripStatusBadge';
 import TimerCard, { LiveDistanceStatistic, Statistic } from './TimerCard';
+import TimerText from './TimerText';
 
 interface VisitTimerCardProps {
   visit: Visit;
@@ -48,6 +54,20 @@ export default function VisitTimerCard({
       label={TEXT.visit.expected}
     />
   );
+  const total = (
+    <Statistic
+      value={
+        <TimerText
+          variant="title"
+          color="onEmphasis"
+          getSeconds={timeMs =>
+            getTotalSeconds(storeElapsedTime(visit, timeMs))
+          }
+        />
+      }
+      label={TEXT.visit.summary.totalTime}
+    />
+  );
   const storedDistance = <StoredDistanceStatistic visit={visit} />;
   const cardProps = {
     label: TEXT.visit.phases[phase],
@@ -56,7 +76,8 @@ export default function VisitTimerCard({
 
   if (phase !== 'traveling') {
     const first = visit.hasTravel ? storedDistance : started;
-    return <TimerCard {...cardProps} statistics={[first, expected]} />;
+    const second = phase === 'on_site' ? expected : total;
+    return <TimerCard {...cardProps} statistics={[first, second]} />;
   }
   const liveDistance = isTracking ? <LiveDistanceStatistic /> : null;
   const distance = visit.manualMiles === null ? liveDistance : storedDistance;

@@ -90,3 +90,8 @@ export function dismissFlag(
     ),
   };
 }
+
+/** The open flags and the suggestions: what the author should look at before signing. */
+export function countUncheckedItems(note: NoteContent): number {
+  return listOpenFlags(note).length + note.suggestions.length;
+}

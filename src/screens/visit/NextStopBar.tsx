@@ -65,7 +65,7 @@ export default function NextStopBar({ origin }: NextStopBarProps) {
                 <AppText
                   variant="subhead"
                   color="textSecondary"
-                  numberOfLines={1}
+                  numberOfLines={2}
                 >
                   {[
                     formatTime(stop.appointment.start),
