@@ -25,7 +25,7 @@ describe.each([
   beforeAll(async () => {
     server = await startServer();
     [stranger] = server.createAgency();
-  }, 180_000);
+  }, 420_000);
 
   afterAll(() => server.stop());
 

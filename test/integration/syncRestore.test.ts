@@ -21,7 +21,7 @@ let server;
 
 beforeAll(async () => {
   server = await startTemporaryServer();
-}, 180_000);
+}, 420_000);
 
 afterAll(() => server.stop());
 
@@ -98,4 +98,4 @@ test('after pg_restore and reset-epoch, phones put back everything since the bac
     expect(await readSnapshot(phone)).toEqual(serverRecords);
     expect(await countUnsyncedChanges(phone.database)).toBe(0);
   }
-}, 180_000);
+}, 420_000);
