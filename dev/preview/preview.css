@@ -28,6 +28,10 @@ body {
   min-height: 0;
   overflow: clip;
 }
+/* Yoga lets text shrink below its longest word. */
+:where(#phone [dir='auto']) {
+  min-width: 0;
+}
 /* A multiline input grows with its text on a phone. */
 #phone textarea {
   field-sizing: content;

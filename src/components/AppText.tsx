@@ -18,7 +18,13 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-const CAPPED_VARIANTS: TextVariant[] = ['timer', 'display', 'titleLarge'];
+// Large styles scale less, so that headings keep their order of size.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  timer: COMPACT_FONT_SCALE,
+  display: COMPACT_FONT_SCALE,
+  titleLarge: COMPACT_FONT_SCALE,
+  title: 1.6,
+};
 
 export default function AppText({
   variant = 'body',
@@ -32,9 +38,7 @@ export default function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={
-        CAPPED_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE : 2
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[
         typography[variant],

@@ -143,11 +143,7 @@ function SheetFrame({
           {title && (
             <View style={styles.header}>
               <View style={styles.fill}>
-                <AppText
-                  role="heading"
-                  variant="title"
-                  maxFontSizeMultiplier={1.5}
-                >
+                <AppText role="heading" variant="title">
                   {title}
                 </AppText>
                 {subtitle ? (

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import {
-  useWindowDimensions,
   View,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useColumnStyle } from '../hooks/useColumnStyle';
 import { createStyles, spacing, type Tone } from '../utils/theme';
 import AppText from './AppText';
 import Icon, { type IconSource } from './Icon';
@@ -47,8 +47,7 @@ export default function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_TEXT_WIDTH * fontScale;
+  const textColumn = useColumnStyle(MIN_TEXT_WIDTH);
   const rowStyle = [styles.row, !!subtitle && styles.twoLines, style];
   const content = (
     <>
@@ -60,7 +59,7 @@ export default function ListRow({
           <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} />
         ))}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis }]}>
+        <View style={[styles.text, textColumn]}>
           <AppText
             variant="bodyStrong"
             weight={subtitle ? 'semibold' : 'medium'}
@@ -119,8 +118,6 @@ const useStyles = createStyles(colors => ({
     rowGap: spacing.xs,
   },
   text: {
-    flexGrow: 1,
-    flexShrink: 1,
     paddingVertical: spacing.xxs,
     gap: spacing.xxs,
   },

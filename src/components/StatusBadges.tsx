@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import Mic from 'lucide-react-native/icons/mic';
+import Pause from 'lucide-react-native/icons/pause';
 import X from 'lucide-react-native/icons/x';
 import { TEXT } from '../constant/text';
 import type { Appointment, Note } from '../domain/records';
@@ -17,7 +17,7 @@ const APPOINTMENT_APPEARANCES: Record<Appointment['status'], Appearance> = {
 };
 
 const NOTE_APPEARANCES: Record<Note['status'], Appearance> = {
-  recording: { tone: 'danger', icon: Mic },
+  recording: { tone: 'warning', icon: Pause },
   awaiting_ai: { tone: 'documenting', icon: Clock },
   draft: { tone: 'warning' },
   signed: { tone: 'success', icon: Lock },

@@ -26,6 +26,14 @@ export function findViolations(appStrings) {
     );
   }
 
+  function hasScrollingAncestor({ parentElement: parent }) {
+    return (
+      parent !== root &&
+      (getComputedStyle(parent).overflowY === 'auto' ||
+        hasScrollingAncestor(parent))
+    );
+  }
+
   function auditControl(control) {
     const name = getName(control);
     if (!control.matches('input, textarea, button, [role]')) {
@@ -76,6 +84,20 @@ export function findViolations(appStrings) {
     }
   }
 
+  /** A control in a scroll view can be scrolled from under a toast; a fixed one cannot. */
+  function auditToastOverlap(control) {
+    const toast = root.querySelector('[data-testid=toast]');
+    if (!toast || toast.contains(control) || hasScrollingAncestor(control)) {
+      return;
+    }
+    const { x, y, width, height } = control.getBoundingClientRect();
+    if (
+      toast.contains(document.elementFromPoint(x + width / 2, y + height / 2))
+    ) {
+      addViolation('control under a toast', getName(control));
+    }
+  }
+
   function auditText(node) {
     const element = node.parentElement;
     const isTruncated =
@@ -110,6 +132,7 @@ export function findViolations(appStrings) {
     if (element.matches(CONTROL_SELECTOR)) {
       auditControl(element);
       auditBounds(element);
+      auditToastOverlap(element);
     }
     if (element.matches('textarea')) {
       continue;

@@ -62,7 +62,9 @@ test('solo', async ({ account, openPhone }) => {
 
 test('invite page', async ({ page, server }) => {
   await page.goto(`${server.url}/invite#K7QM4XRD`);
-  await captureScreen(page, 'organization-invite-page');
+  await page.screenshot({
+    path: 'screenshots/390-light/organization-invite-page.png',
+  });
 });
 
 test('messages', async ({ openPhone, server }) => {

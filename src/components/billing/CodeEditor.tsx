@@ -17,9 +17,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { createStyles, MIN_TOUCH_SIZE, radius } from '../../utils/theme';
 import AppText from '../AppText';
-import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import FormSheet from '../FormSheet';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import CptCodeForm from './CptCodeForm';
@@ -76,14 +76,14 @@ export default function CodeEditor({ noteId, system, codes }: CodeEditorProps) {
           onPress={() => setIsOpen(true)}
         />
       )}
-      <BottomSheet
+      <FormSheet
         isOpen={isOpen}
         onClose={closeSheet}
         title={addLabel}
         isFullHeight={system === 'icd'}
       >
         <Chooser onChoose={addCode} />
-      </BottomSheet>
+      </FormSheet>
     </ButtonRow>
   );
 }

@@ -5,6 +5,7 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Chip from '../Chip';
 import Field from '../Field';
+import { useSheetDiscardGuard } from '../FormSheet';
 import TextField from '../TextField';
 import { useRecentCodes } from './useRecentCodes';
 
@@ -20,6 +21,7 @@ export default function CptCodeForm({ onChoose }: CptCodeFormProps) {
   const [isRefused, setIsRefused] = useState(false);
   const recentCodes = useRecentCodes('cpt').slice(0, MAX_RECENT_CHIP_COUNT);
   const code = parseCptCode(typedText);
+  useSheetDiscardGuard(typedText !== '');
 
   function submitCode() {
     if (code) {

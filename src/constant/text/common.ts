@@ -66,7 +66,8 @@ export const common = {
     missed: 'Missed',
   },
   noteStatuses: {
-    recording: 'Recording',
+    // A list shows this status only while the microphone is off.
+    recording: 'Paused',
     awaiting_ai: 'Awaiting AI',
     draft: 'Draft',
     signed: 'Signed',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { TEXT } from '../../../constant/text';
+import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { spacing } from '../../../utils/theme';
 
 interface DetailProps {
@@ -11,10 +12,11 @@ interface DetailProps {
   children?: ReactNode;
 }
 
-/** A labelled value. It goes in a DetailRow. */
+/** A labeled value. It goes in a DetailRow. */
 export default function Detail({ label, value, children }: DetailProps) {
+  const column = useColumnStyle(128);
   return (
-    <View style={styles.detail}>
+    <View style={[styles.detail, column]}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -38,5 +40,5 @@ export function DetailRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  detail: { flexGrow: 1, flexBasis: 128, gap: spacing.xxs },
+  detail: { gap: spacing.xxs },
 });

@@ -19,6 +19,7 @@ import { formatPhone } from '../../../domain/phone';
 import { getPin } from '../../../domain/pins';
 import type { Patient } from '../../../domain/records';
 import { useCallPatient } from '../../../hooks/useCallPatient';
+import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { formatLongDate } from '../../../utils/format';
@@ -32,6 +33,7 @@ export default function PatientSummary({ patient }: { patient: Patient }) {
   const callPatient = useCallPatient();
   const openDirections = useOpenDirections();
   const { chart, fields, formatAge, formatMrn } = TEXT.patients;
+  const buttonColumn = useColumnStyle(130);
   const name = formatPatientName(patient);
   return (
     <>
@@ -64,7 +66,7 @@ export default function PatientSummary({ patient }: { patient: Patient }) {
           isFlexible
           isDisabled={!patient.phone}
           onPress={() => callPatient(patient)}
-          style={styles.action}
+          style={buttonColumn}
         />
         <Button
           label={chart.directions}
@@ -74,7 +76,7 @@ export default function PatientSummary({ patient }: { patient: Patient }) {
           isFlexible
           isDisabled={patient.address === '' && !getPin(patient)}
           onPress={() => openDirections(patient)}
-          style={styles.action}
+          style={buttonColumn}
         />
       </ButtonRow>
       {patient.precautions !== '' && (
@@ -119,6 +121,5 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1, gap: spacing.xxs },
   largeName: { fontSize: 26, lineHeight: 32 },
-  action: { flexBasis: 130 },
   details: { gap: spacing.md, paddingBottom: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { FormTextField } from '../../../components';
 import AddressCheck from '../../../components/map/AddressCheck';
 import { TEXT } from '../../../constant/text';
 import { formatPhone } from '../../../domain/phone';
+import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { useSetting } from '../../../hooks/useSession';
 import { spacing } from '../../../utils/theme';
 import BirthDateField from './BirthDateField';
@@ -43,18 +44,20 @@ export default function PatientFields({ form }: PatientFieldsProps) {
     return { control, name, label, ...buildInputProps(nextName) };
   }
 
+  const halfColumn = useColumnStyle(130);
+  const phoneColumn = useColumnStyle(160);
   return (
     <>
       <View style={styles.pair}>
         <FormTextField
           {...buildFieldProps('firstName', 'lastName')}
           autoCapitalize="words"
-          style={styles.half}
+          style={halfColumn}
         />
         <FormTextField
           {...buildFieldProps('lastName', 'dob')}
           autoCapitalize="words"
-          style={styles.half}
+          style={halfColumn}
         />
       </View>
       <BirthDateField control={control} {...buildInputProps('diagnosis')} />
@@ -74,13 +77,13 @@ export default function PatientFields({ form }: PatientFieldsProps) {
           isOptional
           keyboardType="phone-pad"
           onBlur={() => setValue('phone', formatPhone(getValues('phone')))}
-          style={styles.phone}
+          style={phoneColumn}
         />
         <FormTextField
           {...buildFieldProps('mrn', 'precautions')}
           isOptional
           autoCapitalize="characters"
-          style={styles.half}
+          style={halfColumn}
         />
       </View>
       <FormTextField
@@ -107,7 +110,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.lg,
   },
-  half: { flexGrow: 1, flexBasis: 130 },
-  phone: { flexGrow: 1, flexBasis: 160 },
   address: { gap: 6 },
 });

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
+import { spacing } from '../../../utils/theme';
 
 interface StepperProps {
   value: number;
@@ -61,5 +62,5 @@ export default function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 72 },
+  value: { minWidth: 72, paddingHorizontal: spacing.sm },
 });

@@ -12,7 +12,13 @@ import { useCallPatient } from '../../../hooks/useCallPatient';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDuration, formatTime } from '../../../utils/format';
-import { createStyles, radius, shadow, spacing } from '../../../utils/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radius,
+  shadow,
+  spacing,
+} from '../../../utils/theme';
 import Quantity from '../Quantity';
 import { useStartRoute } from '../useStartRoute';
 
@@ -68,7 +74,12 @@ export default function NextStopCard({ stop, isToday }: NextStopCardProps) {
       <View accessible style={styles.summary}>
         <View style={styles.details}>
           <View style={styles.heading}>
-            <AppText variant="label" color="info" style={styles.headingText}>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              color="info"
+              style={styles.headingText}
+            >
               {!isToday ? firstStop : isAhead ? nextStop : currentStop} ·{' '}
               {formatTime(appointment.start)}
             </AppText>
@@ -78,12 +89,17 @@ export default function NextStopCard({ stop, isToday }: NextStopCardProps) {
           </View>
           <AppText
             variant="title"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
           >
             {formatPatientName(patient)}
           </AppText>
-          <AppText variant="subhead" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="subhead"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {[formatShortAddress(patient), !isPinExact && pinStates[pinState]]
               .filter(Boolean)
               .join(' · ')}
@@ -92,7 +108,11 @@ export default function NextStopCard({ stop, isToday }: NextStopCardProps) {
         {isAhead && leg && leg.distanceMeters > 0 && (
           <View style={styles.drive}>
             <Quantity text={formatDuration(Math.max(60, leg.driveSeconds))} />
-            <AppText variant="subhead" color="textSecondary">
+            <AppText
+              variant="subhead"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              color="textSecondary"
+            >
               {formatDistance(leg.distanceMeters, units)}
               {leg.source === 'estimate' && TEXT.map.estimateSuffix}
             </AppText>

@@ -29,11 +29,13 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../utils/theme';
 import { useStartRoute } from '../useStartRoute';
 import DaySummary from './DaySummary';
-import ReorderableRow from './ReorderableRow';
+import IndexTransition from './IndexTransition';
 import RouteLegRow from './RouteLegRow';
 import type { Day } from './useDay';
 import VisitCard from './VisitCard';
 import VisitSheet from './VisitSheet';
+
+const REORDER_MS = 300;
 
 interface DayListProps {
   day: Day;
@@ -109,14 +111,18 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
         )}
         <View>
           {stops.map((stop, index) => (
-            <ReorderableRow key={stop.appointment.id} index={index}>
+            <IndexTransition
+              durationMs={REORDER_MS}
+              key={stop.appointment.id}
+              index={index}
+            >
               {index > 0 && <RouteLegRow leg={stop.leg} />}
               <VisitCard
                 stop={stop}
                 isCurrent={stop === currentStop}
                 onPress={() => setSelectedId(stop.appointment.id)}
               />
-            </ReorderableRow>
+            </IndexTransition>
           ))}
         </View>
         {footnote && (

@@ -7,7 +7,11 @@ import type { DayTotals } from '../../../domain/dayPlan';
 import { formatDistance } from '../../../domain/distance';
 import { useSetting } from '../../../hooks/useSession';
 import { formatDuration } from '../../../utils/format';
-import { createStyles, spacing } from '../../../utils/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  spacing,
+} from '../../../utils/theme';
 import Quantity from '../Quantity';
 
 interface DaySummaryProps {
@@ -43,7 +47,12 @@ export default function DaySummary({ totals, drivenMeters }: DaySummaryProps) {
             {index > 0 && <View style={styles.divider} />}
             <View accessible style={styles.statistic}>
               <Quantity text={value} />
-              <AppText variant="caption" color="textSecondary" isCentered>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                isCentered
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {label}
               </AppText>
             </View>

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, Easing, PanResponder, View } from 'react-native';
+import { Animated, Easing, PanResponder, StyleSheet, View } from 'react-native';
 import { AppText, Circle, Touchable } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { addDays, toLocalDate } from '../../../domain/dates';
@@ -13,15 +13,40 @@ import {
   radius,
   spacing,
 } from '../../../utils/theme';
+import IndexTransition from './IndexTransition';
 import { useVisitDates } from './useDay';
 
 const DAYS_PER_WEEK = 7;
+const SLIDE_MS = 180;
 const SWIPE_START_DISTANCE = 12;
 const SWIPE_COMMIT_DISTANCE = 48;
 
 interface WeekStripProps {
   date: string;
   onChange(date: string): void;
+}
+
+function SelectionIndicator({ index }: { index: number }) {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.week]}>
+      {Array.from({ length: DAYS_PER_WEEK }, (_, dayOffset) =>
+        dayOffset === index ? (
+          <IndexTransition
+            key="indicator"
+            index={index}
+            durationMs={SLIDE_MS}
+            isHorizontal
+            style={styles.slot}
+          >
+            <View style={styles.indicator} />
+          </IndexTransition>
+        ) : (
+          <View key={dayOffset} style={styles.slot} />
+        ),
+      )}
+    </View>
+  );
 }
 
 export default function WeekStrip({ date, onChange }: WeekStripProps) {
@@ -37,7 +62,7 @@ export default function WeekStrip({ date, onChange }: WeekStripProps) {
   useEffect(() => {
     Animated.timing(offset, {
       toValue: 0,
-      duration: isMotionReduced ? 0 : 180,
+      duration: isMotionReduced ? 0 : SLIDE_MS,
       easing: Easing.out(Easing.quad),
       useNativeDriver: true,
     }).start();
@@ -68,6 +93,7 @@ export default function WeekStrip({ date, onChange }: WeekStripProps) {
       <Animated.View
         style={[styles.week, { transform: [{ translateX: offset }] }]}
       >
+        <SelectionIndicator index={moment(date).weekday()} />
         {Array.from({ length: DAYS_PER_WEEK }, (_, dayOffset) => {
           const day = addDays(firstDate, dayOffset);
           const isSelected = day === date;
@@ -89,8 +115,7 @@ export default function WeekStrip({ date, onChange }: WeekStripProps) {
               <View
                 style={[
                   styles.day,
-                  day === currentDate && styles.today,
-                  isSelected && styles.selected,
+                  day === currentDate && !isSelected && styles.today,
                 ]}
               >
                 <AppText
@@ -138,6 +163,10 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.lg,
   },
   today: { backgroundColor: colors.primaryTint },
-  selected: { backgroundColor: colors.primary },
+  indicator: {
+    flex: 1,
+    borderRadius: radius.lg,
+    backgroundColor: colors.primary,
+  },
   dot: { height: 4 },
 }));
