@@ -32,8 +32,6 @@ export interface OutboxCounts {
   failedCount: number;
 }
 
-export type RecordSyncState = 'synced' | 'pending' | 'failed';
-
 type JsonColumn = 'changedFields' | 'error' | 'payload';
 type OutboxRow = Omit<OutboxItem, JsonColumn> &
   Record<JsonColumn, string | null>;
@@ -130,20 +128,6 @@ export async function countUnsyncedChanges(
 ): Promise<number> {
   const { pendingCount, failedCount } = await countOutbox(database);
   return pendingCount + failedCount;
-}
-
-export async function getRecordSyncState(
-  database: Database,
-  { entity, recordId }: RecordReference,
-): Promise<RecordSyncState> {
-  const rows = await database.query<Pick<OutboxItem, 'state'>>(
-    'SELECT state FROM outbox WHERE record_id = ? AND entity = ?',
-    [recordId, entity],
-  );
-  if (rows.length === 0) {
-    return 'synced';
-  }
-  return rows.some(row => row.state === 'failed') ? 'failed' : 'pending';
 }
 
 export function deleteItem(sink: StatementSink, item: OutboxItem): void {

@@ -126,7 +126,7 @@ export const sync = {
   retryAll: 'Try all again',
   entities: {
     patient: 'Patient',
-    appointment: 'Appointment',
+    appointment: 'Scheduled visit',
     visit: 'Visit',
     note: 'Note',
     addendum: 'Addendum',
@@ -162,8 +162,8 @@ export const sync = {
         ? 'The change will be removed from this phone. This can’t be undone.'
         : `The change will be removed from this phone, with ${formatCount(
             dependentCount,
-            'unsynced appointment, visit, note or document',
-            'unsynced appointments, visits, notes and documents',
+            'unsynced visit, note or document',
+            'unsynced visits, notes and documents',
           )} under it. This can’t be undone.`,
   },
   replaced: {

@@ -3,6 +3,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { retryFailedChanges } from '../../actions/sync/syncActions';
 import {
   AppText,
+  HelpText,
   LinkButton,
   ListGroup,
   ListRow,
@@ -70,9 +71,7 @@ export default function SyncOverviewList({
             ))}
           </ListGroup>
           <UnlistedCount count={status.replacedCount - replaced.length} />
-          <AppText variant="caption" color="textSecondary">
-            {TEXT.sync.replacedHelp}
-          </AppText>
+          <HelpText>{TEXT.sync.replacedHelp}</HelpText>
         </>
       )}
       {waitingCount > 0 && (
