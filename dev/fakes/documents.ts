@@ -94,6 +94,16 @@ export function createFakeDocumentService(environment: FakeEnvironment) {
         .finally(() => removeTemporaryFile(uri));
       return createTemporaryFile(jpeg, name);
     },
+    async readContent({ uri }) {
+      const bytes = new Uint8Array(await readBlob(uri).arrayBuffer());
+      return Array.from(bytes, byte => String.fromCharCode(byte)).join('');
+    },
+    async eraseRange({ uri }, { offset, length }) {
+      const blob = readBlob(uri);
+      const bytes = new Uint8Array(await blob.arrayBuffer());
+      bytes.fill(0, offset, offset + length);
+      blobsByUri.set(uri, new Blob([bytes], { type: blob.type }));
+    },
     async downloadFile({ url, headers, signal, onProgress }) {
       assertOnline();
       const { status, data, ...response } = await axios.get(url, {

@@ -111,6 +111,9 @@ ROUTES = {
     "POST /threads": Route(
         (401, 403, 404, 403, 404), lambda t: {"id": t.thread_id, "memberIds": [t.admin.id]}
     ),
+    "POST /appointments/reassign": Route(
+        (401, 403, 404, 403, 403), lambda t: {"appointmentIds": [], "clinicianId": t.admin.id}
+    ),
     "GET /audit": Route(OWN_ORGANIZATION_ADMIN),
     "POST /audit/export": Route(
         OWN_ORGANIZATION_ADMIN, {"start": "2000-01-01T00:00:00Z", "end": "2100-01-01T00:00:00Z"}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MOTION_MS, spacing } from '../utils/theme';
 import AppText from './AppText';
 import FadeIn from './FadeIn';
+import DepartureBanner from './organization/DepartureBanner';
 import SyncBanner from './sync/SyncBanner';
 
 interface TabHeaderProps {
@@ -40,6 +41,7 @@ export default function TabHeader({
         {trailing}
       </View>
       <SyncBanner />
+      <DepartureBanner />
     </>
   );
 }

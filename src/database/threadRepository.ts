@@ -6,6 +6,7 @@ import {
 } from '../domain/messages';
 import type { Thread, User } from '../domain/records';
 import type { Database } from './Database';
+import { DEPARTURE_TABLE } from './departureRepository';
 import { IS_UNSENT_SQL } from './messageRepository';
 
 /** Counting stops here, so that a long unread history costs no more than a short one. */
@@ -138,7 +139,7 @@ export function deleteUnsentThread(
   );
 }
 
-/** Deletes what this phone alone held for the threads of a purged organization. */
+/** Deletes what this phone alone held for the threads of a purged organization, and leaves a notice. */
 export function deleteUnsentThreadData(
   database: Database,
   orgId: string,
@@ -147,9 +148,14 @@ export function deleteUnsentThreadData(
   return database.write(
     [
       ['DELETE FROM unsent_threads WHERE org_id = ?', [orgId]],
+      ['DELETE FROM departure_notices'],
+      [
+        `INSERT INTO departure_notices (unsent_message_count)
+         SELECT COUNT(*) FROM unsent_messages WHERE ${isOrphaned}`,
+      ],
       [`DELETE FROM unsent_messages WHERE ${isOrphaned}`, []],
       [`DELETE FROM message_drafts WHERE ${isOrphaned}`, []],
     ],
-    ['unsent_threads', 'unsent_messages', 'message_drafts'],
+    ['unsent_threads', 'unsent_messages', 'message_drafts', DEPARTURE_TABLE],
   );
 }

@@ -1,10 +1,16 @@
 // TIFF is left out: a fax has many pages, and the resizer would keep only the first.
-const PHOTO_MIME = /^image\/(jpe?g|png|hei[cf]|webp|avif|bmp)$/i;
+const PHOTO_MIME = /^image\/(jpe?g|png|hei[cf]|webp|avif|bmp|gif)$/i;
+const TIFF_TYPE = /(^image\/.*|\.)(tiff?|dng)$/i;
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * 1024;
 
 export function isPhoto(mime: string): boolean {
   return PHOTO_MIME.test(mime);
+}
+
+/** DNG, a camera's raw format, has TIFF's structure. */
+export function isTiff(mime: string, fileName: string | null): boolean {
+  return TIFF_TYPE.test(mime) || TIFF_TYPE.test(fileName ?? '');
 }
 
 /** The extension includes its period, and is empty unless it is safe in a path. */

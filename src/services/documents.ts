@@ -1,3 +1,5 @@
+import type { ByteRange } from '../domain/tiff';
+
 export type FileSource = 'camera' | 'photos' | 'files';
 
 export interface LocalFile {
@@ -55,6 +57,10 @@ export interface DocumentService {
   ): Promise<TemporaryFile | null>;
   /** Replaces `file` by a scaled-down JPEG without metadata. */
   compressImage(file: TemporaryFile): Promise<TemporaryFile>;
+  /** One character per byte. */
+  readContent(file: TemporaryFile): Promise<string>;
+  /** Overwrites `range` with zeros. The file keeps its size. */
+  eraseRange(file: TemporaryFile, range: ByteRange): Promise<void>;
   /** Rejects when no complete reply arrives. `file` is null unless `status` is 200. */
   downloadFile(
     request: DownloadRequest,

@@ -12,6 +12,7 @@ import {
   countPendingUploads,
   listDocuments,
 } from '../../src/database/documentRepository';
+import { createBackup, restoreBackup } from '../support/backup';
 import { createDevice } from '../support/device';
 import { buildPatient } from '../support/factories';
 import { addMember, createAdmin, removeMember } from '../support/serverTeam';
@@ -225,3 +226,32 @@ test('an empty file is refused and leaves nothing behind', async () => {
   expect(device.fakes.documents.temporaryUris.size).toBe(0);
   expect(await countPendingUploads(device.session.database)).toBe(0);
 });
+
+// Last in this file, because the restore stops the worker.
+test('after a restore from backup, a running app uploads the lost files again', async () => {
+  const network = { sendFileRequest: jest.fn(waitForAbort) };
+  const device = await openDevice(admin, network);
+  const { isAirplaneMode } = device.fakes.environment;
+  const recordInBackup = await attachPdf(
+    device,
+    'only the record is backed up',
+  );
+  await waitUntil('the request', () => network.sendFileRequest.mock.calls[0]);
+  const backup = createBackup(server);
+  network.sendFileRequest = null;
+  isAirplaneMode.set(true);
+  const laterRecord = await attachPdf(device, 'nothing is backed up');
+  isAirplaneMode.set(false);
+  await waitForUpload(device);
+  isAirplaneMode.set(true);
+
+  await restoreBackup(server, backup);
+  isAirplaneMode.set(false);
+
+  const reader = await openDevice(member);
+  await waitForUpload(reader);
+  expect(await readContent(reader, recordInBackup)).toBe(
+    'only the record is backed up',
+  );
+  expect(await readContent(reader, laterRecord)).toBe('nothing is backed up');
+}, 180_000);

@@ -8,6 +8,7 @@ import {
   sendMessage,
   startThread,
 } from '../../src/actions/messages/messageActions';
+import { findDepartureNotice } from '../../src/database/departureRepository';
 import { listLatestMessages } from '../../src/database/messageRepository';
 import { countUnreadMessages } from '../../src/database/threadRepository';
 import { deriveId } from '../../src/domain/ids';
@@ -228,6 +229,9 @@ test('a member who is removed while offline keeps their trips, and their note re
     expect([table, await countRows(device, table)]).toEqual([table, 0]);
   }
   expect(await countRows(device, 'trips')).toBe(1);
+  expect(await findDepartureNotice(device.session.database)).toEqual({
+    unsentMessageCount: 1,
+  });
   const { entries } = await admin.api.get('/organizations/quarantine');
   expect(entries.find(({ entity }) => entity === 'note')).toMatchObject({
     patientName: 'Walter Okafor',

@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session, aliased
 
 from curbnote.accounts.deletion import get_organization_outcome
 from curbnote.documents.storage import open_file
+from curbnote.messaging.visibility import build_visibility_filter
 from curbnote.sync.models import Payload, Record
 from curbnote.sync.records import list_scope_ids
 from curbnote.users.models import User
@@ -22,6 +23,22 @@ from curbnote.users.schemas import UserProfile
 FETCH_BATCH_SIZE = 1000
 # Leaves room for the record id within the 255 bytes that file systems allow in a name.
 MAX_FILE_NAME_LENGTH = 50
+BILLING_FIELDS = frozenset({"payer", "cptCodes", "icdCodes"})
+
+
+def build_access_filter(user: User) -> ColumnElement[bool]:
+    """What pull withholds too: others' threads, and replaced edits of a former organization."""
+    is_readable_edit = (Record.entity != "replacedEdit") | Record.root_id.in_(list_scope_ids(user))
+    return build_visibility_filter(user) & is_readable_edit
+
+
+def omit_billing_fields(payload: Payload) -> Payload:
+    """Recurses, since a replaced edit holds another record's payload."""
+    return {
+        name: omit_billing_fields(value) if isinstance(value, dict) else value
+        for name, value in payload.items()
+        if name not in BILLING_FIELDS
+    }
 
 
 def build_export_filter(session: Session, user: User) -> ColumnElement[bool]:
@@ -55,7 +72,9 @@ def write_attachment(archive: ZipFile, payload: Payload) -> None:
 
 
 def write_export(session: Session, user: User, output: IO[bytes]) -> None:
-    is_exported = build_export_filter(session, user) & ~Record.is_deleted
+    is_exported = (
+        build_export_filter(session, user) & build_access_filter(user) & ~Record.is_deleted
+    )
     with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
         archive.writestr("profile.json", UserProfile.model_validate(user).model_dump_json(indent=2))
         rows = session.execute(
@@ -65,7 +84,10 @@ def write_export(session: Session, user: User, output: IO[bytes]) -> None:
             .execution_options(yield_per=FETCH_BATCH_SIZE)
         )
         for entity, entity_rows in groupby(rows, itemgetter(0)):
-            write_payloads(archive, f"{entity}.json", map(itemgetter(1), entity_rows))
+            payloads = map(itemgetter(1), entity_rows)
+            if not user.billing_enabled:
+                payloads = map(omit_billing_fields, payloads)
+            write_payloads(archive, f"{entity}.json", payloads)
 
         has_file = Record.payload["storageId"].as_string().is_not(None)
         missing_files = []

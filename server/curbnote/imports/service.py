@@ -12,6 +12,7 @@ from curbnote.imports.duplicates import build_payload_identity, load_caseload
 from curbnote.imports.plan import ImportChoices, plan_import
 from curbnote.imports.schemas import ImportPreview
 from curbnote.imports.table import read_table
+from curbnote.organizations.members import lock_user
 from curbnote.patients.entities import Patient, PatientDetails
 from curbnote.sync.batch import RecordState
 from curbnote.sync.batch_writer import INSERT_RECORDS
@@ -67,6 +68,8 @@ def import_patients(
     if preview.ambiguous_date and preview.date_order is None:
         raise InvalidInputError("date_order_required", "dates are ambiguous and dateOrder is unset")
 
+    # A removal waits for this lock, so the membership stays as it is read here.
+    lock_user(session, user)
     org_id = user.org_id if is_shared else None
     records = [build_record(details, user, org_id) for details in new_patients]
     locate_new_patients(session, [record.payload for record in records])

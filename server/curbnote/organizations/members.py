@@ -22,7 +22,8 @@ def derive_member_id(org_id: UUID, user_id: UUID) -> UUID:
 def lock_user(session: Session, user: User) -> None:
     """Lock the user's row until commit, and reload a membership that changed meanwhile."""
     session.flush()
-    session.refresh(user, with_for_update={"key_share": True})
+    if not session.get(User, user.id, with_for_update={"key_share": True}, populate_existing=True):
+        raise NotFoundError("member_not_found", f"userId={user.id} has been deleted")
 
 
 def require_solo_user(session: Session, user: User) -> None:

@@ -6,12 +6,14 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from curbnote.appointments.service import close_appointment
 from curbnote.errors import ConflictError
 from curbnote.organizations.schemas import QuarantineEntry, QuarantineList
 from curbnote.sync import quarantine
 from curbnote.sync.batch import RecordKey
 from curbnote.sync.models import QuarantinedItem, Record
 from curbnote.sync.quarantine_intake import get_parent_key
+from curbnote.users.models import User
 
 PAGE_SIZE = 100
 
@@ -64,6 +66,17 @@ def list_entries(session: Session, org_id: UUID) -> QuarantineList:
         for item in page
     ]
     return QuarantineList(entries=entries, total_count=len(items))
+
+
+def accept_item(session: Session, admin: User, item_id: UUID) -> None:
+    held_items = quarantine.list_with_ancestors(
+        session, quarantine.get_item(session, admin, item_id)
+    )
+    visit_ids = [held.record_id for held in held_items if held.entity == "visit"]
+    quarantine.accept_item(session, admin, item_id)
+    for visit_id in visit_ids:
+        visit = session.get_one(Record, (visit_id, "visit"), populate_existing=True)
+        close_appointment(session, visit)
 
 
 def require_no_held_children(session: Session, item: QuarantinedItem) -> None:

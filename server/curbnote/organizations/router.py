@@ -62,7 +62,7 @@ def list_quarantine(session: DatabaseSession, admin: OrgAdmin) -> QuarantineList
 
 @router.post("/organizations/quarantine/{itemId}/accept", status_code=204)
 def accept_quarantined_item(item_id: ItemId, session: DatabaseSession, admin: OrgAdmin) -> None:
-    quarantine.accept_item(session, admin, item_id)
+    review.accept_item(session, admin, item_id)
 
 
 @router.delete("/organizations/quarantine/{itemId}", status_code=204)

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from curbnote import clock
 from curbnote.audit.events import Event, record_events
-from curbnote.errors import ConflictError, ForbiddenError
+from curbnote.errors import ConflictError, ForbiddenError, NotFoundError
 from curbnote.invites.models import Invite
 from curbnote.organizations import members
 from curbnote.organizations.entities import OrganizationKind, OrganizationRecord
@@ -38,15 +38,26 @@ def require_org_id(user: User) -> UUID:
 
 def lock_organization(session: Session, org_id: UUID) -> Organization:
     """Serialize membership changes, so that two admins cannot remove each other at once."""
-    return session.get_one(
+    organization = session.get(
         Organization, org_id, with_for_update={"key_share": True}, populate_existing=True
     )
+    if organization is None:
+        raise NotFoundError("organization_not_found", f"orgId={org_id} has been deleted")
+    return organization
+
+
+def lock_own_organization(session: Session, user: User) -> Organization:
+    """Raises if `user` was removed while the request waited for the lock."""
+    organization = lock_organization(session, require_org_id(user))
+    members.lock_user(session, user)
+    if user.org_id != organization.id:
+        raise ForbiddenError("membership_required", f"userId={user.id} has left the organization")
+    return organization
 
 
 def lock_administered_organization(session: Session, admin: User) -> Organization:
-    organization = lock_organization(session, require_org_id(admin))
-    members.lock_user(session, admin)
-    if admin.org_id != organization.id or admin.role != "admin":
+    organization = lock_own_organization(session, admin)
+    if admin.role != "admin":
         raise ForbiddenError("admin_required", f"role={admin.role} is not admin")
     return organization
 

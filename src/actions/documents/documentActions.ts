@@ -9,6 +9,7 @@ import {
 import { toInstant } from '../../domain/dates';
 import {
   isPhoto,
+  isTiff,
   joinFileName,
   splitFileName,
 } from '../../domain/documentFiles';
@@ -17,7 +18,7 @@ import type { PatientDocument } from '../../domain/records';
 import type { FileSource } from '../../services/documents';
 import type { Session } from '../../session/openSession';
 import { formatLongDate, formatTime } from '../../utils/format';
-import { pickFileWithinLimit } from './pickFile';
+import { eraseTiffLocation, pickFileWithinLimit } from './pickFile';
 
 export const MAX_DOCUMENT_BYTES = LIMITS.Document.sizeBytes.maximum;
 const MAX_NAME_LENGTH = LIMITS.Document.fileName.maxLength;
@@ -35,6 +36,9 @@ export async function attachDocument(
   });
   if (!file) {
     return false;
+  }
+  if (isTiff(file.mime, file.name)) {
+    await eraseTiffLocation(services.documents, file);
   }
   const timeMs = services.clock.getTime();
   const { baseName, extension } = splitFileName(file.name?.trim() ?? '');

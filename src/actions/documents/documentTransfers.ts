@@ -5,6 +5,7 @@ import {
   requeueLostUploads,
   setFileState,
 } from '../../database/documentRepository';
+import { loadSyncState } from '../../database/syncStateRepository';
 import type { SessionContext } from '../../session/types';
 import type { Unsubscribe } from '../../utils/emitter';
 import { createSerialTask } from '../../utils/serialTask';
@@ -20,7 +21,7 @@ export function createDocumentTransfers(context: SessionContext) {
   const progress = createTransferProgress();
   let subscriptions: Unsubscribe[] = [];
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let hasCheckedUploads = false;
+  let checkedEpoch: string | null | undefined;
   let isStopped = false;
 
   function createWorkerTask(task: () => Promise<void>) {
@@ -67,10 +68,6 @@ export function createDocumentTransfers(context: SessionContext) {
 
   const removeUnusedFiles = createWorkerTask(files.removeUnusedFiles);
   const uploadFiles = createWorkerTask(async () => {
-    if (!hasCheckedUploads) {
-      await requeueLostUploads(database);
-      hasCheckedUploads = true;
-    }
     const uploadableFiles = await listUploadableFiles(database);
     for (const { documentId } of uploadableFiles) {
       if (services.connectivity.isOnline()) {
@@ -82,13 +79,23 @@ export function createDocumentTransfers(context: SessionContext) {
     }
   });
 
+  // Once per epoch: after any other sync, a new upload's storageId may not have been pulled yet.
+  const resumeUploads = createWorkerTask(async () => {
+    const { epoch } = await loadSyncState(database);
+    if (epoch !== checkedEpoch) {
+      await requeueLostUploads(database);
+      checkedEpoch = epoch;
+    }
+    uploadFiles();
+  });
+
   return {
     files,
     progress,
     uploadFiles,
     start() {
       subscriptions = [
-        sync.onSynced(uploadFiles),
+        sync.onSynced(resumeUploads),
         database.subscribe(['documents'], removeUnusedFiles),
         services.connectivity.subscribe(
           isOnline => isOnline || progress.abortAllTransfers(),
@@ -101,7 +108,7 @@ export function createDocumentTransfers(context: SessionContext) {
       isStopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
       progress.abortAllTransfers();
-      await Promise.all([uploadFiles(), removeUnusedFiles()]);
+      await Promise.all([resumeUploads(), uploadFiles(), removeUnusedFiles()]);
       clearTimeout(retryTimer);
     },
   };

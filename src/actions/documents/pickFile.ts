@@ -1,3 +1,4 @@
+import { findLocationRanges } from '../../domain/tiff';
 import {
   FileError,
   type DocumentService,
@@ -42,4 +43,19 @@ export async function pickFileWithinLimit(
     throw sizeError;
   }
   return file;
+}
+
+/** Edits the file in place, since encoding it again would keep only its first page. */
+export async function eraseTiffLocation(
+  documents: DocumentService,
+  file: TemporaryFile,
+): Promise<void> {
+  const ranges = findLocationRanges(await documents.readContent(file));
+  if (!ranges) {
+    await documents.discardFile(file);
+    throw new FileError('unreadable');
+  }
+  for (const range of ranges) {
+    await documents.eraseRange(file, range);
+  }
 }

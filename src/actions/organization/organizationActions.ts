@@ -74,3 +74,15 @@ export async function removeMember(
   await api.delete('/organizations/members/{userId}', { path: { userId } });
   await sync.syncNow();
 }
+
+/** Returns the number of appointments that still had no clinician. */
+export async function reassignAppointments(
+  { api, sync }: SessionContext,
+  body: Schemas['Reassignment'],
+): Promise<number> {
+  const { reassignedCount } = await api.post('/appointments/reassign', {
+    body,
+  });
+  await sync.syncNow();
+  return reassignedCount;
+}

@@ -279,6 +279,11 @@ export const LIMITS = {
       "maxItems": 500
     }
   },
+  "Reassignment": {
+    "appointmentIds": {
+      "maxItems": 5000
+    }
+  },
   "RouteRequest": {
     "stops": {
       "maxItems": 100

@@ -36,6 +36,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/appointments/reassign": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Reassign Appointments
+         * @description Skips an appointment that is not scheduled, or whose clinician is a current member.
+         */
+        post: operations["reassign_appointments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/audit": {
         parameters: {
             query?: never;
@@ -1817,6 +1837,21 @@ export interface components {
             /** Totalcount */
             totalCount: number;
         };
+        /** Reassignment */
+        Reassignment: {
+            /** Appointmentids */
+            appointmentIds: string[];
+            /**
+             * Clinicianid
+             * Format: uuid
+             */
+            clinicianId: string;
+        };
+        /** ReassignmentResult */
+        ReassignmentResult: {
+            /** Reassignedcount */
+            reassignedCount: number;
+        };
         /** RenewedToken */
         RenewedToken: {
             /** Token */
@@ -2603,6 +2638,39 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reassign_appointments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Reassignment"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReassignmentResult"];
+                };
             };
             /** @description Client Error */
             "4XX": {

@@ -2,6 +2,7 @@ import { audit } from './audit';
 import { common } from './common';
 import { auth } from './auth';
 import { billing } from './billing';
+import { coverage } from './coverage';
 import { documents } from './documents';
 import { imports } from './imports';
 import { map } from './map';
@@ -24,6 +25,7 @@ export const TEXT = {
   audit,
   auth,
   billing,
+  coverage,
   documents,
   imports,
   map,

@@ -101,7 +101,7 @@ export const organization = {
       action: 'Remove member',
       formatTitle: (name: string) => `Remove ${name}?`,
       message:
-        'They lose access to your patients and messages right away. Their notes stay in the charts, and any they haven’t synced come to you for review.',
+        'They lose access to your patients and messages right away. Their notes stay in the charts, and any they haven’t synced come to you for review. Their upcoming visits are listed for you to reassign.',
     },
   },
   invites: {

@@ -63,7 +63,7 @@ export const security = {
   exportData: {
     title: 'Export my data',
     message:
-      'Your browser downloads one ZIP file with your patients, visits, notes, trips and documents. It holds patient information, so keep it somewhere safe.',
+      'Your browser downloads one ZIP file with your patients, visits, notes, trips and documents. It holds patient information, so keep it somewhere safe. Payers and codes are included only while billing tools are on.',
     confirm: 'Download export',
     formatUnsynced: (work: string) =>
       `Not in the export until synced: ${work}.`,

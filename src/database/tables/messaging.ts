@@ -14,7 +14,11 @@ export const ORGANIZATION_TABLE: RecordTable<Organization> = {
 
 export const MEMBER_TABLE: RecordTable<Member> = {
   name: 'members',
-  columns: { org_id: member => member.orgId, user_id: member => member.userId },
+  columns: {
+    org_id: member => member.orgId,
+    user_id: member => member.userId,
+    is_active: member => (member.isActive ? 1 : 0),
+  },
 };
 
 export const THREAD_TABLE: RecordTable<Thread> = {

@@ -41,6 +41,7 @@ import MemberRow from './MemberRow';
 import MemberSheet from './MemberSheet';
 import PendingInvites from './PendingInvites';
 import QuarantineBanner from './QuarantineBanner';
+import UncoveredPatients from './UncoveredPatients';
 
 const text = TEXT.organization;
 
@@ -87,6 +88,7 @@ function Overview({ organization, members, patientCount }: OverviewProps) {
           )}
         </View>
         {isAdmin && <QuarantineBanner />}
+        <UncoveredPatients />
         <SectionHeader
           title={text.members.title}
           value={String(activeMembers.length)}

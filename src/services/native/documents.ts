@@ -173,6 +173,10 @@ export function createNativeDocumentService(): DocumentService {
         mime: 'image/jpeg',
       });
     },
+    readContent: async ({ uri }) =>
+      atob(await RNFS.readFile(toPath(uri), 'base64')),
+    eraseRange: ({ uri }, { offset, length }) =>
+      RNFS.write(toPath(uri), btoa('\0'.repeat(length)), offset, 'base64'),
     async downloadFile(request) {
       const path = await createTemporaryPath();
       try {

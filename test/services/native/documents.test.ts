@@ -31,6 +31,13 @@ const fileSystem = {
     files.set(destination, readEntry(source));
     files.delete(source);
   },
+  readFile: async path =>
+    Buffer.from(readEntry(path), 'latin1').toString('base64'),
+  async write(path, base64, position) {
+    const bytes = Buffer.from(readEntry(path), 'latin1');
+    bytes.write(base64, position, 'base64');
+    files.set(path, bytes.toString('latin1'));
+  },
   readDir: async path =>
     listPaths(path)
       .filter(each => each !== path)
@@ -89,6 +96,15 @@ function startDownload(signal = new AbortController().signal) {
 beforeEach(() => {
   files.clear();
   jest.clearAllMocks();
+});
+
+test('erasing a range leaves the other bytes as they were', async () => {
+  files.set('/Caches/fax.tif', 'II\xffGPS\x80');
+  const file = { uri: 'file:///Caches/fax.tif' };
+
+  await documents.eraseRange(file, { offset: 3, length: 3 });
+
+  expect(await documents.readContent(file)).toBe('II\xff\0\0\0\x80');
 });
 
 test('cancelling the camera gives no file', async () => {

@@ -5,6 +5,7 @@ export const MESSAGING_SCHEMA = [
   buildRecordTableSql('members', [
     'org_id TEXT NOT NULL',
     'user_id TEXT NOT NULL',
+    'is_active INTEGER NOT NULL',
   ]),
   buildRecordTableSql('threads', ['org_id TEXT NOT NULL']),
   buildRecordTableSql('messages', [
@@ -22,4 +23,6 @@ export const MESSAGING_SCHEMA = [
   'CREATE TABLE unsent_threads (id TEXT PRIMARY KEY, org_id TEXT NOT NULL, payload TEXT NOT NULL)',
   'CREATE TABLE unsent_messages (sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, thread_id TEXT NOT NULL, status TEXT NOT NULL, payload TEXT NOT NULL)',
   'CREATE TABLE message_drafts (thread_id TEXT PRIMARY KEY, body TEXT NOT NULL)',
+  // At most one row.
+  'CREATE TABLE departure_notices (unsent_message_count INTEGER NOT NULL)',
 ];

@@ -23,6 +23,7 @@ import BillingSection from './BillingSection';
 import DeletedPatient from './DeletedPatient';
 import PatientActions from './PatientActions';
 import PatientSummary from './PatientSummary';
+import UncoveredVisits from './UncoveredVisits';
 import { useChartVisits } from './useChartVisits';
 import VisitSection from './VisitSection';
 
@@ -90,6 +91,7 @@ export default function PatientChartScreen() {
       <>
         <ScreenScroll {...scrollProps}>
           <PatientSummary patient={patient} />
+          <UncoveredVisits patientId={patientId} />
           {renderVisits(patient)}
         </ScreenScroll>
         <ActionBar>
