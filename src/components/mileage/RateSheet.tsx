@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
@@ -17,6 +17,7 @@ import {
 import { TEXT } from '../../constant/text';
 import { getRateStartDate } from '../../domain/deduction';
 import type { MileageRate } from '../../domain/records';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { RATE_SCHEMA } from './fieldSchemas';
@@ -41,7 +42,7 @@ function RateForm({ year, rates, onClose }: RateSheetProps) {
   const isBase = (rate: MileageRate) =>
     getRateStartDate(rate).endsWith('01-01');
   const change = yearRates.find(rate => !isBase(rate));
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useAppForm({
     resolver: zodResolver(SCHEMA),
     defaultValues: {
       rate: String(yearRates.find(isBase)?.centsPerMile ?? ''),

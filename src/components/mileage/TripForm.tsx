@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import {
   Banner,
   Button,
@@ -14,6 +14,7 @@ import type { TripInput } from '../../actions/mileage/tripActions';
 import { TEXT } from '../../constant/text';
 import type { Trip } from '../../domain/records';
 import { getTripStatus, TRIP_CATEGORIES } from '../../domain/trips';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useSetting } from '../../hooks/useSession';
@@ -44,7 +45,7 @@ export default function TripForm({
 }: TripFormProps) {
   const units = useSetting('units');
   const currentDate = useCurrentDate();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useAppForm({
     resolver: zodResolver(buildTripSchema(units, trip, isTracked)),
     defaultValues,
   });

@@ -47,7 +47,7 @@ export default function TripRow({ entry, amountCents, onPress }: TripRowProps) {
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.detail}
           >
             {describeTrip(trip)}
@@ -88,6 +88,6 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  detail: { flexGrow: 1, flexBasis: 56 },
+  detail: { flexShrink: 1 },
   values: { alignItems: 'flex-end', gap: spacing.xs },
 }));

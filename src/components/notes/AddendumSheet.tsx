@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
   saveAddendumDraft,
@@ -11,6 +10,7 @@ import {
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
 import { formatSigner, getSigner } from '../../domain/notes/note';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useSession, useUser } from '../../hooks/useSession';
@@ -33,7 +33,7 @@ function AddendumForm({ addendum, onClose }: AddendumFormProps) {
   const session = useSession();
   const user = useUser();
   const labels = TEXT.notes.addendum;
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, handleSubmit, subscribe } = useAppForm({
     resolver: zodResolver(ADDENDUM_SCHEMA),
     defaultValues: { body: addendum.body },
   });

@@ -22,6 +22,7 @@ import ButtonRow from '../ButtonRow';
 import Circle from '../Circle';
 import Icon from '../Icon';
 import Pulse from '../Pulse';
+import { useToastAvoidance } from '../toastOffset';
 import LevelMeter from './LevelMeter';
 
 const LIMIT_LABEL = `${MAX_RECORDING_SEC / 60}:00`;
@@ -65,6 +66,7 @@ export default function RecorderControls({
   const { haptics } = useServices();
   const isShortScreen = useIsShortScreen();
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const onLayout = useToastAvoidance();
   const isRecording = state.status === 'recording';
   const isPaused = state.status === 'paused';
   const buttonSize = isShortScreen ? 'regular' : 'large';
@@ -75,7 +77,7 @@ export default function RecorderControls({
   }
 
   return (
-    <View style={[styles.panel, { paddingBottom }]}>
+    <View style={[styles.panel, { paddingBottom }]} onLayout={onLayout}>
       <View style={styles.statusRow}>
         {isRecording && (
           <Pulse>

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   listEnteredPhases,
   type TimedPhase,
 } from '../../domain/phases';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { buildTextSchema } from '../mileage/fieldSchemas';
@@ -47,7 +47,7 @@ function CorrectTimesForm({ visit, onClose }: VisitSheetProps) {
     documenting: formatMinutes('documenting'),
     reason: '',
   });
-  const { control, handleSubmit, formState, setError } = useForm({
+  const { control, handleSubmit, formState, setError } = useAppForm({
     resolver: zodResolver(
       z.object({
         traveling: buildMinutesSchema(initial.traveling),

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, FormSheet, FormTextField, useSheetDiscardGuard } from '..';
 import { setManualMiles } from '../../actions/visit/visitActions';
 import { TEXT } from '../../constant/text';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession, useSetting } from '../../hooks/useSession';
 import {
@@ -18,7 +18,7 @@ function ManualMilesForm({ visit, onClose }: VisitSheetProps) {
   const session = useSession();
   const units = useSetting('units');
   const { trip: labels, errors } = TEXT.mileage;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useAppForm({
     resolver: zodResolver(
       z.object({
         miles: buildMilesSchema(units),

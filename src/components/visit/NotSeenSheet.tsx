@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, FormSheet, useSheetDiscardGuard } from '..';
 import { markNotSeen } from '../../actions/visit/visitActions';
 import { LIMITS } from '../../api/generated/limits';
 import { TEXT } from '../../constant/text';
+import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSession } from '../../hooks/useSession';
 import { buildTextSchema } from '../mileage/fieldSchemas';
@@ -21,7 +21,7 @@ const SCHEMA = z.object({
 
 function NotSeenForm({ visit, onClose }: VisitSheetProps) {
   const session = useSession();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useAppForm({
     resolver: zodResolver(SCHEMA),
     defaultValues: { reason: '' },
   });

@@ -58,7 +58,8 @@ export const mileage = {
     distance: 'Distance',
     reason: 'Reason',
     reasonHelp: 'Required. It appears in your export.',
-    editReasonHelp: 'Needed for a new distance. It appears in your export.',
+    editReasonHelp:
+      'Required if you change the distance. It appears in your export.',
     reasons: ['Location was off', 'No signal', 'Detour'],
     typedReasons: ['Not tracked', 'Odometer', 'Map distance'],
     purpose: 'Purpose',
@@ -70,8 +71,7 @@ export const mileage = {
     excludedHelp: 'Left out of the deduction.',
     formatMeasured: (distance: string) =>
       `GPS measured ${distance}. Edited trips are marked Manual.`,
-    reviewMessage:
-      'Correct the distance or keep it, and add a reason to settle it.',
+    reviewMessage: 'Correct the distance or keep it, and add a reason.',
   },
   drive: {
     title: 'Tracking a drive',

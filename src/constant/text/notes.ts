@@ -1,11 +1,5 @@
+import { formatList } from './list';
 import { formatCount } from './plural';
-
-/** "Plan", "Assessment and Plan", "Objective, Assessment and Plan" */
-function formatList(names: string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
-    : names.join('');
-}
 
 export const notes = {
   titles: {
@@ -116,7 +110,7 @@ export const notes = {
     reasons: {
       number_not_in_transcript: 'It isn’t in your dictation.',
       side_not_in_transcript: 'You didn’t say this side.',
-      negation_not_in_transcript: 'You didn’t say this negative.',
+      negation_not_in_transcript: 'You didn’t say this “no” or “not”.',
       value_missing_from_draft: 'You said it, but it isn’t in the draft.',
       self_correction: 'You corrected yourself here.',
       ambiguous_number: 'It can be read in more than one way.',

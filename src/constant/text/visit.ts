@@ -16,7 +16,7 @@ export const visit = {
     documenting: 'Visit finished',
   },
   formatOneAtATime: (name: string) => `Finish your visit with ${name} first.`,
-  cannotUndo: 'That step can’t be undone any more.',
+  cannotUndo: 'That step can’t be undone anymore.',
   open: 'Open',
   formatOpenVisit: (name: string) => `Open the visit with ${name}`,
   formatSwitchPhase: (phase: string) => `Switch to ${phase}`,
@@ -31,7 +31,7 @@ export const visit = {
   started: 'Started',
   expected: 'Expected',
   missing: {
-    title: 'This visit isn’t here',
+    title: 'This visit isn’t available',
     message: 'It was undone, or its patient is no longer on your caseload.',
   },
   colleague: {

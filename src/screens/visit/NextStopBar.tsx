@@ -92,6 +92,11 @@ export default function NextStopBar({ origin }: NextStopBarProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Route from 'lucide-react-native/icons/route';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { getVisitTripId } from '../../actions/visit/visitTrip';
 import {
   AppText,
@@ -16,6 +16,7 @@ import {
   ScreenHeader,
   ScreenScroll,
 } from '../../components';
+import FadeIn from '../../components/FadeIn';
 import EditTripSheet from '../../components/mileage/EditTripSheet';
 import TripStatusBadge from '../../components/mileage/TripStatusBadge';
 import CorrectTimesSheet from '../../components/visit/CorrectTimesSheet';
@@ -78,7 +79,7 @@ function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
     .filter(Boolean)
     .join(' · ');
   return (
-    <View style={styles.heading}>
+    <FadeIn style={styles.heading}>
       <Animated.View style={[styles.mark, { transform: [{ scale }] }]}>
         <IconCircle
           size={72}
@@ -89,13 +90,13 @@ function SummaryHeading({ detail, hasJustEnded }: VisitSummaryProps) {
       <AppText role="heading" variant="titleLarge" isCentered>
         {visit.notSeenReason ? TEXT.visit.notSeen.title : LABELS.title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.subtitle}>
         {subtitle}
       </AppText>
       {visit.notSeenReason ? (
         <AppText isCentered>{visit.notSeenReason}</AppText>
       ) : null}
-    </View>
+    </FadeIn>
   );
 }
 
@@ -185,5 +186,6 @@ export default function VisitSummary(props: VisitSummaryProps) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  subtitle: { alignSelf: 'stretch' },
   mark: { marginBottom: spacing.md },
 });
