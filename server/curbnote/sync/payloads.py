@@ -1,11 +1,15 @@
 from uuid import UUID
 
+import orjson
 from pydantic import ValidationError
 
-from curbnote.errors import build_validation_error
+from curbnote.errors import PayloadTooLargeError, build_validation_error
 from curbnote.sync.definition import EntityDefinition, RecordPayload
 from curbnote.sync.models import Payload
 from curbnote.sync.schemas import PushItem
+
+# Android can store a SQLite row above 2 MB, but cannot read it back.
+MAX_RECORD_BYTES = 1_500_000
 
 
 def validate_payload(schema: type[RecordPayload], payload: Payload) -> Payload:
@@ -38,6 +42,8 @@ def merge_payload(
     if definition.org_field and not merged.get(definition.org_field):
         merged[definition.org_field] = stored.get(definition.org_field)
     payload = validate_payload(definition.schema, merged)
+    if len(orjson.dumps(payload)) > MAX_RECORD_BYTES:
+        raise PayloadTooLargeError("payload_too_large", f"record exceeds {MAX_RECORD_BYTES} bytes")
     payload["updatedAt"] = min(payload["updatedAt"], latest_stamp)
     return payload
 
