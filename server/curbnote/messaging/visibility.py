@@ -1,19 +1,19 @@
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import aliased
 
 from curbnote.sync.models import Record
-from curbnote.users.models import User
 
 
-def build_visibility_filter(user: User) -> ColumnElement[bool]:
-    """Exclude the threads that `user` is not a member of, and their messages.
+def build_visibility_filter() -> ColumnElement[bool]:
+    """Exclude the threads without the members in the parameter `member_ids`, and their messages.
 
     A scalar subquery is one primary-key lookup per thread or message row. PostgreSQL may plan the
     equivalent EXISTS as a hash over the whole table.
     """
     thread = aliased(Record)
     is_thread_member = (
-        select(thread.payload["memberIds"].contains([str(user.id)]))
+        select(thread.payload["memberIds"].contains(bindparam("member_ids", type_=JSONB)))
         .where(thread.id == Record.root_id, thread.entity == "thread")
         .scalar_subquery()
     )

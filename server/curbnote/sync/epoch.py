@@ -6,9 +6,11 @@ from sqlalchemy.orm import Session
 from curbnote import clock
 from curbnote.sync.models import Epoch, Record
 
+SELECT_EPOCH = select(Epoch)
+
 
 def get_epoch(session: Session) -> Epoch:
-    return session.scalars(select(Epoch)).one()
+    return session.scalars(SELECT_EPOCH).one()
 
 
 def reset_epoch(session: Session) -> None:

@@ -43,6 +43,8 @@ SELECT_CHANGES = (
     .where(or_(Record.entity != "replacedEdit", Record.root_id == ANY_ID))
     .order_by(Record.version)
 )
+SELECT_VISIBLE_CHANGES = SELECT_CHANGES.where(build_visibility_filter())
+SELECT_COUNTERS = select(Scope.id, Scope.version).where(Scope.id == ANY_ID)
 
 
 class VersionRange(NamedTuple):
@@ -59,8 +61,8 @@ def pull_changes(session: Session, user: User, since: str) -> bytes:
     cursor_versions = decode_cursor(since, epoch)
     scope_ids = list_scope_ids(user)
     # Every version up to a committed counter is committed, so a page may end at the counter.
-    counter_query = select(Scope.id, Scope.version).where(Scope.id.in_(scope_ids))
-    counters = {row.id: row.version for row in session.execute(counter_query)}
+    rows = session.connection().execute(SELECT_COUNTERS, {"ids": format_id_array(scope_ids)})
+    counters = {row.id: row.version for row in rows}
 
     changes: list[dict[str, Any]] = []
     versions: dict[UUID, int] = {}
@@ -101,8 +103,11 @@ def limit_range(
 def list_changes(session: Session, user: User, page: VersionRange) -> list[dict[str, Any]]:
     # Threads and messages exist only in an organization's scope.
     is_private = page.scope_id == user.id
-    query = SELECT_CHANGES if is_private else SELECT_CHANGES.where(build_visibility_filter(user))
-    parameters = page._asdict() | {"ids": format_id_array(list_scope_ids(user))}
+    query = SELECT_CHANGES if is_private else SELECT_VISIBLE_CHANGES
+    parameters = page._asdict() | {
+        "ids": format_id_array(list_scope_ids(user)),
+        "member_ids": [str(user.id)],
+    }
     rows = session.connection().execute(query, parameters).all()
     return [
         {

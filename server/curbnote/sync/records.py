@@ -8,11 +8,19 @@ from sqlalchemy.orm import Session
 
 from curbnote.errors import NotFoundError
 from curbnote.sync.definition import Entity, RecordPayload
+from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import Record, Scope
 from curbnote.users.models import User
 
 SELECT_JOINED_ORG_IDS = text(
     "SELECT scope_id FROM records WHERE entity = 'member' AND payload ->> 'userId' = :user_id"
+)
+LOCK_SCOPES = (
+    select(Scope)
+    .where(Scope.id == ANY_ID)
+    .order_by(Scope.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
 )
 
 
@@ -33,10 +41,7 @@ def list_former_org_ids(session: Session, user: User) -> set[UUID]:
 
 def lock_scopes(session: Session, scope_ids: Iterable[UUID]) -> dict[UUID, Scope]:
     """Lock counters until commit, in id order. Call before reading a record to change it."""
-    query = select(Scope).where(Scope.id.in_(set(scope_ids))).order_by(Scope.id)
-    scopes = session.scalars(
-        query.with_for_update(key_share=True).execution_options(populate_existing=True)
-    )
+    scopes = session.scalars(LOCK_SCOPES, {"ids": format_id_array(set(scope_ids))})
     return {scope.id: scope for scope in scopes}
 
 
