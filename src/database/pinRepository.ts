@@ -16,9 +16,9 @@ const MAX_UNCLUSTERED_COUNT = 120;
 const WORLD: MapBounds = { south: -90, north: 90, west: -180, east: 180 };
 const BOUNDS_COLUMNS =
   'MIN(lat) AS south, MAX(lat) AS north, MIN(lng) AS west, MAX(lng) AS east';
-// The offsets keep the quotients positive, where CAST rounds down.
-const CELL_KEY =
-  'CAST((lat + 90) / ? AS INTEGER), CAST((lng + 180) / ? AS INTEGER)';
+// The offsets keep the quotients positive, where CAST rounds down. One key sorts faster than two.
+const CELL_KEY = `CAST((lat + 90) / CAST(? AS REAL) AS INTEGER) * 1000
+  + CAST((lng + 180) / CAST(? AS REAL) AS INTEGER)`;
 
 /** The text after FROM, which the index patients_by_pin covers, and its parameters. */
 function selectPins(
@@ -64,19 +64,15 @@ export async function listPinClusters(
   );
   const hasGrid = excessPins.length > 0;
   const cellSize = [region.latSpan, region.lngSpan].map(getCellSize);
-  // The clamp keeps the mean of equal coordinates exact.
-  const rows = await database.query<
-    Omit<PinCluster, 'patientIds'> & { idList: string }
-  >(
-    `SELECT GROUP_CONCAT(id) AS idList, ${BOUNDS_COLUMNS},
-       MAX(MIN(lat), MIN(MAX(lat), AVG(lat))) AS lat,
-       MAX(MIN(lng), MIN(MAX(lng), AVG(lng))) AS lng
-     FROM ${source}
+  const rows = await database.query<MapBounds & { idList: string }>(
+    `SELECT GROUP_CONCAT(id) AS idList, ${BOUNDS_COLUMNS} FROM ${source}
      GROUP BY ${hasGrid ? CELL_KEY : 'lat, lng'}`,
     hasGrid ? [...parameters, ...cellSize] : parameters,
   );
-  return rows.map(({ idList, ...cluster }) => ({
-    ...cluster,
+  return rows.map(({ idList, ...bounds }) => ({
+    ...bounds,
+    lat: (bounds.south + bounds.north) / 2,
+    lng: (bounds.west + bounds.east) / 2,
     patientIds: idList.split(','),
   }));
 }

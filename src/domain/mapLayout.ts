@@ -28,7 +28,7 @@ export interface MapBounds {
   east: number;
 }
 
-/** One or more patients' pins, at their mean position. */
+/** One or more patients' pins, at the center of their bounds. */
 export interface PinCluster extends Coordinate, MapBounds {
   patientIds: string[];
 }

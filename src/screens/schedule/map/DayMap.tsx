@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { QueryView } from '../../../components';
+import type { Database } from '../../../database/Database';
 import { getPinBounds } from '../../../database/pinRepository';
 import { findCurrentStop, isRouted } from '../../../domain/dayPlan';
+import { getPin } from '../../../domain/pins';
 import { useCurrentDate } from '../../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useServices } from '../../../hooks/useServices';
@@ -15,7 +17,6 @@ export default function DayMap({ day }: { day: Day }) {
   const navigation = useAppNavigation();
   const RouteView = useServices().config.isMapAvailable ? RouteMap : RouteList;
   const currentDate = useCurrentDate();
-  const boundsQuery = useLocalQuery(['patients'], getPinBounds);
   const stops = useMemo(
     () => day.stops.filter(stop => isRouted(stop.appointment)),
     [day],
@@ -24,6 +25,13 @@ export default function DayMap({ day }: { day: Day }) {
     () => stops.map(stop => stop.patient.id),
     [stops],
   );
+  const hasStopPins = stops.some(stop => getPin(stop.patient));
+  const loadBounds = useCallback(
+    async (database: Database) =>
+      hasStopPins ? undefined : getPinBounds(database),
+    [hasStopPins],
+  );
+  const boundsQuery = useLocalQuery(['patients'], loadBounds);
   return (
     <QueryView query={boundsQuery} skeleton={null}>
       {caseloadBounds => (

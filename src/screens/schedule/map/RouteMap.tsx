@@ -47,13 +47,17 @@ const MIN_CLUSTER_SPAN_DEGREES = 0.0005;
 /** Fits the day's pins, or else the caseload, and fits again when the day's pins change. */
 function useFocus({ stops, caseloadBounds }: RouteViewProps) {
   const stopPins = stops.flatMap(stop => getPin(stop.patient) ?? []);
-  const contentKey = JSON.stringify([stopPins, caseloadBounds !== null]);
+  const contentKey = JSON.stringify(
+    stopPins.length > 0 ? stopPins : caseloadBounds !== null,
+  );
+  const isAwaitingBounds =
+    stopPins.length === 0 && caseloadBounds === undefined;
   const [state, setState] = useState<{
     contentKey: string;
     focus: MapRegion;
   }>();
   const setFocus = (focus: MapRegion) => setState({ contentKey, focus });
-  if (state?.contentKey === contentKey) {
+  if (state && (state.contentKey === contentKey || isAwaitingBounds)) {
     return [state.focus, setFocus] as const;
   }
   const focus =
@@ -176,6 +180,7 @@ export default function RouteMap(props: RouteViewProps) {
         {currentStop ? (
           <NextStopCard stop={currentStop} isToday={isToday} />
         ) : (
+          stopMarkers.length === 0 &&
           caseloadBounds === null && (
             <Banner tone="primary" icon={MapPin} {...TEXT.map.empty} />
           )

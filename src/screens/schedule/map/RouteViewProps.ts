@@ -7,7 +7,7 @@ export interface RouteViewProps {
   isToday: boolean;
   /** The patients of `stops`. */
   stopPatientIds: string[];
-  /** Null if no patient has a pin. */
-  caseloadBounds: MapBounds | null;
+  /** Read only for a day without pins, and undefined until then. Null if no patient has a pin. */
+  caseloadBounds: MapBounds | null | undefined;
   onOpenPatient(patientId: string): void;
 }
