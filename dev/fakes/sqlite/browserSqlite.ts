@@ -21,9 +21,15 @@ export function createBrowserSqlite(): SqliteService {
   const sqlJs = initSqlJs({ locateFile: () => wasmUrl });
   return {
     async open(name) {
-      const database = new (await sqlJs).Database(await get<Uint8Array>(name));
+      // The taps benchmark names a database file to download, which is never saved.
+      const url = localStorage.getItem('databaseUrl');
+      const database = new (await sqlJs).Database(
+        url
+          ? new Uint8Array(await (await fetch(url)).arrayBuffer())
+          : await get<Uint8Array>(name),
+      );
       const persist = createSerialTask(async () => {
-        if (!localStorage.getItem('isDatabaseVolatile')) {
+        if (!url) {
           await set(name, database.export());
         }
       });
