@@ -35,22 +35,6 @@ function createMailPlugin(mailboxDirectory: string): Plugin {
   };
 }
 
-/** Gives the app's own modules a react-native-web that has a system text size. */
-function createFontScalePlugin(): Plugin {
-  const sourceDirectory = join(ROOT_DIRECTORY, 'src');
-  return {
-    name: 'font-scale',
-    enforce: 'pre',
-    resolveId: {
-      filter: { id: /^react-native(-web)?$/ },
-      handler: (_id, importer) =>
-        importer?.startsWith(sourceDirectory)
-          ? join(ROOT_DIRECTORY, 'dev/preview/scaledReactNative.tsx')
-          : null,
-    },
-  };
-}
-
 function buildViteConfig(
   server: ServerAddress,
   port: number,
@@ -83,10 +67,7 @@ function buildViteConfig(
       reportCompressedSize: false,
       rolldownOptions: { moduleTypes },
     },
-    plugins: [
-      createMailPlugin(server.mailboxDirectory),
-      createFontScalePlugin(),
-    ],
+    plugins: [createMailPlugin(server.mailboxDirectory)],
     server: serverOptions,
     preview: serverOptions,
   };
@@ -111,10 +92,11 @@ export async function startLivePreview(
 export async function startBuiltPreview(
   server: ServerAddress,
   port: number,
+  buildPlugins: Plugin[] = [],
 ): Promise<RunningPreview> {
   const vite = await import('vite');
   const config = buildViteConfig(server, port, false);
-  await vite.build(config);
+  await vite.build(vite.mergeConfig(config, { plugins: buildPlugins }));
   const viteServer = await vite.preview(config);
   return {
     url: `http://127.0.0.1:${port}${BASE_PATH}`,

@@ -14,6 +14,8 @@ interface DateFieldProps extends FieldProps {
   onChange(date: string): void;
   minDate?: string;
   maxDate?: string;
+  /** Shows the year even in the current year, so that both ends of a period read alike. */
+  hasYear?: boolean;
 }
 
 export default function DateField({
@@ -21,6 +23,7 @@ export default function DateField({
   onChange,
   minDate,
   maxDate,
+  hasYear = false,
   ...fieldProps
 }: DateFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -30,7 +33,11 @@ export default function DateField({
       <PickerField
         {...fieldProps}
         icon={CalendarIcon}
-        value={isCurrentYear ? formatWeekdayDate(value) : formatLongDate(value)}
+        value={
+          isCurrentYear && !hasYear
+            ? formatWeekdayDate(value)
+            : formatLongDate(value)
+        }
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);

@@ -7,7 +7,6 @@ import {
   type ControlsProps,
 } from '../panelParts';
 
-const FONT_SCALES = [1, 1.5, 2];
 const MINUTE_MS = 60_000;
 const CLOCK_STEPS_MS = {
   '+10 min': 10 * MINUTE_MS,
@@ -37,18 +36,6 @@ export default function DeviceControls({ fakes }: ControlsProps) {
           value={environment.appStatus}
           options={['active', 'inactive', 'background']}
         />
-        <label>
-          Text size{' '}
-          <select
-            onChange={event => window.setFontScale(Number(event.target.value))}
-          >
-            {FONT_SCALES.map(fontScale => (
-              <option key={fontScale} value={fontScale}>
-                {fontScale * 100}%
-              </option>
-            ))}
-          </select>
-        </label>
         <button onClick={() => window.location.reload()}>
           Kill and relaunch
         </button>

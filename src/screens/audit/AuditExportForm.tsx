@@ -26,6 +26,7 @@ export default function AuditExportForm({ onDone }: { onDone(): void }) {
   return (
     <>
       <DateField
+        hasYear
         label={TEXT.audit.from}
         value={startDate}
         maxDate={endDate}
@@ -33,6 +34,7 @@ export default function AuditExportForm({ onDone }: { onDone(): void }) {
         error={error}
       />
       <DateField
+        hasYear
         label={TEXT.audit.to}
         value={endDate}
         minDate={startDate}

@@ -1,10 +1,9 @@
-// react-native-web has no system text size. The preview resolves the app's imports of
+// react-native-web has no system text size. The screenshot build resolves the app's imports of
 // "react-native" to this module, which scales text as iOS does: linearly, up to each cap.
 import {
-  createContext,
-  useContext,
   useLayoutEffect,
   useRef,
+  useSyncExternalStore,
   type ComponentProps,
 } from 'react';
 import {
@@ -14,10 +13,23 @@ import {
   useWindowDimensions as useWebWindowDimensions,
   type TextProps,
 } from 'react-native';
+import { createEmitter } from '../../src/utils/emitter';
 
 export * from 'react-native';
 
-export const FontScaleContext = createContext(1);
+const changes = createEmitter();
+let currentFontScale = 1;
+
+Object.assign(window, {
+  setFontScale(fontScale: number) {
+    currentFontScale = fontScale;
+    changes.emit();
+  },
+});
+
+function useFontScale(): number {
+  return useSyncExternalStore(changes.subscribe, () => currentFontScale);
+}
 
 type ScalingProps = Pick<
   TextProps,
@@ -29,7 +41,7 @@ function useScaledStyle({
   allowFontScaling = true,
   maxFontSizeMultiplier,
 }: ScalingProps): TextProps['style'] {
-  const fontScale = useContext(FontScaleContext);
+  const fontScale = useFontScale();
   if (fontScale === 1 || !allowFontScaling) {
     return style;
   }
@@ -69,6 +81,6 @@ export function TextInput(props: ComponentProps<typeof WebTextInput>) {
 }
 
 export function useWindowDimensions() {
-  const fontScale = useContext(FontScaleContext);
+  const fontScale = useFontScale();
   return { ...useWebWindowDimensions(), fontScale };
 }
