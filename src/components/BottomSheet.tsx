@@ -15,7 +15,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TEXT } from '../constant/text';
 import { useBackButton } from '../hooks/useBackButton';
 import { useReduceMotion } from '../hooks/useReduceMotion';
-import { createStyles, MOTION_MS, radius, spacing } from '../utils/theme';
+import {
+  createStyles,
+  MOTION_MS,
+  PINNED_FONT_SCALE,
+  radius,
+  spacing,
+} from '../utils/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { SHEET_HOST_NAME, SheetCountContext } from './SheetHost';
@@ -147,7 +153,11 @@ function SheetFrame({
                   {title}
                 </AppText>
                 {subtitle ? (
-                  <AppText variant="subhead" color="textSecondary">
+                  <AppText
+                    variant="subhead"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={PINNED_FONT_SCALE}
+                  >
                     {subtitle}
                   </AppText>
                 ) : null}

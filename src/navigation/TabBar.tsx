@@ -116,7 +116,7 @@ const useStyles = createStyles(colors => ({
   badge: {
     position: 'absolute',
     top: -2,
-    left: 32,
+    right: spacing.xxs,
     minWidth: 18,
     height: 18,
     paddingHorizontal: spacing.xs,

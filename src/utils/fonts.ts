@@ -42,3 +42,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The largest system text scale for text that cannot wrap. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** The largest system text scale for text that wraps but does not scroll away. */
+export const PINNED_FONT_SCALE = 1.6;

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { TEXT } from '../../constant/text';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -12,6 +12,7 @@ import { useAppSelector } from '../../redux/hooks';
 import type { SyncStatus } from '../../sync/SyncEngine';
 import {
   MIN_TOUCH_SIZE,
+  PINNED_FONT_SCALE,
   radius,
   spacing,
   TONES,
@@ -19,6 +20,7 @@ import {
   type Tone,
 } from '../../utils/theme';
 import AppText from '../AppText';
+import FadeIn from '../FadeIn';
 import Icon, { type IconSource } from '../Icon';
 import Touchable from '../Touchable';
 
@@ -78,24 +80,32 @@ export default function SyncBanner({ offlineText }: SyncBannerProps) {
   const content = (
     <>
       <Icon source={notice.icon} color={color} size={16} />
-      <AppText variant="caption" color={color} style={styles.text}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        style={styles.text}
+      >
         {notice.text}
       </AppText>
     </>
   );
   return notice.tone === 'primary' ? (
-    <View style={style} aria-live="polite">
+    <FadeIn style={style} aria-live="polite">
       {content}
-    </View>
+    </FadeIn>
   ) : (
-    <Touchable
-      aria-live="polite"
-      style={[style, styles.target]}
-      onPress={() => navigation.navigate('Sync')}
-    >
-      {content}
-      <Icon source={ChevronRight} color={color} size={16} />
-    </Touchable>
+    <FadeIn>
+      {' '}
+      <Touchable
+        aria-live="polite"
+        style={[style, styles.target]}
+        onPress={() => navigation.navigate('Sync')}
+      >
+        {content}
+        <Icon source={ChevronRight} color={color} size={16} />
+      </Touchable>
+    </FadeIn>
   );
 }
 

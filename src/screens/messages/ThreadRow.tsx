@@ -102,7 +102,7 @@ export default function ThreadRow(props: ThreadRowProps) {
       )}
       <View style={styles.body}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
             {title}
           </AppText>
           <AppText
@@ -154,7 +154,7 @@ const useStyles = createStyles(colors => ({
   body: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1, minWidth: 0 },
-  time: { alignSelf: 'center' },
+  time: { paddingTop: spacing.xxs },
   count: {
     minWidth: 22,
     minHeight: 22,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { updateProfile } from '../../actions/account/profileActions';
 import { signOut } from '../../actions/auth/sessionActions';
 import {
@@ -6,6 +7,7 @@ import {
   ScreenLayout,
   ScreenScroll,
 } from '../../components';
+import DiscardSheet from '../../components/DiscardSheet';
 import OnboardingHeader from '../../components/onboarding/OnboardingHeader';
 import PageIntro from '../../components/onboarding/PageIntro';
 import ProfileFields, {
@@ -21,7 +23,7 @@ export default function AboutYouScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { displayName, credentials, discipline, orgId } = useUser();
-  const { control, handleSubmit } = useProfileForm({
+  const { control, formState, handleSubmit } = useProfileForm({
     displayName,
     credentials,
     // The server's default discipline is not the user's choice.
@@ -39,9 +41,14 @@ export default function AboutYouScreen() {
     }),
   );
   const [returnToSignIn] = useAsyncAction(() => dispatch(signOut()));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasUnsavedInput = formState.isDirty && !formState.isSubmitSuccessful;
   return (
     <ScreenLayout>
-      <OnboardingHeader step={1} onBack={returnToSignIn} />
+      <OnboardingHeader
+        step={1}
+        onBack={hasUnsavedInput ? () => setIsConfirming(true) : returnToSignIn}
+      />
       <ScreenScroll>
         <PageIntro
           title={TEXT.auth.onboarding.aboutTitle}
@@ -52,6 +59,11 @@ export default function AboutYouScreen() {
       <ActionBar>
         <Button label={TEXT.common.continue} onPress={saveProfile} />
       </ActionBar>
+      <DiscardSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onDiscard={returnToSignIn}
+      />
     </ScreenLayout>
   );
 }
