@@ -4,7 +4,7 @@ import {
   pushRecords,
   receiveCode,
 } from '../../dev/stack/accounts';
-import { buildPatient } from '../support/factories';
+import { buildAppointment, buildPatient } from '../support/factories';
 import {
   addMember,
   createAdmin,
@@ -13,6 +13,7 @@ import {
   postMessages,
   removeMember,
 } from '../support/serverTeam';
+import { DAY_MS, tapRow } from './support/account';
 import { attachFile, openChart, PDF_FILE } from './support/caseload';
 import {
   expect,
@@ -173,6 +174,32 @@ test('a removed member loses the open thread and the patients at once', async ({
   await expect(findText(page, 'Create or join')).toBeVisible();
   await openTab(page, 'Patients');
   await expect(findText(page, 'Add your first patient')).toBeVisible();
+  await tapButton(page, 'Got it');
+  await expect(page.getByRole('button', { name: 'Got it' })).toBeHidden();
+});
+
+test('a removed member’s upcoming visit is listed, and reassigned from the chart', async ({
+  openPhone,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const member = await addMember(server, admin);
+  const patient = buildPatient(admin.user);
+  const start = new Date(Date.now() + 2 * DAY_MS).toISOString();
+  await pushRecords(admin, [['patient', patient]]);
+  await pushRecords(member, [
+    ['appointment', buildAppointment(member.user, patient, { start })],
+  ]);
+  await removeMember(admin, member);
+  const page = await openPhone(admin);
+  await openSettingsRow(page, /^Organization/);
+
+  await tapRow(page, 'Walter Okafor');
+  await tapButton(page, 'Reassign');
+  await tapRow(page.getByRole('dialog'), 'Dana Whitfield');
+
+  await expect(findText(page, '1 visit reassigned')).toBeVisible();
+  await expect(findText(page, 'without a clinician')).toBeHidden();
 });
 
 test('a file that a removed member had not synced leaves their phone and reaches the chart', async ({
@@ -194,11 +221,11 @@ test('a file that a removed member had not synced leaves their phone and reaches
   await expect.poll(listStoredFiles).toHaveLength(1);
 
   await removeMember(admin, member);
+  const adminPage = await openPhone(admin);
+  await openSettingsRow(adminPage, /^Organization/);
   await setAirplaneMode(page, false);
   await expect.poll(listStoredFiles).toHaveLength(0);
 
-  const adminPage = await openPhone(admin);
-  await openSettingsRow(adminPage, /^Organization/);
   await tapButton(adminPage, 'Review');
   await tapButton(adminPage, 'Add to chart: Document, Walter Okafor');
   await expect(findText(adminPage, 'Nothing to review')).toBeVisible();

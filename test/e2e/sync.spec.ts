@@ -8,6 +8,7 @@ import {
   tapButton,
   test,
 } from './support/fixtures';
+import { pullPayloads } from './support/records';
 import {
   corruptPushedAddress,
   editPatient,
@@ -69,6 +70,28 @@ test('discarding a refused change brings back the server’s copy', async ({
   await openChart(page, 'Walter Okafor');
 
   await expect(findText(page, '724 S Ann St').last()).toBeVisible();
+});
+
+test('restoring one field of a chart keeps the other edit, and hides the payer', async ({
+  account,
+  openPhone,
+}) => {
+  const patient = await seedPatient(account);
+  const page = await openPhone(account);
+  const otherEdit = { mrn: '5551', payer: 'Aetna' };
+  await loseConflict(page, account, patient, otherEdit);
+  await tapButton(page, '1 of your edits was replaced');
+  await tapRow(page, 'Walter Okafor');
+
+  await page.getByRole('checkbox', { name: 'Diagnosis' }).click();
+  await expect(findText(page, 'Aetna')).toBeHidden();
+  await tapButton(page, 'Restore my edit');
+
+  await expect
+    .poll(() => pullPayloads(account, 'patient'))
+    .toMatchObject([
+      { ...otherEdit, diagnosis: 'Left hip fracture, after ORIF' },
+    ]);
 });
 
 test('a replaced edit can be restored', async ({ account, openPhone }) => {

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Agent } from 'node:http';
 import { createAccount } from '../../dev/stack/accounts';
 import { runPython } from '../../dev/stack/processes';
 import { startTemporaryServer } from '../../dev/stack/temporaryServer';
@@ -12,6 +13,9 @@ import { createNativeBillingService } from '../../src/services/native/billing';
 import { createDevice } from '../support/device';
 
 const CHECKOUT_URL = 'https://pay.curbnote.example/checkout';
+
+// A command blocks this process for longer than the server keeps an idle connection.
+const httpAgent = new Agent({ keepAlive: false });
 
 let server;
 let account;
@@ -29,7 +33,8 @@ beforeEach(async () => {
   device = await createDevice({
     user: null,
     server: {
-      adapter: config => sendRequest({ ...config, baseURL: server.url }),
+      adapter: config =>
+        sendRequest({ ...config, baseURL: server.url, httpAgent }),
     },
   });
   device.fakes.billing = createNativeBillingService(device.fakes);

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.exc import OperationalError
 
 from curbnote import clock
 from curbnote.auth.codes import issue_code
@@ -15,7 +16,7 @@ from curbnote.worker import celery_app
 UNUSED_SESSION_RETENTION = timedelta(days=365)
 
 
-@celery_app.task(autoretry_for=(OSError,), retry_backoff=True, max_retries=5)
+@celery_app.task(autoretry_for=(OSError, OperationalError), retry_backoff=True, max_retries=5)
 def send_sign_in_code(code_id: str) -> None:
     """Create the code here, so that it never passes through the broker."""
     with open_transaction() as session:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 import structlog
+from sqlalchemy.exc import OperationalError
 
 from curbnote.database import open_transaction
 from curbnote.drafting import jobs, service
@@ -11,7 +12,7 @@ from curbnote.worker import celery_app
 logger = structlog.get_logger()
 
 
-@celery_app.task
+@celery_app.task(autoretry_for=(OperationalError,), retry_backoff=True, max_retries=8)
 def run_draft_job(job_id: str, retry_count: int = 0) -> None:
     """Draft through the LLM. When the retries run out, store the built-in draft."""
     with open_transaction() as session:

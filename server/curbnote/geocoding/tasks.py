@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy.exc import OperationalError
+
 from curbnote.database import open_transaction
 from curbnote.geocoding import nominatim
 from curbnote.geocoding.addresses import parse_address
@@ -33,7 +35,7 @@ def store_pin(searched: Record, pin: GeocodedPin) -> None:
 
 
 @celery_app.task(
-    autoretry_for=(nominatim.NominatimUnavailableError,),
+    autoretry_for=(nominatim.NominatimUnavailableError, OperationalError),
     retry_backoff=10,
     retry_backoff_max=1800,
     max_retries=20,

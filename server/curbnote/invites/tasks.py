@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy.exc import OperationalError
+
 from curbnote.database import open_transaction
 from curbnote.invites.models import Invite
 from curbnote.invites.schemas import InviteDetails
@@ -9,7 +11,7 @@ from curbnote.organizations.models import Organization
 from curbnote.worker import celery_app
 
 
-@celery_app.task(autoretry_for=(OSError,), retry_backoff=True, max_retries=8)
+@celery_app.task(autoretry_for=(OSError, OperationalError), retry_backoff=True, max_retries=8)
 def send_invite_mail(invite_id: str) -> None:
     with open_transaction() as session:
         invite = session.get(Invite, UUID(invite_id))

@@ -13,7 +13,7 @@ from curbnote.sync.batch import Batch, RecordKey, read_id
 from curbnote.sync.definition import PushedWrite
 from curbnote.sync.models import Payload, QuarantinedItem
 from curbnote.sync.payloads import merge_payload
-from curbnote.sync.records import list_former_org_ids
+from curbnote.sync.records import list_former_org_ids, mark_scopes_changed
 from curbnote.sync.registry import DEFINITIONS
 from curbnote.sync.schemas import PushItem, PushResult
 
@@ -86,4 +86,6 @@ class QuarantineIntake:
         self.batch.session.add(held)
         if not is_reviewed:
             raise refusal
+        # An admin's phone reloads the review list after each sync.
+        mark_scopes_changed(self.batch.session, [org_id])
         return PushResult(id=item.id, status=202, scope_id=org_id)

@@ -1,4 +1,5 @@
 import { TEXT } from '../../constant/text';
+import { listMembers } from '../../database/memberRepository';
 import { addDays, toInstant } from '../../domain/dates';
 import { formatPatientName } from '../../domain/names';
 import type { Schemas } from '../../domain/records';
@@ -27,7 +28,7 @@ function describeEntry({ action, entity }: Schemas['AuditEntry']): string {
 
 /** The log holds ids only; patient names come from this phone's copy of the caseload. */
 async function describePage(
-  { records }: Session,
+  { database, getState, records }: Session,
   { entries, nextBefore }: Schemas['AuditPage'],
 ): Promise<AuditRowPage> {
   const namesById = new Map<string | null, string>();
@@ -35,9 +36,19 @@ async function describePage(
     const patient = id ? await records.get('patient', id) : null;
     namesById.set(id, patient ? formatPatientName(patient) : '');
   }
+  // A member's record keeps the name of a deleted account.
+  const members = await listMembers(
+    database,
+    getState().auth.user?.orgId ?? null,
+  );
+  const memberNames = new Map(
+    members.map(member => [member.userId, member.displayName]),
+  );
   const rows = entries.map(entry => ({
     ...entry,
-    actorName: entry.actorName ?? TEXT.audit.deletedAccount,
+    actorName:
+      entry.actorName ??
+      (memberNames.get(entry.actorId) || TEXT.audit.deletedAccount),
     description: describeEntry(entry),
     patientName: namesById.get(entry.patientId) ?? '',
   }));

@@ -8,7 +8,8 @@ import {
   loadServerCopies,
   revertRecord,
 } from '../../database/serverCopyRepository';
-import type { Note } from '../../domain/records';
+import { copyPatientFields } from '../../domain/patientFields';
+import type { Note, Patient } from '../../domain/records';
 import {
   getParent,
   getRecordKey,
@@ -74,15 +75,26 @@ export async function reopenRefusedNote({ records }: SyncSession, note: Note) {
   }
 }
 
-/** Saves a replaced edit as a new edit, on top of the state that replaced it. */
+/**
+ * Saves a replaced edit as a new edit, on top of the state that replaced it. With `patientFields`,
+ * a patient's other fields keep their current values.
+ */
 export function restoreReplacedEdit(
   { records }: SyncSession,
   replacedEditId: string,
+  patientFields?: string[],
 ): Promise<void> {
   return records.transact(async transaction => {
     const edit = await records.get('replacedEdit', replacedEditId);
     if (edit) {
-      transaction.save(edit.entity, edit.payload as AnyRecord);
+      const patient =
+        patientFields && (await records.get('patient', edit.recordId));
+      transaction.save(
+        edit.entity,
+        patient
+          ? copyPatientFields(edit.payload as Patient, patient, patientFields)
+          : (edit.payload as AnyRecord),
+      );
       transaction.remove('replacedEdit', edit.id);
     }
   });

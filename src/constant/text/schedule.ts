@@ -133,7 +133,8 @@ export const schedule = {
     },
     current: 'Current',
     proposed: 'Proposed',
-    fixedNote: 'Visits with a fixed time stay in place.',
+    fixedNote:
+      'Visits with a fixed time stay in place. The others follow one another with no break.',
     formatPlacedLast: (name: string) => `${name} is placed last`,
     formatOffRoute: (name: string) => `${name} isn’t part of the route`,
     unlocated: 'We couldn’t find this address on the map.',

@@ -175,6 +175,8 @@ export const sync = {
     noDifference: 'The details are the same as the current ones.',
     deleted: 'This has been deleted since. Restore brings it back.',
     signed: 'This is signed now. Your edit will come back as an addendum.',
+    chooseFields:
+      'Check the details that you changed. The others stay as they are now.',
     restore: 'Restore my edit',
     dismiss: 'Discard my edit',
     restored: 'Your edit is restored',

@@ -1,16 +1,25 @@
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
-import { AppText, Banner } from '../../components';
+import { AppText, Banner, SelectionRow } from '../../components';
 import { TEXT } from '../../constant/text';
 import type { ListedChange } from '../../database/syncOverviewRepository';
 import type { Units } from '../../domain/records';
 import { isSigned, readField } from '../../domain/syncRules';
-import { createStyles, radius, spacing } from '../../utils/theme';
-import { formatFieldValue, listDifferences } from './describeChange';
+import {
+  createStyles,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '../../utils/theme';
+import { formatFieldValue } from './describeChange';
 
 interface EditComparisonProps {
   change: ListedChange;
+  fields: string[];
   units: Units;
+  /** Null when the fields can only be restored together. */
+  selectedFields: string[] | null;
+  onSelect(fields: string[]): void;
 }
 
 function selectNotice({ otherState }: ListedChange, differenceCount: number) {
@@ -25,10 +34,17 @@ function selectNotice({ otherState }: ListedChange, differenceCount: number) {
 }
 
 /** Each field that Restore would change: the user's value over the current one. */
-export default function EditComparison({ change, units }: EditComparisonProps) {
+export default function EditComparison({
+  change,
+  fields,
+  units,
+  selectedFields,
+  onSelect,
+}: EditComparisonProps) {
   const styles = useStyles();
-  const fields = listDifferences(change);
-  const notice = selectNotice(change, fields.length);
+  const notice = selectedFields
+    ? TEXT.sync.replaced.chooseFields
+    : selectNotice(change, fields.length);
   const renderValue = (field: string, label: string, record: object) => (
     <View style={[styles.value, record === change.payload && styles.ownValue]}>
       <AppText variant="captionSmall" color="textSecondary">
@@ -44,9 +60,25 @@ export default function EditComparison({ change, units }: EditComparisonProps) {
       {notice && <Banner tone="neutral" icon={Info} title={notice} />}
       {fields.map(field => (
         <View key={field} style={styles.field}>
-          <AppText role="heading" variant="label">
-            {TEXT.sync.fieldLabels[field]}
-          </AppText>
+          {selectedFields ? (
+            <SelectionRow
+              kind="checkbox"
+              title={TEXT.sync.fieldLabels[field] ?? ''}
+              isSelected={selectedFields.includes(field)}
+              style={styles.choice}
+              onChange={isSelected =>
+                onSelect(
+                  isSelected
+                    ? [...selectedFields, field]
+                    : selectedFields.filter(each => each !== field),
+                )
+              }
+            />
+          ) : (
+            <AppText role="heading" variant="label">
+              {TEXT.sync.fieldLabels[field]}
+            </AppText>
+          )}
           {renderValue(field, TEXT.sync.replaced.yours, change.payload)}
           {change.otherState &&
             renderValue(field, TEXT.sync.replaced.current, change.otherState)}
@@ -58,6 +90,11 @@ export default function EditComparison({ change, units }: EditComparisonProps) {
 
 const useStyles = createStyles(colors => ({
   field: { gap: spacing.sm },
+  choice: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
   value: {
     gap: spacing.xxs,
     padding: spacing.md,

@@ -28,6 +28,8 @@ const ICONS: Partial<Record<Entity, IconSource>> = {
   mileageRate: DollarSign,
 };
 
+const BILLING_FIELDS = ['payer', 'cptCodes', 'icdCodes'];
+
 const OPTION_LABELS: Partial<Record<string, Partial<Record<string, string>>>> =
   {
     type: TEXT.common.visitTypes,
@@ -57,11 +59,16 @@ export function formatMoment(time: string | number, currentTimeMs: number) {
 }
 
 /** The fields that a person edits and that differ, in the order of their labels. */
-export function listDifferences({ payload, otherState }: ListedChange) {
+export function listDifferences(
+  { payload, otherState }: ListedChange,
+  isBillingEnabled: boolean,
+) {
   const fields = listChangedFields(otherState ?? {}, payload);
   return Object.keys(TEXT.sync.fieldLabels).filter(
     field =>
-      fields.includes(field) && (otherState || readField(payload, field)),
+      fields.includes(field) &&
+      (isBillingEnabled || !BILLING_FIELDS.includes(field)) &&
+      (otherState || readField(payload, field)),
   );
 }
 

@@ -28,14 +28,17 @@ export function corruptPushedAddress(page, address) {
 }
 
 /** Edits the diagnosis offline while another device makes a later edit, then reconnects. */
-export async function loseConflict(page, account, patient) {
+export async function loseConflict(
+  page,
+  account,
+  patient,
+  laterEdit = { diagnosis: 'Left hip fracture' },
+) {
   const name = `${patient.firstName} ${patient.lastName}`;
   await openChart(page, name);
   await tapButton(page, 'Back');
   await setAirplaneMode(page, true);
   await editPatient(page, name, 'Diagnosis', 'Left hip fracture, after ORIF');
-  await pushRecords(account, [
-    ['patient', { id: patient.id, diagnosis: 'Left hip fracture' }],
-  ]);
+  await pushRecords(account, [['patient', { id: patient.id, ...laterEdit }]]);
   await setAirplaneMode(page, false);
 }
