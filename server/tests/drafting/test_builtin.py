@@ -27,6 +27,17 @@ def test_unpunctuated_dictation_is_split_and_sorted_out_of_order():
     }
 
 
+def test_terse_dictation_is_split_into_all_four_sections():
+    transcript = "patient reports knee pain walked fifty feet she is improving follow up friday"
+
+    assert draft_sections(transcript) == {
+        "subjective": "Patient reports knee pain.",
+        "objective": "Walked 50 feet.",
+        "assessment": "She is improving.",
+        "plan": "Follow up Friday.",
+    }
+
+
 def test_section_with_nothing_said_stays_empty():
     assert list(draft_sections("She says her knee hurts at night.")) == ["subjective"]
 

@@ -30,6 +30,12 @@ LIST_NUMBER = re.compile(r"[1-9]\. ")
 UNIT_WORDS = UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()}
 # These govern the next word, unlike "not" and "didn't", which can end a sentence.
 GOVERNING_WORDS = split_words("no without denies denied never nor or the an")
+# A noun, and the words before it that grade it.
+GRADES_BY_NOUN = {
+    "progress": split_words("good steady slow some little minimal excellent making"),
+    "risk": split_words("high moderate low fall aspiration"),
+    "fall": split_words("high moderate low"),
+}
 OPPOSITE_SIDES = {"left": "right", "right": "left"}
 MAX_SIDE_DISTANCE = 5
 
@@ -42,6 +48,8 @@ def is_inseparable(preceding: Token, token: Token) -> bool:
     if preceding.has_pause:
         return False
     if token.is_correction and token.word in MARKER_FIRST_WORDS:
+        return True
+    if preceding.word in GRADES_BY_NOUN.get(token.word, ()):
         return True
     is_dose = preceding.text[-1].isdigit() and token.word in UNIT_WORDS
     is_dose |= preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug"

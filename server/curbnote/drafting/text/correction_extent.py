@@ -17,7 +17,7 @@ PREPOSITIONS = split_words(
     "in on at by under over behind beside near with from into onto before after above below for to"
 )
 DETERMINERS = split_words("a an the his her their my")
-SUBJECTS = split_words("he she they we i he's she's i'll we'll")
+SUBJECTS = split_words("he she they we i he's she's i'll we'll it's that's there's")
 CONJUNCTIONS = split_words("and but so then")
 COPULAS = split_words("is was are were be")
 PARTICLES = split_words("out up off down")
