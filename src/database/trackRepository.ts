@@ -6,14 +6,17 @@ import type { Transaction } from './RecordStore';
 export interface Track {
   /** For a visit, the visit's id. */
   id: string;
+  /** The id of the trip that logs this track. */
+  tripId: string;
   startedAt: string;
   isVisit: boolean;
   details: TripDetails;
 }
 
+/** Null once the track's trip is logged. */
 export async function getTrack(database: Database): Promise<Track | null> {
   const [track] = await database.queryPayloads<Track>(
-    'SELECT payload FROM tracks',
+    'SELECT payload FROM tracks WHERE NOT EXISTS (SELECT 1 FROM trips WHERE trips.id = tracks.trip_id)',
   );
   return track ?? null;
 }
@@ -26,8 +29,8 @@ export function clearTrack(transaction: Transaction): void {
 export function replaceTrack(transaction: Transaction, track: Track): void {
   clearTrack(transaction);
   transaction.execute('tracks', [
-    'INSERT INTO tracks (id, payload) VALUES (?, ?)',
-    [track.id, JSON.stringify(track)],
+    'INSERT INTO tracks (id, trip_id, payload) VALUES (?, ?, ?)',
+    [track.id, track.tripId, JSON.stringify(track)],
   ]);
 }
 

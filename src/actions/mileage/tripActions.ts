@@ -93,7 +93,7 @@ export function finishDrive(session: Session): Promise<Unstamped<Trip> | null> {
     const trip = {
       ...track.details,
       ...buildMeasuredDistance(await tracker.measure(track.id)),
-      id: createId(),
+      id: track.tripId,
       ownerId: session.userId,
       visitId: null,
       date: toLocalDate(track.startedAt),
@@ -118,6 +118,7 @@ export async function startDrive(
     }
     replaceTrack(transaction, {
       id: createId(),
+      tripId: createId(),
       startedAt: toInstant(services.clock.getTime()),
       isVisit: false,
       details,

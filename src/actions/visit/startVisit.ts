@@ -9,7 +9,7 @@ import type { Visit } from '../../domain/records';
 import { listAttempts, type VisitAttempt } from '../../domain/visitAttempts';
 import type { Session } from '../../session/openSession';
 import { finishDrive } from '../mileage/tripActions';
-import { buildVisitTripDetails } from './visitTrip';
+import { buildVisitTripDetails, getVisitTripId } from './visitTrip';
 
 export type StartPhase = 'traveling' | 'on_site';
 
@@ -99,6 +99,7 @@ export async function startVisit(
     if (visit.hasTravel) {
       replaceTrack(transaction, {
         id: visit.id,
+        tripId: getVisitTripId(visit),
         startedAt: visit.updatedAt,
         isVisit: true,
         details: { ...buildVisitTripDetails(patient), category: 'business' },

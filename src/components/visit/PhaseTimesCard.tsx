@@ -65,8 +65,13 @@ export default function PhaseTimesCard({ visit }: { visit: Visit }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  label: { flexGrow: 1 },
   bar: { flexDirection: 'row', gap: spacing.xs },
   segment: { minWidth: 10, height: 10, borderRadius: radius.full },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ActionBar, AppText, Button, Icon, Touchable } from '..';
 import { TEXT } from '../../constant/text';
 import { getNextPhase, type TimedPhase } from '../../domain/phases';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import {
   COMPACT_FONT_SCALE,
@@ -28,6 +29,7 @@ export default function VisitActionBar({
   onAdvance,
 }: VisitActionBarProps) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const isShortScreen = useIsShortScreen();
   return (
     <ActionBar>
@@ -50,7 +52,11 @@ export default function VisitActionBar({
           <DoubleTapGuard contentKey={phase}>
             <Button
               size={isShortScreen ? 'regular' : 'large'}
-              icon={PHASE_APPEARANCES[getNextPhase(phase)].icon}
+              icon={
+                isNarrowScreen
+                  ? undefined
+                  : PHASE_APPEARANCES[getNextPhase(phase)].icon
+              }
               label={TEXT.visit.advance[phase]}
               onPress={onAdvance}
             />

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   loadMonth,
@@ -60,8 +60,9 @@ function MonthContent({ data, onMonthChange }: MonthContentProps) {
     showSheet('add');
   });
 
-  return (
-    <>
+  // Opening a sheet does not re-render the chart and the rows.
+  const tripList = useMemo(
+    () => (
       <TripList
         data={data}
         header={
@@ -77,6 +78,13 @@ function MonthContent({ data, onMonthChange }: MonthContentProps) {
           showSheet('edit');
         }}
       />
+    ),
+    [data, showSheet],
+  );
+
+  return (
+    <>
+      {tripList}
       <MileageActionBar
         data={data}
         onAddTrip={() => gate(addTrip)}

@@ -199,3 +199,15 @@ test('the miles of a visit that was purged mid-drive can still be logged', async
 
   expect(await finishDrive(device.session)).toMatchObject({ miles: 3.11 });
 });
+
+test('a visit that is purged after it finished is not tracked or logged again', async () => {
+  const { finish } = await startTestVisit(device);
+  location.simulateDrive(5000);
+  await finish();
+
+  await device.session.database.write([['DELETE FROM visits']], ['visits']);
+  await device.session.tracker.requestTracking();
+
+  expect(location.isWatching()).toBe(false);
+  expect(await finishDrive(device.session)).toBeNull();
+});

@@ -21,7 +21,7 @@ export const TRAVEL_SCHEMA = [
   'CREATE INDEX trips_by_date ON trips (date, category, status, centimiles)',
   buildRecordTableSql('mileage_rates', ['start_date TEXT NOT NULL']),
   // These two stay on the phone, and hold only the latest track.
-  'CREATE TABLE tracks (id TEXT PRIMARY KEY, payload TEXT NOT NULL)',
+  'CREATE TABLE tracks (id TEXT PRIMARY KEY, trip_id TEXT NOT NULL, payload TEXT NOT NULL)',
   `CREATE TABLE track_points (id INTEGER PRIMARY KEY, track_id TEXT NOT NULL, lat REAL NOT NULL,
     lng REAL NOT NULL, accuracy_m REAL NOT NULL, time_ms REAL NOT NULL, is_mocked INTEGER NOT NULL)`,
 ];
