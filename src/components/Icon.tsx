@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../utils/theme';
 
@@ -11,7 +12,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export default function Icon({
+function Icon({
   source: Source,
   color = 'textSecondary',
   size = 20,
@@ -28,3 +29,5 @@ export default function Icon({
     </View>
   );
 }
+
+export default memo(Icon);

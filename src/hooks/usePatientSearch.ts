@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Database } from '../database/Database';
 import {
   searchPatients,
@@ -29,10 +29,11 @@ export function usePatientSearch(filter: PatientCriteria = NO_FILTER) {
     criteria.scheduledIn ? ['patients', 'appointments'] : ['patients'],
     load,
   );
-  return {
-    searchText,
-    setSearchText,
-    query,
-    loadMore: () => extendLimit(query.data?.totalCount ?? 0),
-  };
+  // A ref keeps `loadMore` the same across keystrokes, so that a memoized list does not render.
+  const extendRef = useRef(() => {});
+  useLayoutEffect(() => {
+    extendRef.current = () => extendLimit(query.data?.totalCount ?? 0);
+  });
+  const loadMore = useCallback(() => extendRef.current(), []);
+  return { searchText, setSearchText, query, loadMore };
 }

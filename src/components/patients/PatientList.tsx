@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { TEXT } from '../../constant/text';
 import type { PatientCriteria } from '../../database/patientRepository';
@@ -20,7 +20,7 @@ interface PatientListProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-export default function PatientList({
+function PatientList({
   patients,
   criteria,
   renderRow,
@@ -54,3 +54,6 @@ export default function PatientList({
     />
   );
 }
+
+// A keystroke renders the screen before its results arrive.
+export default memo(PatientList);

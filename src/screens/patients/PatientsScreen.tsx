@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   ActionBar,
@@ -49,23 +49,26 @@ export default function PatientsScreen() {
   const openForm = () => runGated(() => navigation.navigate('PatientForm'));
   const openImport = () => runGated(() => navigation.navigate('PatientImport'));
 
-  function renderRow(patient: Patient) {
-    const start = !patient.deletedAt && summary?.startTimes.get(patient.id);
-    return (
-      <PatientRow
-        patient={patient}
-        terms={terms}
-        badge={
-          start && (
-            <Badge label={formatTime(start)} tone="info" icon={Calendar} />
-          )
-        }
-        onPress={() =>
-          navigation.navigate('PatientChart', { patientId: patient.id })
-        }
-      />
-    );
-  }
+  const renderRow = useCallback(
+    (patient: Patient) => {
+      const start = !patient.deletedAt && summary?.startTimes.get(patient.id);
+      return (
+        <PatientRow
+          patient={patient}
+          terms={terms}
+          badge={
+            start && (
+              <Badge label={formatTime(start)} tone="info" icon={Calendar} />
+            )
+          }
+          onPress={() =>
+            navigation.navigate('PatientChart', { patientId: patient.id })
+          }
+        />
+      );
+    },
+    [navigation, summary, terms],
+  );
 
   if (summary?.counts.all === 0 && summary.counts.deleted === 0) {
     return (
