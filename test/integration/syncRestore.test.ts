@@ -1,7 +1,4 @@
-import { execFileSync } from 'node:child_process';
 import { readSnapshot } from '../../dev/simulation/invariants';
-import { runPython } from '../../dev/stack/processes';
-import { manageDatabase } from '../../dev/stack/server';
 import {
   createAgencies,
   openSyncClient,
@@ -9,6 +6,7 @@ import {
 } from '../../dev/stack/syncClient';
 import { startTemporaryServer } from '../../dev/stack/temporaryServer';
 import { countUnsyncedChanges } from '../../src/database/outboxRepository';
+import { createBackup, restoreBackup } from '../support/backup';
 import { buildAppointment, buildPatient } from '../support/factories';
 import {
   buildVisitNote,
@@ -33,15 +31,6 @@ async function syncClients(...clients) {
   }
 }
 
-async function restoreBackup(backup) {
-  const { DATABASE_URL: url } = server.environment;
-  await server.processes.worker.stop();
-  manageDatabase('drop', url);
-  manageDatabase('create', url);
-  execFileSync('pg_restore', ['--dbname', url], { input: backup });
-  runPython(['-m', 'curbnote', 'reset-epoch'], server.environment);
-}
-
 test('after pg_restore and reset-epoch, phones put back everything since the backup', async () => {
   const [[admin, member]] = await createAgencies(server.environment, 1, 2);
   const [adminPhone, memberPhone, stalePhone] = await Promise.all(
@@ -53,10 +42,7 @@ test('after pg_restore and reset-epoch, phones put back everything since the bac
   await memberPhone.records.save('trip', deletedTrip);
   await memberPhone.records.save('trip', editedTrip);
   await syncClients(adminPhone, memberPhone, stalePhone);
-  const backup = execFileSync('pg_dump', [
-    '--format=custom',
-    server.environment.DATABASE_URL,
-  ]);
+  const backup = createBackup(server);
 
   const chart = buildVisitNote(member, {
     note: { ...SECTION_TEXTS, status: 'signed' },
@@ -77,7 +63,7 @@ test('after pg_restore and reset-epoch, phones put back everything since the bac
     purpose: 'Pending',
   });
   const expectedAdminRecords = await readSnapshot(adminPhone);
-  await restoreBackup(backup);
+  await restoreBackup(server, backup);
 
   await syncClients(
     stalePhone,
