@@ -6,6 +6,7 @@ import type {
   Visit,
 } from '../domain/records';
 import type { Database } from './Database';
+import { VISIBLE_VISIT_CONDITION } from './visitRepository';
 
 const MAX_UNSIGNED_NOTE_COUNT = 500;
 
@@ -17,9 +18,9 @@ export const NOTE_QUERY_TABLES = [
   'patients',
 ];
 
-const VISIBLE_PATIENT_JOIN = `
+const PATIENT_JOIN = `
   CROSS JOIN appointments ON appointments.id = visits.appointment_id
-  CROSS JOIN patients ON patients.id = appointments.patient_id AND patients.is_deleted = 0`;
+  CROSS JOIN patients ON patients.id = appointments.patient_id`;
 
 /** A visit with what its note shows. `note` is null until something is dictated or typed. */
 export interface VisitNote {
@@ -43,7 +44,7 @@ export interface LastPlan {
   plan: string;
 }
 
-/** Null when the visit is not on this phone or its patient is deleted. */
+/** Null when the visit is not on this phone or has finished and its patient is deleted. */
 export async function getVisitNote(
   database: Database,
   visitId: string,
@@ -55,9 +56,9 @@ export async function getVisitNote(
   >(
     `SELECT visits.payload AS visit, appointments.payload AS appointment,
        patients.payload AS patient, notes.payload AS note
-     FROM visits ${VISIBLE_PATIENT_JOIN}
+     FROM visits ${PATIENT_JOIN}
      LEFT JOIN notes ON notes.visit_id = visits.id
-     WHERE visits.id = ?
+     WHERE visits.id = ? AND ${VISIBLE_VISIT_CONDITION}
      ORDER BY notes.author_id = visits.clinician_id DESC LIMIT 1`,
     [visitId],
   );
@@ -106,7 +107,8 @@ export async function listUnsignedNotes(
          WHERE addenda.author_id = ? AND addenda.status != 'signed'
        UNION ALL SELECT visit_id, NULL FROM missing_notes WHERE clinician_id = ?
      ) AS unsigned_notes
-     CROSS JOIN visits ON visits.id = unsigned_notes.visit_id ${VISIBLE_PATIENT_JOIN}
+     CROSS JOIN visits ON visits.id = unsigned_notes.visit_id ${PATIENT_JOIN}
+     WHERE patients.is_deleted = 0
      GROUP BY visits.id ORDER BY appointments.start LIMIT ${MAX_UNSIGNED_NOTE_COUNT}`,
     [userId, userId, userId],
   );

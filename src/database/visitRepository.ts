@@ -3,6 +3,10 @@ import type { Database } from './Database';
 
 export const VISIT_DETAIL_TABLES = ['visits', 'appointments', 'patients'];
 
+/** A running visit stays visible when its patient is deleted, so that it can be ended. */
+export const VISIBLE_VISIT_CONDITION =
+  "(patients.is_deleted = 0 OR visits.phase != 'done')";
+
 export interface VisitDetail {
   visit: Visit;
   appointment: Appointment;
@@ -32,14 +36,13 @@ async function findVisitDetail(
     : null;
 }
 
-/** A running visit stays visible when its patient is deleted, so that it can be ended. */
 export function getVisitDetail(
   database: Database,
   visitId: string,
 ): Promise<VisitDetail | null> {
   return findVisitDetail(
     database,
-    "visits.id = ? AND (patients.is_deleted = 0 OR visits.phase != 'done')",
+    `visits.id = ? AND ${VISIBLE_VISIT_CONDITION}`,
     visitId,
   );
 }

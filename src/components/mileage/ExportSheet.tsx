@@ -137,6 +137,7 @@ function ExportForm({ month, onClose }: ExportSheetProps) {
       {period === 'custom' && (
         <View style={styles.row}>
           <DateField
+            hasYear
             label={LABELS.firstDate}
             value={firstDate}
             maxDate={lastDate}
@@ -144,6 +145,7 @@ function ExportForm({ month, onClose }: ExportSheetProps) {
             style={styles.cell}
           />
           <DateField
+            hasYear
             label={LABELS.lastDate}
             value={lastDate}
             minDate={firstDate}

@@ -7,7 +7,7 @@ import type { MonthData } from '../../actions/mileage/mileageQueries';
 import { TEXT } from '../../constant/text';
 import { sumRange } from '../../domain/deduction';
 import { getMonthRange } from '../../domain/months';
-import { spacing } from '../../utils/theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../utils/theme';
 
 interface MileageActionBarProps {
   data: MonthData;
@@ -47,10 +47,11 @@ export default function MileageActionBar({
       ) : (
         <View style={styles.row}>
           <View accessible style={styles.counts}>
-            <AppText variant="label">
+            <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="label">
               {mileage.formatMonthTrips(tripCount, moment(month).format('MMM'))}
             </AppText>
             <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               variant="caption"
               color={reviewCount > 0 ? 'warning' : 'textSecondary'}
             >

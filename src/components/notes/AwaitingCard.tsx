@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { TEXT } from '../../constant/text';
 import type { DraftStatus } from '../../hooks/useDraftStatus';
 import { formatTime } from '../../utils/format';
-import { createStyles, spacing } from '../../utils/theme';
+import { COMPACT_FONT_SCALE, createStyles, spacing } from '../../utils/theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconCircle from '../IconCircle';
@@ -40,7 +40,11 @@ export default function AwaitingCard({ status, savedAt }: AwaitingCardProps) {
         <AppText variant="bodyStrong" style={styles.label}>
           {awaiting.transcriptSaved}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          color="textSecondary"
+        >
           {formatTime(savedAt)}
         </AppText>
       </View>

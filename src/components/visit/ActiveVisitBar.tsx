@@ -9,7 +9,13 @@ import { useActiveVisit } from '../../hooks/useActiveVisit';
 import { useRecording, useRunningDrive } from '../../hooks/useRecording';
 import { useSetting } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
-import { createStyles, radius, shadow, spacing } from '../../utils/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radius,
+  shadow,
+  spacing,
+} from '../../utils/theme';
 import { PHASE_APPEARANCES } from './phaseAppearances';
 import TimerText from './TimerText';
 
@@ -34,10 +40,16 @@ function Bar({ phase, title, label, getSeconds, onPress }: BarProps) {
       <Touchable aria-label={label} onPress={onPress} style={styles.bar}>
         <IconCircle {...PHASE_APPEARANCES[phase]} size={36} isSolid />
         <View style={styles.text}>
-          <AppText variant="label" color="onEmphasis" numberOfLines={1}>
+          <AppText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="label"
+            color="onEmphasis"
+            numberOfLines={1}
+          >
             {title}
           </AppText>
           <AppText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             variant="caption"
             color="onEmphasisSecondary"
             numberOfLines={1}
@@ -45,7 +57,12 @@ function Bar({ phase, title, label, getSeconds, onPress }: BarProps) {
             {[TEXT.visit.phases[phase], distance].filter(Boolean).join(' · ')}
           </AppText>
         </View>
-        <TimerText variant="headline" color="accent" getSeconds={getSeconds} />
+        <TimerText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          variant="headline"
+          color="accent"
+          getSeconds={getSeconds}
+        />
         <Icon source={ChevronUp} color="onEmphasis" />
       </Touchable>
     </View>

@@ -7,7 +7,7 @@ import { formatDistance } from '../../domain/distance';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRecording } from '../../hooks/useRecording';
 import { useSetting } from '../../hooks/useSession';
-import { createStyles, spacing } from '../../utils/theme';
+import { COMPACT_FONT_SCALE, createStyles, spacing } from '../../utils/theme';
 import TimerText from './TimerText';
 
 interface StatisticProps {
@@ -20,12 +20,23 @@ export function Statistic({ value, label, icon }: StatisticProps) {
   const styles = useStyles();
   return (
     <View accessible style={styles.statistic}>
-      <AppText variant="title" color="onEmphasis" isTabular isCentered>
+      <AppText
+        variant="title"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        color="onEmphasis"
+        isTabular
+        isCentered
+      >
         {value}
       </AppText>
       <View style={styles.label}>
         {icon && <Icon source={icon} color="onEmphasisSecondary" size={14} />}
-        <AppText variant="caption" color="onEmphasisSecondary" isCentered>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          color="onEmphasisSecondary"
+          isCentered
+        >
           {label}
         </AppText>
       </View>

@@ -67,6 +67,22 @@ describe('on a device', () => {
     ).rejects.toThrow('no note that the user can write');
   });
 
+  test('a running visit’s note can be written after its patient is deleted', async () => {
+    const { note } = await saveVisitNote(device, {
+      patient: { deletedAt: '2026-01-06T15:00:00.000Z' },
+      note: {},
+    });
+
+    await saveTyping(session, note.visitId, 'plan', {
+      text: 'Discharge.',
+      baseText: '',
+    });
+
+    expect((await session.records.get('note', note.id)).plan).toBe(
+      'Discharge.',
+    );
+  });
+
   test('typing for a signed note becomes an unsigned addendum', async () => {
     const { note } = await saveVisitNote(device, { note: SIGNED_NOTE });
 
