@@ -8,16 +8,13 @@ import { useDraftStatus } from '../../hooks/useDraftStatus';
 import { useIsOpenedFromVisit } from '../../hooks/useIsOpenedFromVisit';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
-import { formatTimer } from '../../utils/format';
 import ActionBar from '../ActionBar';
-import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
-import Card from '../Card';
 import ScreenScroll from '../ScreenScroll';
-import SectionHeader from '../SectionHeader';
 import AwaitingCard from './AwaitingCard';
 import NoteSkeleton from './NoteSkeleton';
+import TranscriptCard from './TranscriptCard';
 
 interface PendingNoteProps {
   note: Note;
@@ -59,17 +56,7 @@ export default function PendingNote({ note, onType }: PendingNoteProps) {
           ) : (
             <AwaitingCard status={draftStatus} savedAt={note.updatedAt} />
           )}
-          {note.transcript ? (
-            <>
-              <SectionHeader
-                title={TEXT.notes.transcript.title}
-                value={formatTimer(note.recordedSec)}
-              />
-              <Card>
-                <AppText selectable>{note.transcript}</AppText>
-              </Card>
-            </>
-          ) : null}
+          <TranscriptCard note={note} />
           <Button
             label={isPaused ? paused.resume : TEXT.notes.addDictation}
             icon={Mic}

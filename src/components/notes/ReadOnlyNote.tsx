@@ -10,7 +10,11 @@ import { TEXT } from '../../constant/text';
 import type { Database } from '../../database/Database';
 import { listAddenda } from '../../database/noteRepository';
 import { createId } from '../../domain/ids';
-import { formatSigner, SECTIONS } from '../../domain/notes/note';
+import {
+  formatSigner,
+  hasSectionText,
+  SECTIONS,
+} from '../../domain/notes/note';
 import type { Addendum, Note } from '../../domain/records';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useNoteSharing } from '../../hooks/useNoteSharing';
@@ -32,6 +36,7 @@ import AddendumSheet from './AddendumSheet';
 import NextNoteCard from './NextNoteCard';
 import NoteSkeleton from './NoteSkeleton';
 import SectionHeading from './SectionHeading';
+import TranscriptCard from './TranscriptCard';
 
 interface ReadOnlyNoteProps {
   note: Note;
@@ -96,6 +101,7 @@ export default function ReadOnlyNote({
             <SignatureBanner note={note} />
             {isJustSigned && <NextNoteCard visitId={note.visitId} />}
             {renderAddenda(addenda, 'draft')}
+            {!hasSectionText(note) && <TranscriptCard note={note} />}
             <Card style={styles.sections}>
               {SECTIONS.map(section => (
                 <View key={section}>
