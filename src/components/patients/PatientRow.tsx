@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TEXT } from '../../constant/text';
@@ -5,9 +6,11 @@ import { formatPatientName } from '../../domain/names';
 import { getLocality } from '../../domain/patientLocality';
 import type { Patient } from '../../domain/records';
 import { foldText } from '../../domain/search';
+import { useUser } from '../../hooks/useSession';
 import { createStyles, spacing } from '../../utils/theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
+import Badge from '../Badge';
 import SelectionMark from '../SelectionMark';
 import Touchable from '../Touchable';
 import HighlightedText from './HighlightedText';
@@ -44,6 +47,8 @@ export default function PatientRow({
   const styles = useStyles();
   const name = formatPatientName(patient);
   const description = describePatient(patient, terms);
+  const { orgId } = useUser();
+  const isPrivate = Boolean(orgId) && !patient.orgId;
   const isRadio = isSelected !== undefined;
   return (
     <Touchable
@@ -59,6 +64,9 @@ export default function PatientRow({
           <AppText variant="bodyStrong" style={styles.name}>
             <HighlightedText text={name} terms={terms} />
           </AppText>
+          {isPrivate && (
+            <Badge label={TEXT.patients.privateBadge} tone="neutral" icon={Lock} />
+          )}
           {badge}
         </View>
         {description !== '' && (
@@ -92,6 +100,7 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xxs,
   },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 }));

@@ -10,6 +10,7 @@ export const patients = {
       ? formatCount(monthCount, 'month')
       : formatCount(Math.floor(monthCount / 12), 'year'),
   formatMatchCount: (count: number) => formatCount(count, 'match', 'matches'),
+  privateBadge: 'Private',
   filters: {
     all: 'All',
     today: 'Today',
