@@ -1,4 +1,5 @@
 import { pushRecords } from '../../dev/stack/accounts';
+import { DAY_MS } from '../e2e/support/account';
 import {
   findText,
   openTab,
@@ -7,8 +8,8 @@ import {
   test,
 } from '../e2e/support/fixtures';
 import { openSettingsRow } from '../e2e/support/team';
-import { buildPatient } from '../support/factories';
-import { addMember, createAdmin } from '../support/serverTeam';
+import { buildAppointment, buildPatient } from '../support/factories';
+import { addMember, createAdmin, removeMember } from '../support/serverTeam';
 import { captureScreen } from './capture';
 
 /** Runs in the page before the app starts: `window.queryFault` then delays or fails each read. */
@@ -74,4 +75,42 @@ test('audit log', async ({ openPhone, server }) => {
   await captureScreen(page, 'states-audit');
   await tapButton(page, 'Export CSV');
   await captureScreen(page, 'states-audit-export');
+});
+
+test('a member leaves', async ({ openPhone, server }) => {
+  const admin = await createAdmin(server);
+  const member = await addMember(server, admin, 'Marcus Bell', 'PT');
+  const patient = buildPatient(member.user);
+  const start = new Date(Date.now() + 2 * DAY_MS).toISOString();
+  await pushRecords(member, [
+    ['patient', patient],
+    ['appointment', buildAppointment(member.user, patient, { start })],
+  ]);
+  await pushRecords(admin, [
+    [
+      'patient',
+      buildPatient(admin.user, {
+        orgId: null,
+        firstName: 'Irene',
+        lastName: 'Novak',
+      }),
+    ],
+  ]);
+  const memberPage = await openPhone(member);
+  await openTab(memberPage, 'Patients');
+  await findText(memberPage, 'Walter Okafor').waitFor();
+  await removeMember(admin, member);
+  await memberPage.reload();
+  await findText(memberPage, 'no longer in your organization').waitFor();
+  await captureScreen(memberPage, 'states-departure');
+  const page = await openPhone(admin);
+  await openTab(page, 'Patients');
+  await findText(page, 'Private').waitFor();
+  await captureScreen(page, 'states-private-patient');
+  await openSettingsRow(page, 'Organization');
+  await findText(page, 'Needs a clinician').waitFor();
+  await captureScreen(page, 'states-uncovered-patients');
+  await page.getByRole('button', { name: /^Walter Okafor/ }).click();
+  await findText(page, 'without a clinician').waitFor();
+  await captureScreen(page, 'states-uncovered-visits');
 });
