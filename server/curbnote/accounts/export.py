@@ -29,7 +29,7 @@ BILLING_FIELDS = frozenset({"payer", "cptCodes", "icdCodes"})
 def build_access_filter(user: User) -> ColumnElement[bool]:
     """What pull withholds too: others' threads, and replaced edits of a former organization."""
     is_readable_edit = (Record.entity != "replacedEdit") | Record.root_id.in_(list_scope_ids(user))
-    return build_visibility_filter(user) & is_readable_edit
+    return build_visibility_filter() & is_readable_edit
 
 
 def omit_billing_fields(payload: Payload) -> Payload:
@@ -75,13 +75,15 @@ def write_export(session: Session, user: User, output: IO[bytes]) -> None:
     is_exported = (
         build_export_filter(session, user) & build_access_filter(user) & ~Record.is_deleted
     )
+    parameters = {"member_ids": [str(user.id)]}
     with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
         archive.writestr("profile.json", UserProfile.model_validate(user).model_dump_json(indent=2))
         rows = session.execute(
             select(Record.entity, Record.payload)
             .where(is_exported)
             .order_by(Record.entity, Record.version)
-            .execution_options(yield_per=FETCH_BATCH_SIZE)
+            .execution_options(yield_per=FETCH_BATCH_SIZE),
+            parameters,
         )
         for entity, entity_rows in groupby(rows, itemgetter(0)):
             payloads = map(itemgetter(1), entity_rows)
@@ -91,7 +93,8 @@ def write_export(session: Session, user: User, output: IO[bytes]) -> None:
 
         has_file = Record.payload["storageId"].as_string().is_not(None)
         missing_files = []
-        for payload in session.scalars(select(Record.payload).where(is_exported, has_file)):
+        file_query = select(Record.payload).where(is_exported, has_file)
+        for payload in session.scalars(file_query, parameters):
             try:
                 write_attachment(archive, payload)
             except FileNotFoundError:
