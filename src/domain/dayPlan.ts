@@ -165,14 +165,10 @@ export function computeDayTotals(stops: DayStop[]): DayTotals {
   };
 }
 
-/** The day's trips, plus the distance of a visit under way that has no trip yet. */
+/** The day's trips, plus the distance of a visit under way, whose trip is logged when it ends. */
 export function computeDrivenMeters(stops: DayStop[], trips: Trip[]): number {
   const unlogged = stops.map(({ visit }) =>
-    visit &&
-    visit.phase !== 'done' &&
-    !trips.some(trip => trip.visitId === visit.id)
-      ? visit.distanceMeters
-      : 0,
+    visit && visit.phase !== 'done' ? visit.distanceMeters : 0,
   );
   return sum(trips.map(trip => trip.miles * METERS_PER_MILE)) + sum(unlogged);
 }

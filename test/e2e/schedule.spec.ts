@@ -270,3 +270,19 @@ test('a series without a weekday says so', async ({ openPhone, account }) => {
 
   await expect(findText(page, 'Choose at least one day.')).toBeVisible();
 });
+
+test('late in the day, Today opens at the next visit', async ({
+  account,
+  openPhone,
+}) => {
+  const finished = ['06:00', '07:00', '08:00', '09:00', '10:00', '11:00'].map(
+    time => [PATIENTS.rosa, time, { status: 'completed' }],
+  );
+  await seedDay(account, [...finished, [PATIENTS.walter, '13:00']]);
+
+  const page = await openPhone(account);
+
+  await expect(findVisitCards(page, 'Walter Okafor')).toBeInViewport({
+    ratio: 1,
+  });
+});

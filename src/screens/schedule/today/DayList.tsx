@@ -32,10 +32,13 @@ import DaySummary from './DaySummary';
 import IndexTransition from './IndexTransition';
 import RouteLegRow from './RouteLegRow';
 import type { Day } from './useDay';
+import { useStopReveal } from './useStopReveal';
 import VisitCard from './VisitCard';
 import VisitSheet from './VisitSheet';
 
 const REORDER_MS = 300;
+// The stops that fit under the summary without scrolling.
+const VISIBLE_STOP_COUNT = 3;
 
 interface DayListProps {
   day: Day;
@@ -75,6 +78,8 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
   const [startRoute, isStarting] = useStartRoute();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
+  const { scrollRef, revealStop } = useStopReveal();
+
   const text = TEXT.schedule;
   const totals = computeDayTotals(stops);
   const currentStop = date === currentDate ? findCurrentStop(stops) : undefined;
@@ -97,7 +102,7 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <DaySummary totals={totals} drivenMeters={drivenMeters} />
         {canOptimize && isOptimizeInList && (
           <View style={styles.listHeader}>
@@ -115,6 +120,11 @@ function Timeline({ day: { date, stops, drivenMeters } }: { day: Day }) {
               durationMs={REORDER_MS}
               key={stop.appointment.id}
               index={index}
+              onLayout={event =>
+                stop === currentStop &&
+                index >= VISIBLE_STOP_COUNT &&
+                revealStop(stop.appointment.id, event)
+              }
             >
               {index > 0 && <RouteLegRow leg={stop.leg} />}
               <VisitCard

@@ -2,7 +2,8 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
 
-interface IndexTransitionProps extends Pick<ViewProps, 'style' | 'children'> {
+interface IndexTransitionProps
+  extends Pick<ViewProps, 'style' | 'children' | 'onLayout'> {
   index: number;
   durationMs: number;
   isHorizontal?: boolean;
@@ -15,6 +16,7 @@ export default function IndexTransition({
   isHorizontal = false,
   style,
   children,
+  onLayout,
 }: IndexTransitionProps) {
   const isMotionReduced = useReduceMotion();
   const [offset] = useState(() => new Animated.Value(0));
@@ -41,7 +43,9 @@ export default function IndexTransition({
   return (
     <Animated.View
       style={[style, { transform: [translation] }]}
-      onLayout={({ nativeEvent: { layout } }) => {
+      onLayout={event => {
+        const { layout } = event.nativeEvent;
+        onLayout?.(event);
         // A screen under another one has no size.
         size.current =
           (isHorizontal ? layout.width : layout.height) || size.current;
