@@ -187,6 +187,6 @@ test('without a maps key, the map view is a list with directions', async ({
 
   await showMap(page);
 
-  await expect(findText(page, 'The map isn’t set up')).toBeVisible();
+  await expect(findText(page, 'The map isn’t available')).toBeVisible();
   await expect(findPin(page, 'Directions')).toBeVisible();
 });
