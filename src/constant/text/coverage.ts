@@ -28,6 +28,7 @@ export const coverage = {
           ? `${formatCount(unsentCount, 'message')} of yours couldn’t be sent. `
           : ''
       }Any unsynced notes went to an admin.`,
+    details: 'What changed',
     dismiss: 'Got it',
   },
 };
