@@ -65,7 +65,11 @@ export default function PatientRow({
             <HighlightedText text={name} terms={terms} />
           </AppText>
           {isPrivate && (
-            <Badge label={TEXT.patients.privateBadge} tone="neutral" icon={Lock} />
+            <Badge
+              label={TEXT.patients.privateBadge}
+              tone="neutral"
+              icon={Lock}
+            />
           )}
           {badge}
         </View>
