@@ -2,18 +2,6 @@ import { createId, deriveId } from '../../src/domain/ids';
 
 const updatedAt = '2026-01-01T00:00:00.000Z';
 
-export function buildMember(user, overrides = {}) {
-  const { id: userId, orgId, email, displayName, discipline, role } = user;
-  const profile = { userId, orgId, email, displayName, discipline, role };
-  return {
-    id: createId(),
-    ...profile,
-    isActive: true,
-    updatedAt,
-    ...overrides,
-  };
-}
-
 export function buildThread(users, overrides = {}) {
   return {
     id: createId(),

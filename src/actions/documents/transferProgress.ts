@@ -38,5 +38,3 @@ export function createTransferProgress() {
     },
   };
 }
-
-export type TransferProgress = ReturnType<typeof createTransferProgress>;
