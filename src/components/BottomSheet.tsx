@@ -1,6 +1,13 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   Easing,
@@ -45,6 +52,8 @@ export interface BottomSheetProps {
 }
 
 export default function BottomSheet(props: BottomSheetProps) {
+  // The host renders all sheets as one array. Without a key, closing one resets the next.
+  const sheetId = useId();
   const [isMounted, setIsMounted] = useState(false);
   // The owner may clear the content as it closes the sheet; the exit animation still shows it.
   const lastOpenProps = useRef(props);
@@ -64,6 +73,7 @@ export default function BottomSheet(props: BottomSheetProps) {
   return isMounted ? (
     <Portal hostName={SHEET_HOST_NAME}>
       <SheetFrame
+        key={sheetId}
         {...lastOpenProps.current}
         isOpen={props.isOpen}
         setIsMounted={setIsMounted}
