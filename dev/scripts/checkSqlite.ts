@@ -30,7 +30,8 @@ function listSqlLiterals(path: string): SqlLiteral[] {
       : ts.isStringLiteralLike(node)
       ? [node]
       : [];
-    const texts = parts.map(part => normalizeSql(part.text));
+    // queryByIds replaces ":ids" with a list of placeholders.
+    const texts = parts.flatMap(part => normalizeSql(part.text).split(':ids'));
     if (STATEMENT_START.test(texts[0] ?? '')) {
       const escapedTexts = texts.map(text =>
         text.trim().replace(/[.*+?^${}()|[\]\\]/g, '\\$&'),
@@ -58,18 +59,17 @@ const literals = readdirSync('src', { recursive: true, encoding: 'utf8' })
   .filter(path => path.endsWith('.ts'))
   .flatMap(path => listSqlLiterals(join('src', path)));
 const loggedLines = new Set(readFileSync(logPath, 'utf8').trim().split('\n'));
+const migrations = MIGRATIONS.flat().map(normalizeSql);
 const statements = [...loggedLines]
   .map(line => normalizeSql(JSON.parse(line)))
+  .filter(sql => !migrations.includes(sql))
   .filter(sql => literals.some(({ pattern }) => pattern.test(sql)));
-const migrations = MIGRATIONS.flat();
 
 const problems = [
   ...literals
     .filter(
       ({ pattern }) =>
-        ![...statements, ...migrations.map(normalizeSql)].some(sql =>
-          pattern.test(sql),
-        ),
+        ![...statements, ...migrations].some(sql => pattern.test(sql)),
     )
     .map(({ path, text }) => `no test runs this statement of ${path}: ${text}`),
   ...[...migrations, ...statements]
