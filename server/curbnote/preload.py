@@ -1,5 +1,6 @@
 """Loads at startup what the first geocode, draft and code search would otherwise wait for."""
 
+import gc
 from threading import Thread
 
 from curbnote.codes.service import load_entries
@@ -12,6 +13,8 @@ def load_reference_data() -> None:
     find_zip_area("10001")
     load_model()
     load_entries()
+    # These objects live as long as the process: keep them out of each full collection.
+    gc.freeze()
 
 
 def start_preload() -> None:

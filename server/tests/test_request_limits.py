@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from curbnote import middleware
@@ -43,3 +45,12 @@ def test_overloaded_process_refuses_at_once(client, monkeypatch):
     response = client.get("/ready")
 
     assert (response.status_code, response.json()["code"]) == (503, "overloaded")
+
+
+def test_queued_pulls_are_all_answered(client, factory):
+    headers = factory.create_account().headers
+
+    with ThreadPoolExecutor(20) as pool:
+        responses = list(pool.map(lambda _: client.get("/sync/pull", headers=headers), range(20)))
+
+    assert [response.json()["changes"] for response in responses] == [[]] * 20

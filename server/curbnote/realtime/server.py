@@ -69,6 +69,8 @@ class SocketHandlers:
     def __init__(self, server: socketio.AsyncServer) -> None:
         self.server = server
         self.connections: dict[str, Connection] = {}
+        # After a restart every phone connects at once, and would take every database connection.
+        self.connect_lock = asyncio.Lock()
         # An organization's sends are serial anyway, under its scope lock. Waiting here takes no
         # thread and no database connection, so a burst cannot exhaust the pool for other requests.
         self.send_locks = WeakValueDictionary[UUID | None, asyncio.Lock]()
@@ -76,7 +78,10 @@ class SocketHandlers:
     async def handle_connect(self, socket_id: str, _environ: object, auth: Any) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            rooms, org_id, lifetime_seconds = await run_in_threadpool(authorize_connection, token)
+            async with self.connect_lock:
+                rooms, org_id, lifetime_seconds = await run_in_threadpool(
+                    authorize_connection, token
+                )
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.body.code) from None
         except SQLAlchemyError:
