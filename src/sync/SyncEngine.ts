@@ -11,6 +11,7 @@ import {
 } from '../database/syncStateRepository';
 import type { DeviceServices } from '../services';
 import { createEmitter, type Unsubscribe } from '../utils/emitter';
+import { reportUnexpectedError } from '../utils/reportUnexpectedError';
 import { createSerialTask } from '../utils/serialTask';
 import type { SyncContext } from './context';
 import { pullChanges } from './pull';
@@ -70,7 +71,7 @@ export class SyncEngine {
         await this.synchronize();
       } catch (error) {
         hasFailed = true;
-        this.reportUnexpected(error);
+        reportUnexpectedError(this.options.services, error);
       }
     }
     await this.refreshStatus();
@@ -194,19 +195,13 @@ export class SyncEngine {
         downloadProgress,
       });
     } catch (error) {
-      this.reportUnexpected(error);
+      reportUnexpectedError(this.options.services, error);
     }
   });
 
   private setStatus(status: Partial<SyncStatus>): void {
     if (!this.isStopped()) {
       this.options.onStatusChange(status);
-    }
-  }
-
-  private reportUnexpected(error: unknown): void {
-    if (!(error instanceof ApiError)) {
-      this.options.services.crashReporter.report(error);
     }
   }
 }
