@@ -9,12 +9,7 @@ from starlette.types import ASGIApp
 from curbnote.error_handlers import install_error_handlers
 from curbnote.features import import_feature_modules
 from curbnote.logs import configure_logging
-from curbnote.middleware import (
-    BodyLimitMiddleware,
-    LoadSheddingMiddleware,
-    PullQueueMiddleware,
-    RequestLogMiddleware,
-)
+from curbnote.middleware import BodyLimitMiddleware, LoadSheddingMiddleware, RequestLogMiddleware
 from curbnote.preload import start_preload
 from curbnote.realtime.server import wrap_with_sockets
 from curbnote.schemas import ErrorResponse
@@ -41,7 +36,6 @@ def create_api() -> FastAPI:
     )
     install_error_handlers(api)
     api.add_middleware(BodyLimitMiddleware)
-    api.add_middleware(PullQueueMiddleware)
     api.add_middleware(LoadSheddingMiddleware)
     api.add_middleware(RequestLogMiddleware)
     api.add_middleware(GZipMiddleware, compresslevel=1)

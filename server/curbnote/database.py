@@ -64,6 +64,16 @@ def open_transaction() -> Iterator[Session]:
         callback()
 
 
+@cache
+def get_autocommit_engine() -> Engine:
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
+def open_read_session() -> Session:
+    """Saves BEGIN and COMMIT. Each statement has its own snapshot, as under READ COMMITTED."""
+    return Session(get_autocommit_engine())
+
+
 def provide_session() -> Iterator[Session]:
     with open_transaction() as session:
         yield session

@@ -1,7 +1,6 @@
-import asyncio
 import logging
 import time
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
@@ -18,7 +17,6 @@ MAX_BODY_BYTES = 5 * 1024 * 1024
 MAX_UPLOAD_BYTES = 64 * 1024 * 1024
 
 MAX_CONCURRENT_REQUEST_COUNT = 200
-MAX_CONCURRENT_PULL_COUNT = 4
 
 logger = logging.getLogger(__name__)
 
@@ -71,36 +69,6 @@ class LoadSheddingMiddleware:
             return await self.app(scope, receive, send)
         finally:
             self.running_count -= 1
-
-
-@dataclass
-class PullQueueMiddleware:
-    """Serves pulls a few at a time, while the others wait on the event loop.
-
-    A write makes every colleague pull, and a restart makes every phone pull. Given a thread each,
-    they spend the CPU on contention for the GIL and hold every database connection. A pull takes
-    no lock, so it cannot keep its turn for long.
-    """
-
-    app: ASGIApp
-    semaphore: asyncio.Semaphore = field(
-        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_PULL_COUNT)
-    )
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or scope["path"] != "/sync/pull":
-            return await self.app(scope, receive, send)
-        messages: list[Message] = []
-
-        async def hold_message(message: Message) -> None:
-            messages.append(message)
-
-        async with self.semaphore:
-            await self.app(scope, receive, hold_message)
-        # Sent afterwards, so that a slow connection does not delay other phones.
-        for message in messages:
-            await send(message)
-        return None
 
 
 @dataclass
