@@ -2,7 +2,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Any
 
 import orjson
 from fastapi import Depends
@@ -31,16 +31,16 @@ def get_database_url() -> URL:
     return make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(*, pool_size: int, max_overflow: int) -> Engine:
+def create_database_engine(*, pool_size: int, max_overflow: int, **options: Any) -> Engine:
     return create_engine(
         get_database_url(),
         pool_size=pool_size,
         max_overflow=max_overflow,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         hide_parameters=True,
         json_serializer=orjson.dumps,
         json_deserializer=orjson.loads,
+        **{"pool_pre_ping": True, **options},
     )
 
 
@@ -62,16 +62,6 @@ def open_transaction() -> Iterator[Session]:
         yield session
     for callback in session.info.get("after_commit_callbacks", []):
         callback()
-
-
-@cache
-def get_autocommit_engine() -> Engine:
-    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
-
-
-def open_read_session() -> Session:
-    """Saves BEGIN and COMMIT. Each statement has its own snapshot, as under READ COMMITTED."""
-    return Session(get_autocommit_engine())
 
 
 def provide_session() -> Iterator[Session]:

@@ -3,10 +3,10 @@
 from types import SimpleNamespace
 from uuid import uuid4
 
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from curbnote.auth.tokens import start_device_session
-from curbnote.database import get_engine, open_transaction
+from curbnote.database import open_transaction
 from curbnote.users.models import User
 from tests.factory import DEFAULT_PAYLOADS, build_email, build_item
 
@@ -89,11 +89,11 @@ def count_statements(client, agency, route):
         statements.append(statement)
 
     arguments = REQUEST_BUILDERS[route](agency)
-    event.listen(get_engine(), "before_cursor_execute", add_statement)
+    event.listen(Engine, "before_cursor_execute", add_statement)
     try:
         client.request(*route.split(), headers=agency.admin.headers, **arguments).raise_for_status()
     finally:
-        event.remove(get_engine(), "before_cursor_execute", add_statement)
+        event.remove(Engine, "before_cursor_execute", add_statement)
     return len(statements)
 
 

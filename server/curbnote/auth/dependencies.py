@@ -13,10 +13,14 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_current_device(session: DatabaseSession, credentials: BearerCredentials) -> SignedInDevice:
+def require_token(credentials: BearerCredentials) -> str:
     if credentials is None:
         raise UnauthorizedError("token_missing", "Authorization header has no Bearer token")
-    return authenticate_device(session, credentials.credentials)
+    return credentials.credentials
+
+
+def get_current_device(session: DatabaseSession, credentials: BearerCredentials) -> SignedInDevice:
+    return authenticate_device(session, require_token(credentials))
 
 
 CurrentDevice = Annotated[SignedInDevice, Depends(get_current_device)]

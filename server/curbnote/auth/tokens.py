@@ -1,9 +1,10 @@
+from collections.abc import Sequence
 from datetime import timedelta
-from typing import Literal, NamedTuple
+from typing import Any, Literal, NamedTuple
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from curbnote import clock
@@ -20,10 +21,18 @@ TOKEN_LIFETIMES: dict[Audience, timedelta] = {
     "export": timedelta(minutes=5),
 }
 
+DEVICE_STATE_COLUMNS = (DeviceSession.user_id, DeviceSession.revoked_at)
 # Built once, because every request runs it.
 SELECT_DEVICE = (
-    select(DeviceSession, User).outerjoin(User).where(DeviceSession.id == bindparam("id"))
+    select(DeviceSession, User, *DEVICE_STATE_COLUMNS)
+    .outerjoin(User)
+    .where(DeviceSession.id == bindparam("id"))
 )
+
+
+class Claims(NamedTuple):
+    device_session_id: UUID
+    expiry_timestamp: int
 
 
 class SignedInDevice(NamedTuple):
@@ -57,29 +66,38 @@ def renew_token(device_session: DeviceSession) -> str:
     return create_token(device_session)
 
 
-def authenticate_device(session: Session, token: str, audience: Audience = "api") -> SignedInDevice:
-    """The codes device_revoked and account_deleted make the phone erase its data.
-
-    They take precedence over expiry. A missing row never causes them, since a database restored
-    from a backup lacks the newest sessions.
-    """
+def decode_token(token: str, audience: Audience = "api") -> Claims:
     try:
         claims = jwt.decode(
             token, load_signing_key(), [ALGORITHM], audience=audience, options={"verify_exp": False}
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("token_invalid", "token is malformed") from None
-    row = session.execute(SELECT_DEVICE, {"id": UUID(claims["sid"])}).first()
-    if row is None:
+    return Claims(UUID(claims["sid"]), claims["exp"])
+
+
+def check_device_session(claims: Claims, rows: Sequence[Row[*tuple[Any, ...]]]) -> None:
+    """`rows` is the result of a query for the DEVICE_STATE_COLUMNS of the token's session.
+
+    The codes device_revoked and account_deleted make the phone erase its data, and take precedence
+    over expiry. A missing row never causes them, since a database restored from a backup lacks
+    the newest sessions.
+    """
+    if not rows:
         raise UnauthorizedError("token_invalid", "token has no device session")
-    device_session, user = row
-    if device_session.user_id is None:
+    if rows[0].user_id is None:
         raise UnauthorizedError("account_deleted", "token's user was deleted")
-    if device_session.revoked_at is not None:
+    if rows[0].revoked_at is not None:
         raise UnauthorizedError("device_revoked", "token's device session was revoked")
-    if claims["exp"] <= clock.get_current_time().timestamp():
+    if claims.expiry_timestamp <= clock.get_current_time().timestamp():
         raise UnauthorizedError("token_expired", "token has expired")
-    return SignedInDevice(user, device_session)
+
+
+def authenticate_device(session: Session, token: str, audience: Audience = "api") -> SignedInDevice:
+    claims = decode_token(token, audience)
+    rows = session.execute(SELECT_DEVICE, {"id": claims.device_session_id}).all()
+    check_device_session(claims, rows)
+    return SignedInDevice(rows[0].User, rows[0].DeviceSession)
 
 
 def authenticate_token(session: Session, token: str) -> User:

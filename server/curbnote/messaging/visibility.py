@@ -17,4 +17,5 @@ def build_visibility_filter() -> ColumnElement[bool]:
         .where(thread.id == Record.root_id, thread.entity == "thread")
         .scalar_subquery()
     )
-    return or_(Record.entity.not_in(("thread", "message")), is_thread_member)
+    # Not `not_in`, whose list SQLAlchemy expands at each execution.
+    return or_((Record.entity != "thread") & (Record.entity != "message"), is_thread_member)

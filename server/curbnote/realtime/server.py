@@ -6,7 +6,6 @@ from typing import Any, NamedTuple
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-import jwt
 import socketio
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -14,7 +13,7 @@ from starlette.concurrency import run_in_threadpool
 from starlette.types import ASGIApp
 
 from curbnote import clock
-from curbnote.auth.tokens import authenticate_device, authenticate_token
+from curbnote.auth.tokens import authenticate_device, authenticate_token, decode_token
 from curbnote.database import open_transaction
 from curbnote.errors import ApiError, UnauthorizedError, build_validation_error
 from curbnote.messaging.schemas import MessageAck, MessageSend
@@ -42,9 +41,9 @@ def authorize_connection(token: object) -> Authorization:
         raise UnauthorizedError("token_missing", "auth.token is not an ASCII string")
     with open_transaction() as session:
         user, device_session = authenticate_device(session, token)
-    claims = jwt.decode(token, options={"verify_signature": False})
     rooms = [get_device_room(device_session.id), *map(get_scope_room, list_scope_ids(user))]
-    return Authorization(rooms, user.org_id, claims["exp"] - clock.get_current_time().timestamp())
+    lifetime_seconds = decode_token(token).expiry_timestamp - clock.get_current_time().timestamp()
+    return Authorization(rooms, user.org_id, lifetime_seconds)
 
 
 def store_message(token: str, data: object) -> Delivery:

@@ -2,25 +2,34 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 import orjson
-from sqlalchemy import Integer, Text, bindparam, case, cast, func, or_, select, text
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, Integer, Text, bindparam, case, cast, func, or_, select
 
+from curbnote.auth.models import DeviceSession
+from curbnote.auth.tokens import DEVICE_STATE_COLUMNS, check_device_session, decode_token
 from curbnote.messaging.visibility import build_visibility_filter
 from curbnote.sync.cursor import decode_cursor, encode_cursor
 from curbnote.sync.id_arrays import ANY_ID, format_id_array
-from curbnote.sync.models import Record
-from curbnote.sync.records import SELECT_JOINED_ORG_IDS, list_scope_ids
+from curbnote.sync.models import Epoch, Record, Scope
+from curbnote.sync.records import select_joined_org_ids
 from curbnote.users.models import User
 
 # Both limits count hidden rows too, so they bound the work of a request as well as its reply.
 PAGE_ROW_COUNT = 1000
 PAGE_STORED_BYTES = 2_000_000
 
-SELECT_COUNTERS = text(f"""
-    SELECT scopes.id AS scope_id, version, sync_epoch.id AS epoch,
-        ARRAY({SELECT_JOINED_ORG_IDS.text}) AS joined_org_ids
-    FROM sync_epoch LEFT JOIN scopes ON scopes.id = {ANY_ID.text}
-""")
+# One row for each scope of the token's user.
+SELECT_COUNTERS = (
+    select(
+        *DEVICE_STATE_COLUMNS,
+        Scope.id.label("scope_id"),
+        Scope.version,
+        select(Epoch.id).scalar_subquery().label("epoch"),
+        func.array(select_joined_org_ids(cast(User.id, Text)).scalar_subquery()).label("org_ids"),
+    )
+    .outerjoin_from(DeviceSession, User)
+    .outerjoin(Scope, Scope.id.in_([User.id, User.org_id]))
+    .where(DeviceSession.id == bindparam("id"))
+)
 
 STORED_BYTES = func.pg_column_size(Record.payload)
 IS_READABLE_EDIT = or_(Record.entity != "replacedEdit", Record.root_id == ANY_ID)
@@ -57,6 +66,11 @@ SELECT_PAGE = (
 )
 
 
+class Reader(NamedTuple):
+    user_id: UUID
+    scope_ids: list[UUID]
+
+
 class VersionRange(NamedTuple):
     """The versions in (start, end] of one scope."""
 
@@ -72,15 +86,16 @@ class Page(NamedTuple):
     row_count: int
 
 
-def pull_changes(session: Session, user: User, since: str) -> bytes:
+def pull_changes(connection: Connection, token: str, since: str) -> bytes:
     """Return a PullResponse as JSON. Payloads pass through as PostgreSQL's text, unparsed."""
-    scope_ids = list_scope_ids(user)
-    parameters = {"ids": format_id_array(scope_ids), "user_id": str(user.id)}
-    rows = session.connection().execute(SELECT_COUNTERS, parameters).all()
-    epoch, joined_org_ids = rows[0].epoch, rows[0].joined_org_ids
+    claims = decode_token(token)
+    rows = connection.execute(SELECT_COUNTERS, {"id": claims.device_session_id}).all()
+    check_device_session(claims, rows)
+    epoch, joined_org_ids = rows[0].epoch, rows[0].org_ids
     cursor_versions = decode_cursor(since, epoch)
     # Every version up to a committed counter is committed, so a page may end at the counter.
-    counters = {row.scope_id: row.version for row in rows if row.scope_id}
+    counters = {row.scope_id: row.version for row in rows}
+    reader = Reader(rows[0].user_id, list(counters))
 
     changes: list[dict[str, Any]] = []
     versions: dict[UUID, int] = {}
@@ -89,7 +104,7 @@ def pull_changes(session: Session, user: User, since: str) -> bytes:
         versions[scope_id] = min(cursor_versions.get(scope_id, 0), counter)
         if versions[scope_id] < counter and row_budget > 0:
             unread = VersionRange(scope_id, versions[scope_id], counter)
-            page = read_page(session, user, unread, row_budget)
+            page = read_page(connection, reader, unread, row_budget)
             changes += page.changes
             versions[scope_id] = page.end
             row_budget = row_budget - page.row_count if page.end == counter else 0
@@ -101,20 +116,22 @@ def pull_changes(session: Session, user: User, since: str) -> bytes:
             "cursor": encode_cursor(epoch, versions),
             "hasMore": remaining_count > 0,
             "epoch": epoch,
-            "revokedScopes": sorted({*joined_org_ids, *cursor_versions}.difference(scope_ids)),
+            "revokedScopes": sorted({*joined_org_ids, *cursor_versions}.difference(counters)),
             "remainingCount": remaining_count,
         }
     )
 
 
-def read_page(session: Session, user: User, unread: VersionRange, max_row_count: int) -> Page:
+def read_page(
+    connection: Connection, reader: Reader, unread: VersionRange, max_row_count: int
+) -> Page:
     """Read the longest prefix of `unread` that fits a page."""
     parameters = unread._asdict() | {
         "max_row_count": max_row_count,
-        "ids": format_id_array(list_scope_ids(user)),
-        "member_ids": [str(user.id)],
+        "ids": format_id_array(reader.scope_ids),
+        "member_ids": [str(reader.user_id)],
     }
-    rows = session.connection().execute(SELECT_PAGE, parameters).all()
+    rows = connection.execute(SELECT_PAGE, parameters).all()
     changes = [
         {
             "entity": entity,

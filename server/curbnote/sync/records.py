@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import ColumnElement, Select, Text, literal_column, select, text
 from sqlalchemy.orm import Session
 
 from curbnote.errors import NotFoundError
@@ -12,9 +12,6 @@ from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import Record, Scope
 from curbnote.users.models import User
 
-SELECT_JOINED_ORG_IDS = text(
-    "SELECT scope_id FROM records WHERE entity = 'member' AND payload ->> 'userId' = :user_id"
-)
 LOCK_SCOPES = (
     select(Scope)
     .where(Scope.id == ANY_ID)
@@ -33,9 +30,15 @@ def list_scope_ids(user: User) -> list[UUID]:
     return [user.id] if user.org_id is None else [user.id, user.org_id]
 
 
+def select_joined_org_ids(user_id: ColumnElement[str] | str) -> Select[UUID]:
+    # Literals, so that a prepared statement's plan can use ix_records_member_user_id.
+    member_user_id = literal_column("payload ->> 'userId'", Text)
+    return select(Record.scope_id).where(text("entity = 'member'"), member_user_id == user_id)
+
+
 def list_former_org_ids(session: Session, user: User) -> set[UUID]:
     """The organizations that `user` left or was removed from."""
-    org_ids = session.scalars(SELECT_JOINED_ORG_IDS, {"user_id": str(user.id)})
+    org_ids = session.scalars(select_joined_org_ids(str(user.id)))
     return {org_id for org_id in org_ids if org_id != user.org_id}
 
 

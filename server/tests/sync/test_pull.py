@@ -4,11 +4,13 @@ from uuid import UUID, uuid4
 
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import func, select
 
 from curbnote.database import open_transaction
 from curbnote.sync.cursor import decode_cursor, encode_cursor
 from curbnote.sync.epoch import get_epoch
 from curbnote.sync.models import Record
+from curbnote.sync.pull_pool import get_pull_engine
 from curbnote.sync.records import save_records
 from curbnote.sync.schemas import PullResponse
 from tests.factory import DEFAULT_PAYLOADS, build_item
@@ -109,3 +111,14 @@ def test_polling_client_misses_no_concurrent_write(client, factory):
     pages += pull_pages(client, reader, pages[-1].cursor)
 
     assert len(list_record_ids(pages, "appointment")) == 1200
+
+
+def test_pull_replaces_a_stale_connection(client, factory):
+    account = factory.create_account()
+    get_pull_engine().dispose()
+    with get_pull_engine().connect() as connection:
+        backend_pid = connection.scalar(select(func.pg_backend_pid()))
+    with open_transaction() as session:
+        session.execute(select(func.pg_terminate_backend(backend_pid, 5000)))
+
+    assert client.get("/sync/pull", headers=account.headers).status_code == 200
