@@ -7,6 +7,9 @@ export interface RecordReference {
   recordId: string;
 }
 
+/** In a large organization, `sync:changed` arrives more often than a phone should pull. */
+export const SIGNAL_INTERVAL_MS = 2000;
+
 export const PARENT_LINKS: Partial<
   Record<Entity, { entity: Entity; field: string; column: string }>
 > = {

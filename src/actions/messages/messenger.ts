@@ -1,4 +1,5 @@
 import { deleteUnsentThreadData } from '../../database/threadRepository';
+import { SIGNAL_INTERVAL_MS } from '../../domain/syncRules';
 import type { VersionedMessage } from '../../services/sockets';
 import type { SessionContext, SessionWorker } from '../../session/types';
 import type { Unsubscribe } from '../../utils/emitter';
@@ -8,9 +9,6 @@ import { refreshUser } from '../account/profileActions';
 import { createMembershipMonitor } from '../organization/membershipMonitor';
 import { MessageChannel } from './MessageChannel';
 import { sendQueuedMessages, storeServerMessage } from './messageQueue';
-
-/** In a large organization, `sync:changed` arrives more often than a phone should pull. */
-export const SIGNAL_INTERVAL_MS = 2000;
 
 /** Owns the socket: sends queued messages, stores incoming ones, and syncs when signalled. */
 export function createMessenger(context: SessionContext) {
@@ -75,6 +73,12 @@ export function createMessenger(context: SessionContext) {
     }
   }
 
+  // A message that the user has just written does not wait out the reconnection delay.
+  function handleQueueChange(): void {
+    updateConnection();
+    runTask(flushQueue);
+  }
+
   function handleSynced(): void {
     if (!channel.isOpen) {
       updateConnection();
@@ -90,7 +94,7 @@ export function createMessenger(context: SessionContext) {
         services.appState.subscribe(
           status => status === 'active' && updateConnection(),
         ),
-        database.subscribe(['unsent_messages'], () => runTask(flushQueue)),
+        database.subscribe(['unsent_messages'], handleQueueChange),
         sync.onSynced(handleSynced),
         sync.onScopeRevoked(() => runTask(membershipMonitor.handleRevocation)),
         sync.onScopePurged(orgId =>

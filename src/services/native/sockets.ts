@@ -1,6 +1,8 @@
 import { io } from 'socket.io-client';
 import type { SocketService } from '../sockets';
 
+// With full jitter, the phones of a restarted server process return over twice this period.
+const MEAN_RECONNECTION_DELAY_MS = 5000;
 const MAX_RECONNECTION_DELAY_MS = 30_000;
 
 export function createNativeSocketService(): SocketService {
@@ -15,6 +17,8 @@ export function createNativeSocketService(): SocketService {
         transports: ['websocket'],
         auth: provideAuth => provideAuth({ token: options.getToken() }),
         forceNew: true,
+        reconnectionDelay: MEAN_RECONNECTION_DELAY_MS,
+        randomizationFactor: 1,
         reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
       });
       socket.on('connect', options.onConnect);

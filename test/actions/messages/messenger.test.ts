@@ -174,6 +174,16 @@ test('a refused socket opens again after the next sync', async () => {
   expect(socket.listeners).not.toBeNull();
 });
 
+test('a message written during the reconnection delay is sent at once', async () => {
+  await device.session.sync.syncNow();
+  socket.listeners.onDisconnect();
+
+  await queueMessages('first');
+  await waitForRequests(1);
+
+  expect(listRequestBodies()).toEqual(['first']);
+});
+
 test('a missing acknowledgement replaces the connection', async () => {
   const backend = createScriptedSocket(user.id);
   const channel = new MessageChannel(backend, { onConnect() {} });
