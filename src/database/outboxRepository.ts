@@ -5,7 +5,7 @@ import {
   type RecordReference,
 } from '../domain/syncRules';
 import type { Database } from './Database';
-import { queryByIds } from './queryByIds';
+import { buildStatementsByIds, queryByIds } from './queryByIds';
 import type { StatementSink } from './recordStatements';
 
 export interface OutboxItem extends RecordReference {
@@ -128,6 +128,70 @@ export async function countUnsyncedChanges(
 ): Promise<number> {
   const { pendingCount, failedCount } = await countOutbox(database);
   return pendingCount + failedCount;
+}
+
+/**
+ * The items that are still the only one of their record, outside a revoked scope. Maps each one's
+ * id to the version of the server's copy that is stored beside it, or to -1.
+ */
+export async function loadSoleItems(
+  database: Database,
+  items: readonly OutboxItem[],
+): Promise<Map<string, number>> {
+  const isSameRecord = 'record_id = item.record_id AND entity = item.entity';
+  const rows = await queryByIds<{ id: string; version: number | null }>(
+    database,
+    `SELECT id, (SELECT version FROM server_copies WHERE ${isSameRecord}) AS version
+     FROM outbox AS item
+     WHERE sequence IN (:ids) AND revoked_scope_id IS NULL
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE ${isSameRecord} AND sequence != item.sequence)`,
+    items.map(item => item.sequence),
+  );
+  return new Map(rows.map(({ id, version }) => [id, version ?? -1]));
+}
+
+function executeForItems(
+  sink: StatementSink,
+  table: string,
+  sql: string,
+  items: readonly OutboxItem[],
+): void {
+  const sequences = items.map(item => item.sequence);
+  for (const statement of buildStatementsByIds(sql, sequences)) {
+    sink.execute(table, statement);
+  }
+}
+
+export function countAttempt(
+  sink: StatementSink,
+  items: readonly OutboxItem[],
+): void {
+  executeForItems(
+    sink,
+    'outbox',
+    'UPDATE outbox SET attempts = attempts + 1 WHERE sequence IN (:ids)',
+    items,
+  );
+}
+
+/** Deletes `items`, and the server's copies that were stored beside them. */
+export function deleteItemsWithCopies(
+  sink: StatementSink,
+  items: readonly OutboxItem[],
+): void {
+  executeForItems(
+    sink,
+    'server_copies',
+    `DELETE FROM server_copies WHERE rowid IN (
+       SELECT server_copies.rowid FROM outbox JOIN server_copies USING (record_id, entity) WHERE sequence IN (:ids))`,
+    items,
+  );
+  executeForItems(
+    sink,
+    'outbox',
+    'DELETE FROM outbox WHERE sequence IN (:ids)',
+    items,
+  );
 }
 
 export function deleteItem(sink: StatementSink, item: OutboxItem): void {

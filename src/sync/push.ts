@@ -1,6 +1,7 @@
 import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../api/generated/limits';
 import {
+  countAttempt,
   listSendableItems,
   setItemState,
   type OutboxItem,
@@ -47,11 +48,11 @@ function claimBatch({ database, records }: SyncContext, maxItemCount: number) {
         break;
       }
       batch.push({ item, encoded });
-      transaction.execute('outbox', [
-        'UPDATE outbox SET attempts = attempts + 1 WHERE sequence = ?',
-        [item.sequence],
-      ]);
     }
+    countAttempt(
+      transaction,
+      batch.map(({ item }) => item),
+    );
     return batch;
   });
 }

@@ -1,7 +1,10 @@
 import { ApiError } from '../api/ApiError';
+import type { Database } from '../database/Database';
 import {
   deleteItem,
+  deleteItemsWithCopies,
   loadItemsByRecord,
+  loadSoleItems,
   requeueItems,
   setItemBase,
   setItemState,
@@ -13,7 +16,6 @@ import {
 } from '../database/recordStatements';
 import {
   applyServerCopy,
-  deleteServerCopy,
   loadServerCopies,
   revertRecord,
   writeServerCopy,
@@ -31,9 +33,12 @@ import type { SyncContext } from './context';
 
 type PushResult = Schemas['PushResult'];
 
-interface Outcome {
+interface Reply {
   item: OutboxItem;
   result: PushResult;
+}
+
+interface Outcome extends Reply {
   /** The edit that was made on top of `item` after it was sent. */
   successor: OutboxItem | undefined;
   storedCopy: ServerCopy | undefined;
@@ -48,6 +53,16 @@ function isAcknowledged({ status }: PushResult): boolean {
   return status < 300 || status === CONFLICT;
 }
 
+function hasLost({ payload, deletedAt }: PushResult): boolean {
+  return !!(payload ?? deletedAt);
+}
+
+function hasWon(result: PushResult): boolean {
+  return (
+    isAcknowledged(result) && !hasLost(result) && result.status !== QUARANTINED
+  );
+}
+
 function toError({ status, error }: PushResult): ApiError {
   return new ApiError(status, error?.code ?? 'unknown');
 }
@@ -59,34 +74,12 @@ export async function applyPushResults(
   results: PushResult[],
 ): Promise<void> {
   await records.transact(async transaction => {
-    const recordIds = sentItems.map(item => item.recordId);
-    const parents = sentItems.map((item, index) =>
-      results[index].error?.code === 'parent_not_found'
-        ? getParent(item.entity, item.payload)
-        : null,
-    );
-    const [itemsByRecord, copies] = await Promise.all([
-      loadItemsByRecord(database, [
-        ...recordIds,
-        ...parents.flatMap(parent => parent?.recordId ?? []),
-      ]),
-      loadServerCopies(database, recordIds),
-    ]);
-    sentItems.forEach((sentItem, index) => {
-      const key = getRecordKey(sentItem);
-      const [item, successor] = itemsByRecord.get(key) ?? [];
-      const parent = parents[index];
-      if (item?.id !== sentItem.id) {
-        return; // Discarded while the request was under way.
-      }
-      if (parent && itemsByRecord.has(getRecordKey(parent))) {
-        setItemState(transaction, item, 'blocked');
-        return;
-      }
-      const result = results[index];
-      const storedCopy = copies.get(key);
-      applyResult(transaction, { item, result, successor, storedCopy });
-    });
+    const replies = sentItems.map((item, index) => ({
+      item,
+      result: results[index],
+    }));
+    const otherReplies = await applyPlainWins(database, transaction, replies);
+    await applyReplies(database, transaction, otherReplies);
     if (results.some(isAcknowledged)) {
       requeueItems(transaction, 'blocked');
     }
@@ -98,6 +91,74 @@ export async function applyPushResults(
   if (transientError) {
     throw transientError;
   }
+}
+
+/**
+ * The usual reply: an edit won, and nothing has happened to its record since it was sent. Its row
+ * needs only its new version, and no payload is read. Returns the other replies.
+ */
+async function applyPlainWins(
+  database: Database,
+  sink: StatementSink,
+  replies: Reply[],
+): Promise<Reply[]> {
+  const copyVersions = await loadSoleItems(
+    database,
+    replies.map(({ item }) => item),
+  );
+  const wonItems: OutboxItem[] = [];
+  const otherReplies: Reply[] = [];
+  for (const reply of replies) {
+    const { item, result } = reply;
+    const isLatest =
+      (result.version ?? 0) > (copyVersions.get(item.id) ?? Infinity);
+    if (item.op === 'upsert' && hasWon(result) && isLatest) {
+      writeRowPosition(sink, item, result);
+      wonItems.push(item);
+    } else {
+      otherReplies.push(reply);
+    }
+  }
+  deleteItemsWithCopies(sink, wonItems);
+  return otherReplies;
+}
+
+async function applyReplies(
+  database: Database,
+  sink: StatementSink,
+  replies: Reply[],
+): Promise<void> {
+  const recordIds = replies.map(({ item }) => item.recordId);
+  const parents = replies.map(({ item, result }) =>
+    result.error?.code === 'parent_not_found'
+      ? getParent(item.entity, item.payload)
+      : null,
+  );
+  const [itemsByRecord, copies] = await Promise.all([
+    loadItemsByRecord(database, [
+      ...recordIds,
+      ...parents.flatMap(parent => parent?.recordId ?? []),
+    ]),
+    loadServerCopies(database, recordIds),
+  ]);
+  replies.forEach(({ item: sentItem, result }, index) => {
+    const key = getRecordKey(sentItem);
+    const [item, successor] = itemsByRecord.get(key) ?? [];
+    const parent = parents[index];
+    if (item?.id !== sentItem.id) {
+      return; // Discarded while the request was under way.
+    }
+    if (parent && itemsByRecord.has(getRecordKey(parent))) {
+      setItemState(sink, item, 'blocked');
+    } else {
+      applyResult(sink, {
+        item,
+        result,
+        successor,
+        storedCopy: copies.get(key),
+      });
+    }
+  });
 }
 
 function applyResult(sink: StatementSink, outcome: Outcome): void {
@@ -113,10 +174,8 @@ function applyResult(sink: StatementSink, outcome: Outcome): void {
 
 function acknowledgeItem(sink: StatementSink, outcome: Outcome): void {
   const { item, result, successor, storedCopy } = outcome;
-  const hasLost = !!(result.payload ?? result.deletedAt);
-  const hasWon = !hasLost && result.status !== QUARANTINED;
   deleteItem(sink, item);
-  if (successor && hasWon) {
+  if (successor && hasWon(result)) {
     setItemBase(sink, successor, result.version ?? 0, successor.changedFields);
   } else if (successor) {
     // Its author has not seen the winner either, so it stays concurrent with it.
@@ -132,16 +191,13 @@ function acknowledgeItem(sink: StatementSink, outcome: Outcome): void {
     return;
   }
 
-  const resultCopy = buildResultCopy(item, result, hasLost);
+  const resultCopy = buildResultCopy(item, result);
   // A repeated item repeats its first result, which a pull may have overtaken.
   const isOvertaken = storedCopy && storedCopy.version >= resultCopy.version;
   const copy = isOvertaken ? storedCopy : resultCopy;
   if (successor) {
     writeServerCopy(sink, copy);
     writeRowPosition(sink, item, copy);
-  } else if (copy.payload === item.payload) {
-    writeRowPosition(sink, item, copy);
-    deleteServerCopy(sink, item);
   } else {
     applyServerCopy(sink, copy);
   }
@@ -150,7 +206,6 @@ function acknowledgeItem(sink: StatementSink, outcome: Outcome): void {
 function buildResultCopy(
   { entity, recordId, op, payload }: OutboxItem,
   result: PushResult,
-  hasLost: boolean,
 ): ServerCopy {
   const ownState =
     op === 'delete'
@@ -165,7 +220,7 @@ function buildResultCopy(
     recordId,
     version: result.version ?? 0,
     scopeId: result.scopeId,
-    ...(hasLost ? winnerState : ownState),
+    ...(hasLost(result) ? winnerState : ownState),
   };
 }
 

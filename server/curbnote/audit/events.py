@@ -1,5 +1,6 @@
 from collections.abc import Sequence
-from typing import Literal, NamedTuple
+from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 import orjson
@@ -38,7 +39,8 @@ INSERT_EVENTS = text("""
 """)
 
 
-class Event(NamedTuple):
+@dataclass
+class Event:
     # The organization whose admins may read the event: None for a user's private records.
     org_id: UUID | None
     action: AuditAction
@@ -53,6 +55,6 @@ def record_events(session: Session, actor_id: UUID, events: Sequence[Event]) -> 
         parameters = {
             "occurred_at": clock.get_current_time(),
             "actor_id": actor_id,
-            "events": orjson.dumps([event._asdict() for event in events]).decode(),
+            "events": orjson.dumps(events).decode(),
         }
         session.execute(INSERT_EVENTS, parameters)

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from typing import get_args
 
-from curbnote import clock
 from curbnote.drafting.schemas import Section
 from curbnote.errors import InvalidInputError
 from curbnote.schemas import FieldError
@@ -33,9 +32,8 @@ def apply_signature(write: PushedWrite, *, required_fields: Sequence[str], error
             [FieldError(field=field, code="missing") for field in empty_fields],
         )
     # A signature made offline keeps the phone's time, unless that time is in the future.
-    now = clock.format_instant(clock.get_current_time())
     payload.update(
-        signedAt=min(payload["signedAt"] or now, now),
+        signedAt=min(payload["signedAt"] or write.now, write.now),
         signerName=write.user.display_name or write.user.email,
         signerCredentials=get_credentials(write.user),
     )

@@ -9,7 +9,7 @@ from curbnote.errors import ApiError, ConflictError
 from curbnote.sync import access
 from curbnote.sync.batch import Batch, RecordState, is_concurrent, read_id
 from curbnote.sync.conflicts import UNTRACKED_ENTITIES, keep_lost_edit
-from curbnote.sync.definition import EntityDefinition, PushedWrite
+from curbnote.sync.definition import EntityDefinition
 from curbnote.sync.models import Payload, Record
 from curbnote.sync.payloads import has_same_content, is_signed, merge_payload
 from curbnote.sync.registry import DEFINITIONS
@@ -41,8 +41,7 @@ def create_record(batch: Batch, definition: EntityDefinition, item: PushItem) ->
     payload = merge_payload(definition, item, None, owner_id=owner_id, now=batch.now)
     parent = access.get_parent(batch, definition, payload)
     org_id = access.get_org_id(batch, definition, payload)
-    if definition.prepare_write:
-        definition.prepare_write(PushedWrite(batch.session, batch.author, None, payload))
+    batch.prepare_write(definition, None, payload)
     if parent and parent.is_deleted:
         # A note written on one phone outweighs the deletion of its visit on another.
         parent.is_deleted = False
@@ -91,8 +90,8 @@ def change_record(
         return build_lost_result(item, stored, conflict)
 
     payload["updatedAt"] = max(payload["updatedAt"], stored.payload["updatedAt"])
-    if definition.prepare_write and not is_delete:
-        definition.prepare_write(PushedWrite(batch.session, batch.author, stored.payload, payload))
+    if not is_delete:
+        batch.prepare_write(definition, stored.payload, payload)
     if definition.on_delete and is_delete:
         definition.on_delete(batch.session, stored.payload)
     displaced = replace(stored) if is_concurrent(item, stored) and not stored.is_deleted else None

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from curbnote import clock
 from curbnote.audit.events import AuditAction, Event
+from curbnote.sync.definition import EntityDefinition, PushedWrite
 from curbnote.sync.id_arrays import ANY_ID, format_id_array
 from curbnote.sync.models import Payload, Record, Scope
 from curbnote.sync.records import list_scope_ids, lock_scopes
@@ -20,7 +21,7 @@ from curbnote.users.models import User
 RecordKey = tuple[str, UUID]
 
 
-@dataclass(slots=True)
+@dataclass
 class RecordState:
     """A row of `records`, without the ORM's cost per object."""
 
@@ -63,10 +64,21 @@ class Batch:
     evicted: list[RecordKey] = field(default_factory=list)
     shared_patient_ids: list[UUID] = field(default_factory=list)
     events: list[Event] = field(default_factory=list)
+    # The counters of `locked_scopes`, which `write_batch` copies back to the slower ORM objects.
+    counters: dict[UUID, int] = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.counters = {key: scope.version for key, scope in self.locked_scopes.items()}
+
+    def prepare_write(
+        self, definition: EntityDefinition, stored_payload: Payload | None, payload: Payload
+    ) -> None:
+        if definition.prepare_write:
+            write = PushedWrite(self.session, self.author, stored_payload, payload, self.now)
+            definition.prepare_write(write)
 
     def assign_version(self, record: RecordState) -> None:
-        scope = self.locked_scopes[record.scope_id]
-        record.version = scope.version = scope.version + 1
+        record.version = self.counters[record.scope_id] = self.counters[record.scope_id] + 1
 
     def create(self, record: RecordState) -> None:
         if record.key in self.records:
@@ -90,13 +102,13 @@ class Batch:
 
     def share_patient(self, patient_id: UUID, org_id: UUID) -> None:
         """Move a private patient and its loaded descendants. `write_batch` moves the others."""
-        source, target = self.locked_scopes[self.author.id], self.locked_scopes[org_id]
+        user_id = self.author.id
         # A record's version must never decrease.
-        target.version = max(target.version, source.version)
+        self.counters[org_id] = max(self.counters[org_id], self.counters[user_id])
         self.shared_patient_ids.append(patient_id)
         for record in self.records.values():
             is_in_chart = record.entity == "patient" or DEFINITIONS[record.entity].parent
-            if is_in_chart and record.root_id == patient_id and record.scope_id == source.id:
+            if is_in_chart and record.root_id == patient_id and record.scope_id == user_id:
                 record.scope_id = org_id
                 self.update(record)
 

@@ -29,6 +29,8 @@ UPDATE_RECORDS = text("""
 
 def write_batch(batch: Batch) -> None:
     session = batch.session
+    for scope_id, counter in batch.counters.items():
+        batch.locked_scopes[scope_id].version = counter
     if batch.evicted:
         session.execute(delete(Record).where(tuple_(Record.entity, Record.id).in_(batch.evicted)))
     if write_rows(batch, INSERT_RECORDS, batch.created.values()) != len(batch.created):

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -34,8 +34,7 @@ class RecordPayload(ApiModel):
     updated_at: Instant
 
 
-@dataclass(frozen=True)
-class PushedWrite:
+class PushedWrite(NamedTuple):
     """A validated write that is about to be stored. Payload keys are camelCase.
 
     Earlier items of the same push are not yet visible to queries on `session`.
@@ -45,6 +44,8 @@ class PushedWrite:
     user: User
     stored_payload: Payload | None
     payload: Payload
+    # The time of the push, formatted as a payload's instants are.
+    now: str
 
 
 @dataclass(frozen=True)

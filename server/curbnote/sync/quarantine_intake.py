@@ -10,7 +10,6 @@ from curbnote.errors import ForbiddenError
 from curbnote.sync import access
 from curbnote.sync.apply import FullPayloadRequiredError
 from curbnote.sync.batch import Batch, RecordKey, read_id
-from curbnote.sync.definition import PushedWrite
 from curbnote.sync.models import Payload, QuarantinedItem
 from curbnote.sync.payloads import merge_payload
 from curbnote.sync.records import list_former_org_ids, mark_scopes_changed
@@ -74,8 +73,8 @@ class QuarantineIntake:
         payload = merge_payload(definition, item, previous, owner_id=author.id, now=self.batch.now)
         if stored:
             access.check_parent_unchanged(definition, payload, stored)
-        if is_reviewed and definition.prepare_write:
-            definition.prepare_write(PushedWrite(self.batch.session, author, None, payload))
+        if is_reviewed:
+            self.batch.prepare_write(definition, None, payload)
         if held is None:
             held = QuarantinedItem(entity=item.entity, record_id=item.record_id)
             self.held_items[key] = held
