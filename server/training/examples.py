@@ -10,7 +10,7 @@ import numpy as np
 
 from curbnote.drafting.model.arrays import IndexArray
 from curbnote.drafting.model.features import extract_token_features
-from curbnote.drafting.model.network import index_features
+from curbnote.drafting.model.network import GroupedVocabulary, group_vocabulary, index_features
 from curbnote.drafting.model.storage import build_vocabulary
 from curbnote.drafting.text.tokens import Token
 from training.corpus import LabelledStatement, Note
@@ -34,10 +34,10 @@ class Example:
 
 def select_features(notes: Sequence[Note]) -> dict[str, int]:
     counts = Counter(
-        feature
+        f"{name}={value}"
         for note in notes
-        for features in extract_token_features(note.tokens)
-        for feature in features
+        for name, values in extract_token_features(note.tokens).items()
+        for value in values
     )
     selected = [
         feature
@@ -80,7 +80,7 @@ def strip_token(token: Token, *, keep_case: bool) -> Token:
 
 
 def build_example(
-    statements: Sequence[LabelledStatement], vocabulary: Mapping[str, int], random: Random
+    statements: Sequence[LabelledStatement], vocabulary: GroupedVocabulary, random: Random
 ) -> Example:
     is_stripped = random.random() < STRIPPED_SHARE
     keep_case = random.random() < CASED_SHARE_OF_STRIPPED
@@ -100,6 +100,7 @@ def build_example(
 def sample_examples(
     notes: Sequence[Note], vocabulary: Mapping[str, int], random: Random
 ) -> list[Example]:
+    grouped_vocabulary = group_vocabulary(vocabulary)
     examples = []
     for note in notes:
         if random.random() >= note.weight:
@@ -107,5 +108,5 @@ def sample_examples(
         is_shuffled = random.random() < SHUFFLED_SHARE
         statements = shuffle_runs(note.statements, random) if is_shuffled else note.statements
         for sequence in split_sequences(statements, random):
-            examples.append(build_example(sequence, vocabulary, random))
+            examples.append(build_example(sequence, grouped_vocabulary, random))
     return examples

@@ -6,22 +6,16 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.sparse import csr_array  # type: ignore[import-untyped]
 
-from curbnote.drafting.model.arrays import (
-    FloatArray,
-    IndexArray,
-    compute_log_softmax,
-    compute_sigmoid,
-)
+from curbnote.drafting.model.arrays import FloatArray, IndexArray, compute_log_softmax
 from curbnote.drafting.model.network import (
     COMMA_COLUMN,
     SECTION_COLUMNS,
     START_COLUMN,
     UNKNOWN_FEATURE_INDEX,
-    LstmStates,
     NetworkWeights,
-    run_lstm,
 )
 from training.examples import COMMA_TARGET, NO_TARGET, SECTION_TARGET, START_TARGET, Example
+from training.lstm import LstmStates, compute_sigmoid, run_lstm
 
 # Target column -> output column and weight in the loss. The section's weight is 1.
 BINARY_TASKS = {START_TARGET: (START_COLUMN, 3.0), COMMA_TARGET: (COMMA_COLUMN, 1.0)}

@@ -30,7 +30,7 @@ def fine_tune_model(model: SectionModel, notes: Sequence[Note]) -> SectionModel:
     """Repeat the last epoch on the networks of `model`, in place, and train the rest anew."""
     for seed, weights in enumerate(model.networks.members):
         fine_tune_network(weights, notes, model.networks.vocabulary, seed)
-    return complete_model(model.networks, notes)
+    return complete_model(NetworkEnsemble(model.networks.vocabulary, model.networks.members), notes)
 
 
 def complete_model(networks: NetworkEnsemble, notes: Sequence[Note]) -> SectionModel:

@@ -77,12 +77,15 @@ def score_statements(
     scores: TokenScores,
     model: SectionModel,
 ) -> FloatArray:
-    rows = [
-        NETWORK_WEIGHT * scores.section_log_probabilities[item.start : item.end].mean(axis=0)
-        + CLASSIFIER_WEIGHT * model.classifier.score_statement(tokens[item.start : item.end])
-        for item in statements
-    ]
-    model_scores: FloatArray = np.array(rows)
+    """`statements` are adjacent, and the first starts at token 0."""
+    starts = [statement.start for statement in statements]
+    spans = [tokens[statement.start : statement.end] for statement in statements]
+    totals = np.add.reduceat(scores.section_log_probabilities[: statements[-1].end], starts)
+    network_scores = totals / np.array([[len(span)] for span in spans])
+    classifier_scores = model.classifier.score_statements(spans)
+    model_scores: FloatArray = (
+        NETWORK_WEIGHT * network_scores + CLASSIFIER_WEIGHT * classifier_scores
+    )
     return model_scores + score_headings(statements)
 
 
@@ -91,10 +94,10 @@ def insert_commas(body: Sequence[Token], comma_logits: FloatArray) -> list[Token
     tokens = list(body)
     if any(token.suffix not in ("", "-") for token in body):
         return tokens
-    for index, (token, following) in enumerate(pairwise(body)):
+    for index in np.flatnonzero(comma_logits[:-1] > MIN_COMMA_LOGIT).tolist():
+        token = body[index]
         is_protected = is_negation(token.word) or token.word in SIDES
-        is_protected |= is_inseparable(token, following)
-        if comma_logits[index] > MIN_COMMA_LOGIT and not is_protected:
+        if not is_protected and not is_inseparable(token, body[index + 1]):
             tokens[index] = replace(token, suffix=",")
     return tokens
 

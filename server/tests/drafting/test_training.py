@@ -3,12 +3,14 @@ import pytest
 from threadpoolctl import threadpool_info, threadpool_limits
 
 from curbnote.drafting.builtin import draft_sentences
+from curbnote.drafting.model.network import compute_hidden_states, stack_weights
 from curbnote.drafting.model.storage import MODEL_PATH, NETWORK_ARRAYS, load_model, save_model
 from curbnote.drafting.text.cleaning import clean_transcript
 from training.corpus import DATA_DIRECTORY, build_note, build_transcript, read_records
 from training.evaluate import evaluate_records
 from training.examples import Example
 from training.gradients import DropoutRates, build_batch, compute_gradients
+from training.lstm import run_lstm
 from training.network_training import Hyperparameters, initialize_weights
 from training.train import fine_tune_model, train_model
 
@@ -90,3 +92,12 @@ def test_development_accuracy_meets_the_target(is_stripped, min_accuracy):
     records = read_records([DATA_DIRECTORY / "development.jsonl"])
 
     assert evaluate_records(records, load_model(), is_stripped).section_accuracy >= min_accuracy
+
+
+def test_inference_matches_the_forward_pass_of_training():
+    networks = load_model().networks
+    inputs = np.random.default_rng(0).normal(size=(2, 70, 3, 64)).astype(np.float32)
+
+    hidden = compute_hidden_states(stack_weights(networks.members[:1]), inputs)
+
+    assert hidden == pytest.approx(run_lstm(networks.members[0], inputs).hidden, abs=1e-4)

@@ -5,11 +5,6 @@ FloatArray = NDArray[np.floating]
 IndexArray = NDArray[np.intp]
 
 
-def compute_sigmoid(values: FloatArray) -> FloatArray:
-    probabilities: FloatArray = 0.5 + 0.5 * np.tanh(0.5 * values)
-    return probabilities
-
-
 def compute_log_softmax(scores: FloatArray) -> FloatArray:
     """Normalize along the last axis."""
     shifted = scores - scores.max(axis=-1, keepdims=True)

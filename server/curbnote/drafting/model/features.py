@@ -8,13 +8,14 @@ from curbnote.drafting.text.tokens import PLACEHOLDER, Token
 from curbnote.drafting.text.word_classes import get_word_class
 
 DIGITS = re.compile(r"\d+")
-TOKEN_FEATURE_COUNT = 9
 CHARACTER_NGRAM_LENGTHS = (3, 4, 5)
 MAX_WORD_LENGTH = 24
 
 
 def normalize_word(token: Token) -> str:
     """Reduce a number to its shape and a placeholder to one symbol."""
+    if token.word.isalpha():
+        return token.word[:MAX_WORD_LENGTH]
     if PLACEHOLDER.search(token.text):
         return "<placeholder>"
     return DIGITS.sub(lambda match: "0" * min(len(match[0]), 3), token.word)[:MAX_WORD_LENGTH]
@@ -26,40 +27,39 @@ def get_letter_case(token: Token) -> str:
     return "title" if token.text[0].isupper() else "lower"
 
 
-def extract_token_features(tokens: Sequence[Token]) -> list[list[str]]:
-    """Return TOKEN_FEATURE_COUNT features for each token."""
+def extract_token_features(tokens: Sequence[Token]) -> dict[str, list[str]]:
+    """Return, for each feature name, the value of each token."""
     words = [normalize_word(token) for token in tokens]
-    return [
-        [
-            f"word={word}",
-            f"bigram={preceding} {word}",
-            f"prefix4={word[:4]}",
-            f"prefix6={word[:6]}",
-            f"suffix2={word[-2:]}",
-            f"suffix3={word[-3:]}",
-            f"class={get_word_class(token.word)}",
-            f"case={get_letter_case(token)} filler={token.follows_filler}",
-            f"mark={'.' if token.ends_sentence else token.suffix[-1:].strip('.')}",
-        ]
-        for token, (preceding, word) in zip(tokens, pairwise(["", *words]), strict=True)
-    ]
+    return {
+        "word": words,
+        "bigram": list(map(" ".join, pairwise(["", *words]))),
+        "prefix4": [word[:4] for word in words],
+        "prefix6": [word[:6] for word in words],
+        "suffix2": [word[-2:] for word in words],
+        "suffix3": [word[-3:] for word in words],
+        "class": [str(get_word_class(token.word)) for token in tokens],
+        "case": [f"{get_letter_case(token)} filler={token.follows_filler}" for token in tokens],
+        "mark": ["." if token.ends_sentence else token.suffix[-1:].strip(".") for token in tokens],
+    }
 
 
 def extract_word_ngrams(statement: Sequence[Token]) -> set[str]:
     words = ["<s>", *map(normalize_word, statement), "</s>"]
+    word_classes = {get_word_class(token.word) for token in statement}
     return {
         *words,
-        *(f"{first} {second}" for first, second in pairwise(words)),
-        *(" ".join(words[index : index + 3]) for index in range(len(words) - 2)),
-        *(f"class={get_word_class(token.word)}" for token in statement),
+        *map(" ".join, pairwise(words)),
+        *map(" ".join, zip(words, words[1:], words[2:], strict=False)),
+        *(f"class={word_class}" for word_class in word_classes),
         f"length={len(statement).bit_length()}",
     }
 
 
-def extract_character_ngrams(statement: Sequence[Token]) -> set[str]:
-    return {
-        f"#{word[index : index + length]}"
-        for word in (f" {normalize_word(token)} " for token in statement)
+def extract_character_ngrams(word: str) -> list[str]:
+    """`word` is a result of `normalize_word`."""
+    padded = f" {word} "
+    return [
+        f"#{padded[index : index + length]}"
         for length in CHARACTER_NGRAM_LENGTHS
-        for index in range(len(word) - length + 1)
-    }
+        for index in range(len(padded) - length + 1)
+    ]

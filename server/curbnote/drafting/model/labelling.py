@@ -28,30 +28,37 @@ ORDERED_EXPONENT = 0.5
 
 def run_forward_backward(
     likelihoods: FloatArray, initial: FloatArray, transitions: FloatArray
-) -> tuple[FloatArray, float]:
-    """Return each statement's section probabilities, and the log likelihood of the note."""
+) -> tuple[FloatArray, FloatArray]:
+    """Return each statement's section probabilities, and the log likelihood of the note.
+
+    Several chains run at once. `likelihoods` has the axes (statement, chain, section).
+    """
     posteriors = np.empty_like(likelihoods)
-    log_likelihood = 0.0
+    totals = np.empty((*likelihoods.shape[:2], 1))
     prior = initial
     for index, likelihood in enumerate(likelihoods):
         joint = prior * likelihood
-        log_likelihood += np.log(joint.sum())
-        posteriors[index] = joint / joint.sum()
-        prior = posteriors[index] @ transitions
+        totals[index] = joint.sum(axis=1, keepdims=True)
+        posteriors[index] = joint / totals[index]
+        prior = (posteriors[index, :, np.newaxis] @ transitions)[:, 0]
     message = np.ones_like(initial)
     for index in reversed(range(len(likelihoods))):
         posteriors[index] *= message
-        message = transitions @ (likelihoods[index] * message)
-        message /= message.sum()
-    return posteriors / posteriors.sum(axis=1, keepdims=True), log_likelihood
+        message = (transitions @ (likelihoods[index] * message)[..., np.newaxis])[..., 0]
+        message /= totals[index]
+    return posteriors, np.log(totals).sum(axis=(0, 2))
 
 
 def choose_section_indexes(statement_scores: FloatArray) -> list[int]:
     """`statement_scores` has one row of unnormalized log probabilities for each statement."""
     likelihoods = np.exp(compute_log_softmax(statement_scores.astype(np.float64)))
-    evidence = [run_forward_backward(likelihoods, *chain)[1] for chain in CHAINS]
-    wandering_weight, ordered_weight = np.exp(compute_log_softmax(np.array(evidence)))
-    wandering, _ = run_forward_backward(likelihoods, *CHAINS[0])
-    ordered, _ = run_forward_backward(likelihoods**ORDERED_EXPONENT, *CHAINS[1])
-    posteriors = wandering_weight * wandering + ordered_weight * ordered
-    return [int(index) for index in posteriors.argmax(axis=1)]
+    # The first two chains weigh the habits. The third labels an ordered note.
+    initial, transitions = map(np.array, zip(*CHAINS, CHAINS[1], strict=True))
+    posteriors, log_likelihoods = run_forward_backward(
+        np.stack([likelihoods, likelihoods, likelihoods**ORDERED_EXPONENT], axis=1),
+        initial,
+        transitions,
+    )
+    wandering_weight, ordered_weight = np.exp(compute_log_softmax(log_likelihoods[:2]))
+    mixture = wandering_weight * posteriors[:, 0] + ordered_weight * posteriors[:, 2]
+    return [int(index) for index in mixture.argmax(axis=1)]

@@ -2,15 +2,14 @@
 
 import re
 from collections.abc import Collection, Sequence
-from itertools import pairwise, takewhile
-
-import numpy as np
+from itertools import pairwise
+from math import inf
 
 from curbnote.drafting.model.arrays import FloatArray
 from curbnote.drafting.model.network import TokenScores
 from curbnote.drafting.text.correction_markers import FIRST_WORDS as MARKER_FIRST_WORDS
 from curbnote.drafting.text.headings import is_compound_noun
-from curbnote.drafting.text.negation_scope import continues_negated_list
+from curbnote.drafting.text.negation_scope import MAX_LIST_LENGTH, continues_negated_list
 from curbnote.drafting.text.number_words import NUMBER_WORDS
 from curbnote.drafting.text.tokens import Token, get_preceding_word, split_words
 from curbnote.drafting.text.units import UNIT_SYMBOLS, UNITS
@@ -49,19 +48,26 @@ def is_inseparable(preceding: Token, token: Token) -> bool:
         return False
     if token.is_correction and token.word in MARKER_FIRST_WORDS:
         return True
-    if preceding.word in GRADES_BY_NOUN.get(token.word, ()):
+    if preceding.word in GOVERNING_WORDS or preceding.separator == "":
         return True
-    is_dose = preceding.text[-1].isdigit() and token.word in UNIT_WORDS
-    is_dose |= preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug"
-    is_number = preceding.is_ambiguous and (token.is_ambiguous or token.word in UNIT_WORDS)
-    is_number |= preceding.word in NUMBER_WORDS | {"uh"} and token.word == "oh"
-    return is_dose or is_number or preceding.word in GOVERNING_WORDS or preceding.separator == ""
+    if token.word in UNIT_WORDS:
+        return preceding.text[-1].isdigit() or preceding.is_ambiguous
+    if token.word == "oh" and (preceding.word in NUMBER_WORDS or preceding.word == "uh"):
+        return True
+    return (
+        (preceding.is_ambiguous and token.is_ambiguous)
+        or preceding.word in GRADES_BY_NOUN.get(token.word, ())
+        or (preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug")
+    )
 
 
 def is_trailing_side(tokens: Sequence[Token], index: int) -> bool:
     """Whether `index` is the last word of "4 seconds right 2 seconds left"."""
-    opposite, preceding = OPPOSITE_SIDES.get(tokens[index].word), get_preceding_word(tokens, index)
-    if opposite is None or get_word_class(preceding) not in ("number", "unit", "duration"):
+    opposite = OPPOSITE_SIDES.get(tokens[index].word)
+    if opposite is None:
+        return False
+    preceding = get_preceding_word(tokens, index)
+    if get_word_class(preceding) not in ("number", "unit", "duration"):
         return False
     return any(
         tokens[position].word == opposite
@@ -72,24 +78,14 @@ def is_trailing_side(tokens: Sequence[Token], index: int) -> bool:
 
 def is_list_number(tokens: Sequence[Token], index: int) -> bool:
     token = tokens[index]
-    is_first_word = index == 0 or tokens[index - 1].ends_sentence or tokens[index - 1].suffix == ":"
-    return (
-        is_first_word
-        and LIST_NUMBER.fullmatch(token.text + token.suffix + token.separator) is not None
-    )
-
-
-def may_be_negated(tokens: Sequence[Token], index: int) -> bool:
-    """Whether a boundary before `index` could cut a word off its negation: "no fever | chills"."""
-    word = tokens[index].word
-    if is_negation(word) or word.partition("'")[0] in SUBJECT_WORDS:
+    if token.suffix != "." or not LIST_NUMBER.fullmatch(f"{token.text}.{token.separator}"):
         return False
-    preceding = reversed(tokens[max(index - NEGATION_SCOPE_LENGTH, 0) : index])
-    same_sentence = takewhile(lambda token: not token.ends_sentence, preceding)
-    return any(is_negation(token.word) for token in same_sentence)
+    return index == 0 or tokens[index - 1].ends_sentence or tokens[index - 1].suffix == ":"
 
 
-CONTINUATION_RULES = (continues_negated_list, is_trailing_side, is_compound_noun)
+def may_be_negated(token: Token) -> bool:
+    """Whether a boundary before `token` could cut it off a recent negation: "no fever | chills"."""
+    return not is_negation(token.word) and token.word.partition("'")[0] not in SUBJECT_WORDS
 
 
 def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> FloatArray:
@@ -101,14 +97,24 @@ def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> Fl
             if token.suffix and index - sentence_start < MAX_WRITTEN_SENTENCE_LENGTH:
                 logits[sentence_start + 1 : index + 1] -= WRITTEN_SENTENCE_PENALTY
             sentence_start = index + 1
+    # The count of tokens since the sentence's last negation.
+    negation_distance = inf
     for index, (preceding, token) in enumerate(pairwise(tokens), 1):
+        if preceding.ends_sentence:
+            negation_distance = inf
+        else:
+            negation_distance = 1 if is_negation(preceding.word) else negation_distance + 1
         if is_inseparable(preceding, token) or is_list_number(tokens, index - 1):
             logits[index] = -CERTAIN_LOGIT
         elif preceding.ends_sentence:
             logits[index] = CERTAIN_LOGIT
-        elif any(rule(tokens, index) for rule in CONTINUATION_RULES):
+        elif (
+            (negation_distance <= MAX_LIST_LENGTH and continues_negated_list(tokens, index))
+            or is_trailing_side(tokens, index)
+            or is_compound_noun(tokens, index)
+        ):
             logits[index] = -CERTAIN_LOGIT
-        elif may_be_negated(tokens, index):
+        elif negation_distance <= NEGATION_SCOPE_LENGTH and may_be_negated(token):
             logits[index] -= NEGATION_SCOPE_PENALTY
     return logits
 
@@ -120,19 +126,22 @@ def find_statement_starts(
     emissions = SECTION_WEIGHT * scores.section_log_probabilities
     start_logits = adjust_start_logits(tokens, scores.start_logits)
     start_logits[list(required_starts)] = CERTAIN_LOGIT
-    totals = emissions[0].astype(np.float64)
-    # For each token and section: whether a statement starts there, and the section before it.
+    # Python floats, because NumPy's call overhead exceeds the arithmetic on four sections.
+    totals, *emission_rows = emissions.tolist()
+    # For each token: the section totals before it, and the total if a statement starts there.
     history = []
-    for index in range(1, len(tokens)):
-        best_section = int(totals.argmax())
-        start_total = totals[best_section] + start_logits[index]
-        history.append((start_total > totals, best_section))
-        totals = np.maximum(totals, start_total) + emissions[index]
+    for emission_row, start_logit in zip(emission_rows, start_logits[1:].tolist(), strict=True):
+        start_total = max(totals) + start_logit
+        history.append((totals, start_total))
+        totals = [
+            (total if total > start_total else start_total) + emission_row[section]
+            for section, total in enumerate(totals)
+        ]
 
     starts = []
-    section = int(totals.argmax())
-    for index, (is_start, previous_section) in reversed(list(enumerate(history, 1))):
-        if is_start[section]:
+    section = totals.index(max(totals))
+    for index, (totals, start_total) in reversed(list(enumerate(history, 1))):
+        if start_total > totals[section]:
             starts.append(index)
-            section = previous_section
+            section = totals.index(max(totals))
     return [0, *reversed(starts)]

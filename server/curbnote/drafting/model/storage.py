@@ -10,12 +10,12 @@ from typing import Any
 import numpy as np
 from threadpoolctl import threadpool_limits
 
-from curbnote.drafting.model.classifier import StatementClassifier
+from curbnote.drafting.model.classifier import StatementClassifier, StatementVectorizer
 from curbnote.drafting.model.network import NetworkEnsemble, NetworkWeights
 
 MODEL_PATH = Path(__file__).with_name("section_model.npz")
 NETWORK_ARRAYS = tuple(field.name for field in fields(NetworkWeights))
-CLASSIFIER_ARRAYS = ("feature_scales", "weights", "biases")
+CLASSIFIER_ARRAYS = ("weights", "biases")
 
 
 @dataclass(frozen=True)
@@ -34,9 +34,10 @@ def save_model(model: SectionModel, path: Path) -> None:
     members = model.networks.members
     arrays = {name: np.stack([getattr(item, name) for item in members]) for name in NETWORK_ARRAYS}
     arrays |= {name: getattr(model.classifier, name) for name in CLASSIFIER_ARRAYS}
+    arrays["feature_scales"] = model.classifier.vectorizer.feature_scales
     strings = {
         "network_features": list(model.networks.vocabulary),
-        "classifier_features": list(model.classifier.vocabulary),
+        "classifier_features": list(model.classifier.vectorizer.vocabulary),
         "spellings": model.spellings,
     }
     contents: dict[str, Any] = {name: array.astype(np.float16) for name, array in arrays.items()}
@@ -52,11 +53,15 @@ def load_model(path: Path = MODEL_PATH) -> SectionModel:
         strings = json.loads(archive["strings"].tobytes())
         network_arrays = [archive[name].astype(np.float32) for name in NETWORK_ARRAYS]
         classifier_arrays = [archive[name].astype(np.float32) for name in CLASSIFIER_ARRAYS]
+        feature_scales = archive["feature_scales"].astype(np.float32)
+    vectorizer = StatementVectorizer(
+        build_vocabulary(strings["classifier_features"]), feature_scales
+    )
     return SectionModel(
         NetworkEnsemble(
             build_vocabulary(strings["network_features"]),
             [NetworkWeights(*arrays) for arrays in zip(*network_arrays, strict=True)],
         ),
-        StatementClassifier(build_vocabulary(strings["classifier_features"]), *classifier_arrays),
+        StatementClassifier(vectorizer, *classifier_arrays),
         strings["spellings"],
     )

@@ -1,8 +1,9 @@
 """Finds the words of a sentence whose reading the transcript leaves open."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Sequence
 from itertools import groupby
+from operator import attrgetter
 
 from curbnote.drafting.text.negation_scope import count_finding_tokens, may_continue_negated_list
 from curbnote.drafting.text.tokens import Token
@@ -15,10 +16,11 @@ def find_spelling(source: Sequence[Token], text: str) -> str:
     return match[0] if match else text
 
 
-def find_ambiguous_numbers(source: Sequence[Token], text: str) -> Iterator[str]:
-    for is_ambiguous, run in groupby(source, key=lambda token: token.is_ambiguous):
-        if is_ambiguous:
-            yield find_spelling(list(run), text)
+def find_ambiguous_numbers(source: Sequence[Token]) -> Iterable[list[Token]]:
+    """Return the tokens of each distinct number that has two readings."""
+    groups = groupby(source, key=attrgetter("is_ambiguous"))
+    runs = [list(run) for is_ambiguous, run in groups if is_ambiguous]
+    return {tuple(token.word for token in run): run for run in runs}.values()
 
 
 def find_detached_findings(tokens: Sequence[Token], start: int, text: str) -> list[str]:

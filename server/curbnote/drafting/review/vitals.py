@@ -1,10 +1,10 @@
 """Finds vital signs that are more likely misrecognized than real. This is no clinical alert."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Iterator, Sequence
 
 LINKING_WORDS = r"(?:[ :=,]+(?:is|was|of|at|today|now|about|around|still|up|down|to|rate))*[ :=,]*"
+DIGIT = re.compile("[0-9]")
 NUMBER = r"(?P<value>[0-9]+(?:\.[0-9]+)?)"
 # "pulse 2+", "temp 2 hours ago" and "pulse 2/4" name no vital sign.
 NOT_A_VITAL = (
@@ -20,14 +20,15 @@ SYSTOLIC_RANGE = range(50, 271)
 DIASTOLIC_RANGE = range(25, 161)
 
 
-@dataclass(frozen=True)
 class VitalSign:
-    name_pattern: str
-    plausible_ranges: tuple[tuple[float, float], ...]
+    def __init__(self, name_pattern: str, plausible_ranges: Sequence[tuple[float, float]]) -> None:
+        self.pattern = re.compile(
+            rf"\b(?:{name_pattern})\b{LINKING_WORDS}{NUMBER}{NOT_A_VITAL}", re.IGNORECASE
+        )
+        self.plausible_ranges = plausible_ranges
 
     def find_implausible_values(self, text: str) -> Iterator[str]:
-        pattern = rf"\b(?:{self.name_pattern})\b{LINKING_WORDS}{NUMBER}{NOT_A_VITAL}"
-        for match in re.finditer(pattern, text, re.IGNORECASE):
+        for match in self.pattern.finditer(text):
             value = float(match["value"])
             if not any(low <= value <= high for low, high in self.plausible_ranges):
                 yield match["value"]
@@ -46,6 +47,8 @@ PAIN_SCORE = re.compile(rf"\bpain\b{LINKING_WORDS}(?P<score>{NUMBER}/10)\b", re.
 
 
 def find_implausible_vitals(text: str) -> Iterator[str]:
+    if not DIGIT.search(text):
+        return
     for match in BLOOD_PRESSURE.finditer(text):
         systolic, diastolic = int(match["systolic"]), int(match["diastolic"])
         is_in_range = systolic in SYSTOLIC_RANGE and diastolic in DIASTOLIC_RANGE

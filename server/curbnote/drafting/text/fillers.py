@@ -48,6 +48,11 @@ PARENTHETICALS = (
     ("what", "was", "it"),
     ("what's", "it", "called"),
 )
+FIRST_WORDS = STUTTERED_WORDS.union(
+    ("er", "you"),
+    (phrase[0] for phrase in PARENTHETICALS),
+    *(firsts for firsts, _ in STUTTERED_PAIRS),
+)
 BULLETS = split_words("- – • *")
 # These can also be a finding: "appetite okay".
 APPROVING_WORDS = split_words("okay ok alright")
@@ -66,6 +71,7 @@ OPENERS = (
     ("let", "me", "think"),
     ("what", "else"),
 )
+OPENER_FIRST_WORDS = frozenset(opener[0] for opener in OPENERS)
 # A following word that gives the opener a meaning: "okay to shower", "so far".
 MEANINGFUL_CONTINUATIONS = split_words(
     "to for with per by from far that much many long if how whether about can could"
@@ -88,6 +94,8 @@ def is_er_filler(tokens: Sequence[Token], index: int) -> bool:
 def count_stutter_tokens(tokens: Sequence[Token], index: int) -> int:
     """Return the length of the words at `index` that the speaker says again at once, or 0."""
     first, second = tokens[index].word, get_word(tokens, index + 1)
+    if first not in (second, get_word(tokens, index + 2), get_word(tokens, index + 3)):
+        return 0
     is_pair = any(first in firsts and second in seconds for firsts, seconds in STUTTERED_PAIRS)
     length = 2 if is_pair else int(first in STUTTERED_WORDS)
     spoken = tokens[index : index + length]
@@ -112,19 +120,24 @@ def count_parenthetical_tokens(tokens: Sequence[Token], index: int) -> int:
 
 def count_filler_tokens(tokens: Sequence[Token], index: int) -> int:
     """Return the length of the filler at `index`, or 0."""
-    token, preceding = tokens[index], get_preceding_word(tokens, index)
-    following, after_following, *_ = *get_following_words(tokens, index, 2), "", ""
-    is_hyphenated = token.suffix == "-" or (index > 0 and tokens[index - 1].suffix == "-")
-    if token.text.isupper() or is_hyphenated or following in ("huh", "oh"):
+    token = tokens[index]
+    if token.word not in FIRST_WORDS and not HESITATION.fullmatch(token.word):
         return 0
     if token.word == "er":
-        return int(is_er_filler(tokens, index))
-    if (token.word, following) == ("you", "know"):
-        is_verb = preceding in YOU_KNOW_PREDECESSORS or after_following in YOU_KNOW_SUCCESSORS
-        return 0 if is_verb else 2
-    if HESITATION.fullmatch(token.word):
-        return 1
-    return count_stutter_tokens(tokens, index) or count_parenthetical_tokens(tokens, index)
+        length = int(is_er_filler(tokens, index))
+    elif token.word == "you" and get_following_words(tokens, index, 1) == ["know"]:
+        is_verb = get_preceding_word(tokens, index) in YOU_KNOW_PREDECESSORS
+        is_verb |= not YOU_KNOW_SUCCESSORS.isdisjoint(get_following_words(tokens, index, 2))
+        length = 0 if is_verb else 2
+    elif HESITATION.fullmatch(token.word):
+        length = 1
+    else:
+        length = count_stutter_tokens(tokens, index) or count_parenthetical_tokens(tokens, index)
+    if not length:
+        return 0
+    is_hyphenated = token.suffix == "-" or (index > 0 and tokens[index - 1].suffix == "-")
+    is_interjection = get_following_words(tokens, index, 1) in (["huh"], ["oh"])
+    return 0 if token.text.isupper() or is_hyphenated or is_interjection else length
 
 
 def transfer_punctuation(token: Token, filler: Token) -> Token:
@@ -164,7 +177,7 @@ def count_opener_tokens(statement: Sequence[Token], preceding: Token | None = No
     if first in APPROVING_WORDS and may_be_finding and second != "so":
         return 0
     count = int(first in BULLETS and second[:1].isalpha())
-    while True:
+    while get_word(statement, count) in OPENER_FIRST_WORDS:
         words = tuple(token.word for token in statement[count : count + 3])
         length = next((len(opener) for opener in OPENERS if words[: len(opener)] == opener), 0)
         if not length or statement[count].prefix or statement[count].is_correction:
@@ -174,3 +187,4 @@ def count_opener_tokens(statement: Sequence[Token], preceding: Token | None = No
         if not last.has_pause and (last.suffix or following in MEANINGFUL_CONTINUATIONS):
             return count
         count += length
+    return count

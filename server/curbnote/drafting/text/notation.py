@@ -8,11 +8,17 @@ from curbnote.drafting.text import units
 from curbnote.drafting.text.expressions import Expression, read_expression
 from curbnote.drafting.text.number_words import DIGITS, NUMBER_WORDS, SCALES, VALUES
 from curbnote.drafting.text.quantities import NUMERAL, count_run_words, get_item, read_quantity
-from curbnote.drafting.text.tokens import Token, get_phrase, get_preceding_word, merge_tokens
+from curbnote.drafting.text.tokens import (
+    Token,
+    get_phrase,
+    get_preceding_word,
+    get_word,
+    merge_tokens,
+)
 
 MAX_EXPRESSION_LENGTH = 24
 CONTEXT_LENGTH = 8
-FIRST_WORDS = NUMBER_WORDS | {"a", "point"}
+FIRST_WORDS = NUMBER_WORDS | {"point"}
 CODES = {("o", "2"): "O2", ("spo", "2"): "SpO2", ("b", "12"): "B12"}
 MIN_FLAGGED_VALUE = 10
 
@@ -66,20 +72,27 @@ def join_codes(tokens: Sequence[Token]) -> list[Token]:
     """Write "o 2" as "O2"."""
     result: list[Token] = []
     for token in tokens:
-        code = CODES.get((get_preceding_word(result, len(result)), token.text))
-        if code:
+        if token.text.isdigit() and (
+            code := CODES.get((get_preceding_word(result, len(result)), token.text))
+        ):
             result[-1] = merge_tokens([result[-1], token], code)
         else:
             result.append(token)
     return result
 
 
+def may_begin_number(tokens: Sequence[Token], index: int) -> bool:
+    word = tokens[index].word
+    if word == "a":
+        return get_word(tokens, index + 1) in NUMBER_WORDS
+    return word in FIRST_WORDS or (not word.isalpha() and NUMERAL.fullmatch(word) is not None)
+
+
 def convert_numbers(tokens: Sequence[Token]) -> list[Token]:
     result: list[Token] = []
     index = 0
     while index < len(tokens):
-        word = tokens[index].word
-        if word not in FIRST_WORDS and not NUMERAL.fullmatch(word):
+        if not may_begin_number(tokens, index):
             result.append(tokens[index])
             index += 1
             continue

@@ -39,26 +39,25 @@ def get_item(words: Sequence[str], index: int) -> str:
 
 
 def continues_run(words: Sequence[str], index: int) -> bool:
-    word, preceding, following = (
-        words[index],
-        get_item(words, index - 1),
-        get_item(words, index + 1),
-    )
+    word = words[index]
+    if word not in ("a", "oh", "and"):
+        return word in NUMBER_WORDS
+    preceding, following = get_item(words, index - 1), get_item(words, index + 1)
     if word == "a":
         return index == 0 and following in SCALES
     if word == "oh":
         return preceding in VALUES and following in DIGITS
-    if word == "and" and preceding in SCALES and following in VALUES:
-        # "between one hundred and two hundred" names two numbers.
-        return preceding not in words[index + 2 : index + 4]
-    return word in NUMBER_WORDS
+    # "between one hundred and two hundred" names two numbers.
+    is_repeated_scale = preceding in words[index + 2 : index + 4]
+    return preceding in SCALES and following in VALUES and not is_repeated_scale
 
 
 def count_run_words(words: Sequence[str]) -> int:
     """Return how many leading words are number words."""
-    return next(
-        (index for index in range(len(words)) if not continues_run(words, index)), len(words)
-    )
+    count = 0
+    while count < len(words) and continues_run(words, count):
+        count += 1
+    return count
 
 
 def read_fraction(words: Sequence[str], *, max_length: int) -> tuple[str, int]:

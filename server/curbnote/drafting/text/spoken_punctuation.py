@@ -39,8 +39,11 @@ MARKS = {
     ("close", "quote"): "”",
     ("end", "quote"): "”",
 }
+FIRST_WORDS = frozenset(phrase[0] for phrase in MARKS)
 OPENING_MARKS = ("(", "“")
 MAX_QUOTATION_LENGTH = 40
+# Bounds the cost of attaching each further mark to the same token.
+MAX_SUFFIX_LENGTH = 16
 DETERMINERS = split_words("a an the his their my our your each every per any another")
 # A word that makes the following "period" or "colon" a noun.
 NOUN_MODIFIERS = {
@@ -121,6 +124,8 @@ def is_ordinary_word(tokens: Sequence[Token], index: int, *, is_dictating_marks:
 
 
 def match_mark(tokens: Sequence[Token], index: int) -> tuple[str, ...]:
+    if tokens[index].word not in FIRST_WORDS:
+        return ()
     words = tuple(get_phrase(tokens, index, 2))
     phrase = next((phrase for phrase in (words, words[:1]) if phrase in MARKS), ())
     return () if phrase and tokens[index + len(phrase) - 1].suffix == "-" else phrase
@@ -143,7 +148,7 @@ def attach_mark(token: Token, mark: str, end: int) -> Token:
     if mark == "\n":
         return replace(token, separator="\n", end=end)
     kept_suffix = token.suffix if mark in ")”" else token.suffix.rstrip(".,;:")
-    return replace(token, suffix=kept_suffix + mark, end=end)
+    return replace(token, suffix=(kept_suffix + mark)[-MAX_SUFFIX_LENGTH:], end=end)
 
 
 def apply_spoken_punctuation(tokens: Sequence[Token]) -> list[Token]:

@@ -2,12 +2,12 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
-from functools import cached_property
+from dataclasses import dataclass, field, replace
+from typing import Final
 
 PLACEHOLDER = re.compile(r"\[[A-Z]+_\d+\]")
 # A run of non-space characters, split after a hyphen that joins two letters.
-CHUNK = re.compile(r"(\S+?(?:(?<=[A-Za-z]-)(?=[A-Za-z])|(?!\S)))(\s*)")
+CHUNK = re.compile(r"([^\s-]++(?!-)|\S+?(?:(?<=[A-Za-z]-)(?=[A-Za-z])|(?!\S)))(\s*)")
 OPENING_MARKS = "\"“‘'("
 CLOSING_MARKS = ".,;:!?…\"”’')"
 SENTENCE_END_MARKS = frozenset(".!?…。！？")
@@ -20,41 +20,43 @@ def split_words(words: str) -> frozenset[str]:
 ABBREVIATIONS = split_words("dr mr mrs ms st vs approx cont e.g i.e")
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class Token:
-    """`start` and `end` cover the transcript text that the token stands for, removals included."""
+    """`start` and `end` cover the transcript text that the token stands for, removals included.
 
-    text: str
-    start: int
-    end: int
-    prefix: str = ""
-    suffix: str = ""
-    separator: str = " "
-    follows_filler: bool = False
+    The fields are `Final` because a frozen dataclass takes several times as long to construct.
+    """
+
+    text: Final[str]
+    start: Final[int]
+    end: Final[int]
+    prefix: Final[str] = ""
+    suffix: Final[str] = ""
+    separator: Final[str] = " "
+    follows_filler: Final[bool] = False
     # The token begins the new wording of a self-correction, applied or not.
-    is_correction: bool = False
+    is_correction: Final[bool] = False
     # The token is part of a number that stays as spoken because it has two readings.
-    is_ambiguous: bool = False
+    is_ambiguous: Final[bool] = False
+    word: str = field(init=False)
+    # Whether punctuation or a line break follows. A hyphen is no pause.
+    has_pause: bool = field(init=False)
+    ends_sentence: bool = field(init=False)
 
-    @cached_property
-    def word(self) -> str:
-        return self.text.lower().replace("’", "'")
-
-    @property
-    def has_pause(self) -> bool:
-        """Whether punctuation or a line break follows. A hyphen is no pause."""
-        return self.suffix not in ("", "-") or self.separator == "\n"
-
-    @property
-    def ends_sentence(self) -> bool:
-        if self.separator == "\n":
-            return True
-        return self.word not in ABBREVIATIONS and not SENTENCE_END_MARKS.isdisjoint(self.suffix)
+    def __post_init__(self) -> None:
+        self.word = self.text.lower().replace("’", "'")
+        self.has_pause = self.ends_sentence = self.separator == "\n"
+        if self.suffix not in ("", "-"):
+            self.has_pause = True
+            if self.word not in ABBREVIATIONS and not SENTENCE_END_MARKS.isdisjoint(self.suffix):
+                self.ends_sentence = True
 
 
 def build_token(match: re.Match[str]) -> Token:
     chunk, whitespace = match.groups()
     start, end = match.span(1)
+    if whitespace == " " and chunk.isalnum():
+        return Token(chunk, start, end)
     if not whitespace and match.end() < len(match.string):
         separator, closing_marks = "", "-"
     else:
@@ -72,7 +74,7 @@ def tokenize_text(text: str) -> list[Token]:
 
 
 def join_tokens(tokens: Sequence[Token]) -> str:
-    parts = (token.prefix + token.text + token.suffix + token.separator for token in tokens)
+    parts = [token.prefix + token.text + token.suffix + token.separator for token in tokens]
     return "".join(parts).replace("\n", " ").strip()
 
 

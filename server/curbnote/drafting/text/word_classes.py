@@ -1,7 +1,5 @@
 """Groups of words that can replace one another in a self-correction."""
 
-import re
-
 from curbnote.drafting.text.number_words import NUMBER_WORDS
 from curbnote.drafting.text.tokens import split_words
 from curbnote.drafting.text.units import MONTHS, TIME_UNITS, UNIT_SYMBOLS, UNITS, WEEKDAYS
@@ -56,14 +54,20 @@ WORD_CLASSES = {
     "room": split_words("kitchen bathroom bedroom hallway garage basement porch"),
     "texture": split_words("thin nectar honey pudding puree pureed minced"),
     "drainage": split_words("serous serosanguineous sanguineous purulent"),
+    "drug": split_words(
+        "tylenol lasix eliquis xarelto coumadin keflex bactrim lantus humalog aspirin ibuprofen"
+    ),
 }
 # A word that is in two classes takes the later one.
 CLASS_BY_WORD = {word: name for name, words in WORD_CLASSES.items() for word in words}
-DRUG_NAME = re.compile(
-    r"\w{2,}(olol|ilol|pril|sartan|statin|ipine|semide|azide|formin|izide|xaban|farin|cillin|mycin"
-    r"|oxacin|cycline|azole|pentin|gabalin|codone|adol|azepam|oxetine|aline|isone|alexin|idine|ofen)"
-    r"|tylenol|lasix|eliquis|xarelto|coumadin|keflex|bactrim|lantus|humalog|aspirin|ibuprofen"
+DRUG_SUFFIXES = tuple(
+    split_words(
+        "olol ilol pril sartan statin ipine semide azide formin izide xaban farin cillin mycin "
+        "oxacin cycline azole pentin gabalin codone adol azepam oxetine aline isone alexin idine "
+        "ofen"
+    )
 )
+MIN_DRUG_STEM_LENGTH = 2
 
 
 def is_negation(word: str) -> bool:
@@ -71,6 +75,9 @@ def is_negation(word: str) -> bool:
 
 
 def get_word_class(word: str) -> str | None:
+    if word in CLASS_BY_WORD:
+        return CLASS_BY_WORD[word]
     if word.removeprefix("$")[:1].isdigit():
         return "number"
-    return "drug" if DRUG_NAME.fullmatch(word) else CLASS_BY_WORD.get(word)
+    is_drug = word.endswith(DRUG_SUFFIXES, MIN_DRUG_STEM_LENGTH) and word.isalnum()
+    return "drug" if is_drug else None

@@ -7,6 +7,7 @@ from curbnote.drafting.text.capitals import SPELLINGS, SPELLINGS_BY_PHRASE, TEST
 from curbnote.drafting.text.tokens import SENTENCE_END_MARKS, Token, get_word, join_tokens
 
 TITLES = frozenset(("mr", "mrs", "dr"))
+PHRASE_FIRST_WORDS = TEST_NAMES.union(phrase[0] for phrase in SPELLINGS_BY_PHRASE)
 
 
 def restore_capitals(token: Token, spellings: Mapping[str, str]) -> Token:
@@ -23,6 +24,8 @@ def restore_phrase_capitals(statement: Sequence[Token]) -> list[Token]:
     tokens = list(statement)
     words = tuple(token.word for token in tokens)
     for index, word in enumerate(words):
+        if word not in PHRASE_FIRST_WORDS:
+            continue
         spellings = SPELLINGS_BY_PHRASE.get(words[index : index + 2], [])
         spellings = SPELLINGS_BY_PHRASE.get(words[index : index + 3], spellings)
         if word in TEST_NAMES and get_word(tokens, index + 1)[:1].isdigit():
