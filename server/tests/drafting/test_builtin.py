@@ -1,7 +1,9 @@
 import pytest
 
+from curbnote.drafting.model.segmentation import is_inseparable
 from curbnote.drafting.sentences import SECTIONS
 from curbnote.drafting.service import create_builtin_draft
+from curbnote.drafting.text.tokens import tokenize_text
 
 
 def draft_sections(transcript):
@@ -118,6 +120,55 @@ def test_negated_list_stays_in_one_sentence(transcript):
     [text] = draft_texts(transcript)
 
     assert text.replace(",", "") == f"{transcript.capitalize()}."
+
+
+@pytest.mark.parametrize(
+    ("before", "negated_list", "after"),
+    [
+        ("pulse seventy eight", "denies fever chills or nausea", "follow up friday"),
+        ("splint fits", "no redness pressure areas skin breakdown", "pain two out of ten"),
+        ("sat ninety six", "negative for edema jvd crackles", "lungs clear on the right"),
+        ("she slept well", "she is not taking lasix the stool softener or aspirin", "lungs clear"),
+        ("walked fifty feet", "he doesn't report chills er visits leg cramps", "she is improving"),
+        ("walked fifty feet", "no bladder spasms blurry vision and heartburn", "follow up friday"),
+        ("walked fifty feet", "he cannot cook manage his medications shower alone", ""),
+        (
+            "walked fifty feet",
+            "she denies any leg cramps blood in the stool weight gain dizziness on standing or "
+            "runny nose",
+            "follow up friday",
+        ),
+    ],
+)
+def test_negated_list_between_other_statements_is_not_split(before, negated_list, after):
+    draft = create_builtin_draft(f"{before} {negated_list} {after}")
+
+    assert any(negated_list in sentence.source_text for sentence in draft.sentences)
+
+
+@pytest.mark.parametrize(
+    ("transcript", "phrase"),
+    [
+        ("pulse sixty episodes of dizziness none glucose two hundred", "dizziness none"),
+        ("flush before and after nothing by mouth except ice chips", "except ice chips"),
+        ("he's no longer naming the letters one by one on short words", "no longer naming"),
+        ("nine hole peg thirty seconds right fifty seconds left no neglect", "30 seconds right"),
+        ("walked two hundred feet rest breaks two heart rate ninety", "breaks 2"),
+    ],
+)
+def test_negation_side_or_value_stays_with_its_subject(transcript, phrase):
+    assert any(phrase in text for text in draft_texts(transcript))
+
+
+@pytest.mark.parametrize("text", ["eliquis 5", "lisinopril 2.5", "lasix increased"])
+def test_drug_is_inseparable_from_its_dose_or_dose_change(text):
+    assert is_inseparable(*tokenize_text(text))
+
+
+def test_hesitation_between_opposite_sides_is_flagged_as_a_correction():
+    [flag] = create_builtin_draft("tongue deviates to the left er right").review_flags
+
+    assert (flag.reason, flag.text) == ("self_correction", "right")
 
 
 def test_side_stays_with_the_measurement_before_it():

@@ -140,6 +140,18 @@ def test_finding_split_from_a_negated_list_is_flagged():
 
 
 @pytest.mark.parametrize(
+    ("transcript", "drafted_text", "item"),
+    [
+        ("not taking lasix the inhaler or iron", "Not taking lasix. The inhaler or iron.", "The"),
+        ("cannot drive cook", "Cannot drive. Cook.", "Cook"),
+        ("has not had fever body aches", "Has not had fever. Body aches.", "Body aches"),
+    ],
+)
+def test_item_split_from_a_negated_verb_is_flagged(transcript, drafted_text, item):
+    assert review_text(transcript, drafted_text) == [("negation_scope", item)]
+
+
+@pytest.mark.parametrize(
     "transcript", ["Denies fever. Chest pain at night.", "denies fever\npain at night"]
 )
 def test_finding_after_a_dictated_sentence_end_is_not_flagged(transcript):

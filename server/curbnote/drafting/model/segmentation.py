@@ -7,12 +7,18 @@ from math import inf
 
 from curbnote.drafting.model.arrays import FloatArray
 from curbnote.drafting.model.network import TokenScores
+from curbnote.drafting.text.adjacent_numbers import COUNT_MODIFIERS, is_plural_noun
 from curbnote.drafting.text.correction_markers import FIRST_WORDS as MARKER_FIRST_WORDS
 from curbnote.drafting.text.headings import is_compound_noun
-from curbnote.drafting.text.negation_scope import MAX_LIST_LENGTH, continues_negated_list
+from curbnote.drafting.text.negation_scope import (
+    FINDINGS,
+    MAX_LIST_LENGTH,
+    continues_negated_list,
+    may_continue_negated_list,
+)
 from curbnote.drafting.text.number_words import NUMBER_WORDS
-from curbnote.drafting.text.tokens import Token, get_preceding_word, split_words
-from curbnote.drafting.text.units import UNIT_SYMBOLS, UNITS
+from curbnote.drafting.text.tokens import Token, get_preceding_word, get_word, split_words
+from curbnote.drafting.text.units import MEASUREMENT_NAMES, UNIT_SYMBOLS, UNITS
 from curbnote.drafting.text.word_classes import get_word_class, is_negation
 
 # How much a token's section score counts against its start score.
@@ -22,19 +28,21 @@ MAX_WRITTEN_SENTENCE_LENGTH = 50
 WRITTEN_SENTENCE_PENALTY = 4.0
 NEGATION_SCOPE_LENGTH = 5
 NEGATION_SCOPE_PENALTY = 2.0
+NEGATED_LIST_PENALTY = 4.0
 SUBJECT_WORDS = split_words("i we he she they it that there his her the patient pt")
 # With a full stop, these end a sentence only before a capital: "50 ft. with", "C. diff", "p.o.".
 SHORT_FORM = re.compile(r"pt|ft|lbs?|oz|min|sec|wks?|yrs?|tabs?|appt|etc|[b-h]|(?:[a-z]\.)+[a-z]")
 LIST_NUMBER = re.compile(r"[1-9]\. ")
 UNIT_WORDS = UNITS | {symbol.lower() for symbol in UNIT_SYMBOLS.values()}
 # These govern the next word, unlike "not" and "didn't", which can end a sentence.
-GOVERNING_WORDS = split_words("no without denies denied never nor or the an")
+GOVERNING_WORDS = split_words("no without denies denied never nor or except the an")
 # A noun, and the words before it that grade it.
 GRADES_BY_NOUN = {
     "progress": split_words("good steady slow some little minimal excellent making"),
     "risk": split_words("high moderate low fall aspiration"),
     "fall": split_words("high moderate low"),
 }
+DOSE_CHANGES = split_words("increased decreased reduced doubled held stopped discontinued")
 OPPOSITE_SIDES = {"left": "right", "right": "left"}
 MAX_SIDE_DISTANCE = 5
 
@@ -54,26 +62,56 @@ def is_inseparable(preceding: Token, token: Token) -> bool:
         return preceding.text[-1].isdigit() or preceding.is_ambiguous
     if token.word == "oh" and (preceding.word in NUMBER_WORDS or preceding.word == "uh"):
         return True
-    return (
-        (preceding.is_ambiguous and token.is_ambiguous)
-        or preceding.word in GRADES_BY_NOUN.get(token.word, ())
-        or (preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug")
+    if preceding.is_ambiguous:
+        return token.is_ambiguous or is_plural_noun(token.word) or token.word in COUNT_MODIFIERS
+    if token.word in DOSE_CHANGES or token.text.replace(".", "").isdigit():
+        return get_word_class(preceding.word) == "drug"
+    return preceding.word in GRADES_BY_NOUN.get(token.word, ()) or (
+        preceding.word in ("mg", "mcg") and get_word_class(token.word) == "drug"
     )
+
+
+def get_measurement_class(tokens: Sequence[Token], index: int) -> str | None:
+    """Return the class of the number or unit before `index`, or None."""
+    word_class = get_word_class(get_preceding_word(tokens, index))
+    return word_class if word_class in ("number", "unit", "duration") else None
 
 
 def is_trailing_side(tokens: Sequence[Token], index: int) -> bool:
-    """Whether `index` is the last word of "4 seconds right 2 seconds left"."""
-    opposite = OPPOSITE_SIDES.get(tokens[index].word)
-    if opposite is None:
-        return False
-    preceding = get_preceding_word(tokens, index)
-    if get_word_class(preceding) not in ("number", "unit", "duration"):
-        return False
-    return any(
-        tokens[position].word == opposite
-        and get_word_class(get_preceding_word(tokens, position)) == get_word_class(preceding)
-        for position in range(max(index - MAX_SIDE_DISTANCE, 0), index)
+    """Whether `index` is either side of "4 seconds right 2 seconds left"."""
+    measurement_class = get_measurement_class(tokens, index)
+    nearby = range(max(index - MAX_SIDE_DISTANCE, 0), min(index + MAX_SIDE_DISTANCE, len(tokens)))
+    return measurement_class is not None and any(
+        tokens[position].word == OPPOSITE_SIDES[tokens[index].word]
+        and get_measurement_class(tokens, position) == measurement_class
+        for position in nearby
     )
+
+
+def is_trailing_negation(tokens: Sequence[Token], index: int) -> bool:
+    """Whether `index` negates the finding before it: "dizziness none", "edema absent"."""
+    opens_phrase = get_word(tokens, index + 1) in ("of", "for", "any")
+    return get_preceding_word(tokens, index) in FINDINGS and not opens_phrase
+
+
+def is_trailing_value(tokens: Sequence[Token], index: int) -> bool:
+    """Whether the next measurement follows the number at `index`: "breaks 2 heart rate 90"."""
+    if tokens[index - 1].has_pause:
+        return False
+    name_index = index + 1 + (get_word(tokens, index + 1) in ("heart", "blood"))
+    has_own_value = get_word_class(get_word(tokens, name_index + 1)) == "number"
+    return get_word(tokens, name_index) in MEASUREMENT_NAMES and has_own_value
+
+
+def belongs_to_preceding(tokens: Sequence[Token], index: int) -> bool:
+    word = tokens[index].word
+    if word in OPPOSITE_SIDES:
+        return is_trailing_side(tokens, index)
+    if word in ("none", "absent"):
+        return is_trailing_negation(tokens, index)
+    if word.isdigit():
+        return is_trailing_value(tokens, index)
+    return is_compound_noun(tokens, index)
 
 
 def is_list_number(tokens: Sequence[Token], index: int) -> bool:
@@ -83,9 +121,23 @@ def is_list_number(tokens: Sequence[Token], index: int) -> bool:
     return index == 0 or tokens[index - 1].ends_sentence or tokens[index - 1].suffix == ":"
 
 
-def may_be_negated(token: Token) -> bool:
-    """Whether a boundary before `token` could cut it off a recent negation: "no fever | chills"."""
-    return not is_negation(token.word) and token.word.partition("'")[0] not in SUBJECT_WORDS
+def compute_negation_penalty(
+    tokens: Sequence[Token], index: int, negation_distance: float
+) -> float:
+    """Penalize a boundary that could cut `index` off its negation: "no fever | chills"."""
+    word = tokens[index].word
+    if negation_distance == 2 and (tokens[index - 2].word, tokens[index - 1].word) == (
+        "no",
+        "longer",
+    ):
+        return CERTAIN_LOGIT
+    if continues_negated_list(tokens, index):
+        return CERTAIN_LOGIT
+    if may_continue_negated_list(tokens, index):
+        return NEGATED_LIST_PENALTY
+    opens_clause = is_negation(word) or word.partition("'")[0] in SUBJECT_WORDS
+    is_in_scope = negation_distance <= NEGATION_SCOPE_LENGTH and not opens_clause
+    return NEGATION_SCOPE_PENALTY if is_in_scope else 0.0
 
 
 def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> FloatArray:
@@ -108,14 +160,10 @@ def adjust_start_logits(tokens: Sequence[Token], start_logits: FloatArray) -> Fl
             logits[index] = -CERTAIN_LOGIT
         elif preceding.ends_sentence:
             logits[index] = CERTAIN_LOGIT
-        elif (
-            (negation_distance <= MAX_LIST_LENGTH and continues_negated_list(tokens, index))
-            or is_trailing_side(tokens, index)
-            or is_compound_noun(tokens, index)
-        ):
+        elif belongs_to_preceding(tokens, index):
             logits[index] = -CERTAIN_LOGIT
-        elif negation_distance <= NEGATION_SCOPE_LENGTH and may_be_negated(token):
-            logits[index] -= NEGATION_SCOPE_PENALTY
+        elif negation_distance <= MAX_LIST_LENGTH:
+            logits[index] -= compute_negation_penalty(tokens, index, negation_distance)
     return logits
 
 

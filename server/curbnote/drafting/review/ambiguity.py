@@ -27,4 +27,5 @@ def find_detached_findings(tokens: Sequence[Token], start: int, text: str) -> li
     """Find "nausea" if the sentence at `start` was split from "denies fever" with no full stop."""
     if not may_continue_negated_list(tokens, start):
         return []
-    return [find_spelling(tokens[start : start + count_finding_tokens(tokens, start)], text)]
+    length = max(count_finding_tokens(tokens, start), 1)
+    return [find_spelling(tokens[start : start + length], text)]

@@ -82,10 +82,13 @@ def is_er_filler(tokens: Sequence[Token], index: int) -> bool:
     preceding, following = get_preceding_word(tokens, index), get_following_words(tokens, index, 1)
     if not preceding and not following:
         return True
+    nearby = tokens[max(index - ROTATION_DISTANCE, 0) : index + ROTATION_DISTANCE]
+    is_near_rotation = any(token.word in ROTATION_WORDS for token in nearby)
+    if {preceding, *following} == {"left", "right"} and not is_near_rotation:
+        return True
     if preceding in ER_PREDECESSORS or get_word_class(preceding) in ER_PRECEDING_CLASSES:
         return False
-    nearby = tokens[max(index - ROTATION_DISTANCE, 0) : index + ROTATION_DISTANCE]
-    is_rotation = any(token.word in ROTATION_WORDS for token in nearby) and any(
+    is_rotation = is_near_rotation and any(
         word in NUMBER_WORDS | FUNCTION_WORDS or word[0].isdigit() for word in following
     )
     return not is_rotation and ER_SUCCESSORS.isdisjoint(following)

@@ -104,6 +104,9 @@ def convert_numbers(tokens: Sequence[Token]) -> list[Token]:
         if expression is None or has_hesitation(tokens[index : index + expression.word_count]):
             spoken = tokens[index : index + count_spoken_words(words)]
             result.extend(mark_spoken_number(spoken, context[-1]))
+        elif expression.is_ambiguous:
+            spoken = tokens[index : index + expression.word_count]
+            result.extend(replace(token, is_ambiguous=True) for token in spoken)
         else:
             result.extend(write_expression(tokens, index, expression))
         while index < len(tokens) and tokens[index].end <= result[-1].end:

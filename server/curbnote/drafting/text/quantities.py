@@ -117,6 +117,10 @@ def read_denominator(words: Sequence[str], *, is_score: bool) -> Quantity | None
             continue
         # In "one twenty over eighty two liters", "two" belongs to the unit.
         takes_digit = length > 1 and get_item(words, length) in COUNTED_WORDS
+        # In "over eighty two times three", the count follows "times".
+        takes_digit &= (
+            get_item(words, length) != "times" or get_item(words, length + 1) not in VALUES
+        )
         if is_score or not takes_digit:
             return quantity
     return None

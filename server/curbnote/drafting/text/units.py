@@ -46,10 +46,6 @@ MEASUREMENT_NAMES = split_words(
     "glucose fingerstick fasting reading readings temp temperature fever febrile score scored inr "
     "respirations flexion extension abduction range meter glucometer stick seal vac suction"
 )
-VITAL_NAMES = split_words(
-    "pulse rate hr respirations resps sat sats saturation oxygen spo2 o2 ox temp temperature "
-    "sugar glucose fingerstick systolic diastolic weight"
-)
 LINKING_WORDS = split_words("is was of at about around to up down now today")
 # These are usually counted by one digit, which can run into the number before it.
 COUNTED_WORDS = split_words(
