@@ -4,13 +4,13 @@ import pytest
 from pydantic import HttpUrl, SecretStr
 from sqlalchemy import select
 
-from curbnote import clock
 from curbnote.database import open_transaction
 from curbnote.drafting.llm.client import build_completions_url
 from curbnote.drafting.models import DraftJob
 from curbnote.drafting.service import create_builtin_draft
 from curbnote.drafting.settings import get_drafting_settings
 from curbnote.drafting.tasks import delete_expired_draft_jobs, run_draft_job
+from tests.account_support import advance_clock
 from tests.drafting.llm_server import LlmServer
 
 TRANSCRIPT = "[NAME_1] denies falls um pain six out of ten"
@@ -42,11 +42,6 @@ def queued_arguments(monkeypatch):
     arguments = []
     monkeypatch.setattr(run_draft_job, "delay", lambda *values: arguments.append(values))
     return arguments
-
-
-def advance_clock(monkeypatch, **duration):
-    later = clock.get_current_time() + timedelta(**duration)
-    monkeypatch.setattr(clock, "get_current_time", lambda: later)
 
 
 def list_jobs(account):
@@ -155,7 +150,7 @@ def test_builtin_drafter_answers_when_no_worker_runs_the_job(
     llm, request_draft, queued_arguments, monkeypatch
 ):
     request_draft(TRANSCRIPT)
-    advance_clock(monkeypatch, minutes=10)
+    advance_clock(monkeypatch, timedelta(minutes=10))
 
     assert request_draft(TRANSCRIPT).json() == create_builtin_draft(TRANSCRIPT).model_dump()
 
@@ -208,7 +203,7 @@ def test_job_is_deleted_after_24_hours(
     llm, collect_draft, account, monkeypatch, hours, expected_count
 ):
     collect_draft()
-    advance_clock(monkeypatch, hours=hours)
+    advance_clock(monkeypatch, timedelta(hours=hours))
 
     delete_expired_draft_jobs()
 

@@ -5,8 +5,8 @@ from urllib.parse import urlsplit
 
 import pytest
 
-from curbnote import clock
 from curbnote.invites.router import ACCEPT_LIMIT
+from tests.account_support import advance_clock
 
 
 @pytest.fixture
@@ -34,11 +34,6 @@ def accept_invite(client, account, code):
 
 def list_invites(client, admin):
     return client.get("/invites", headers=admin.headers).json()["invites"]
-
-
-def advance_clock(monkeypatch, duration):
-    later = clock.get_current_time() + duration
-    monkeypatch.setattr(clock, "get_current_time", lambda: later)
 
 
 def test_mail_has_the_code_and_the_link(invite, invitee, mailbox):
