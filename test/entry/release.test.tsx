@@ -43,6 +43,8 @@ test(
       fireEvent.press(await screen.findByRole('tab', { name }));
       expect(await screen.findByRole('heading', { name })).toBeVisible();
     }
+    // The automatic cleanup runs a few ticks later, when a pending query would render outside act().
+    screen.unmount();
   },
   TIMEOUT_MS,
 );
