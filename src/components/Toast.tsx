@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, Easing } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import ToastMessage, {
   type ToastConfig,
   type ToastProps,
@@ -15,7 +16,6 @@ import {
   spacing,
 } from '../utils/theme';
 import AppText from './AppText';
-import FadeIn from './FadeIn';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
 import { useToastOffset } from './toastOffset';
@@ -27,7 +27,11 @@ const SLIDE: ToastProps['animationConfig'] = {
   enter: { type: 'timing', duration: MOTION_MS.enter, easing: EASING },
   exit: { type: 'timing', duration: MOTION_MS.exit, easing: EASING },
 };
-const NO_SLIDE: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
+// The library's container stays in position until the content has faded out.
+const NO_SLIDE: ToastProps['animationConfig'] = {
+  enter: { type: 'timing', duration: 0 },
+  exit: { type: 'timing', duration: 0, delay: MOTION_MS.reduced },
+};
 
 interface ToastOptions {
   message: string;
@@ -48,11 +52,53 @@ export function hideToast(): void {
   ToastMessage.hide();
 }
 
-function ToastContent({ message, isError = false, action }: ToastOptions) {
+/** Stays mounted, without accepting touches, until its exit animation ends. */
+function ToastContent({
+  message,
+  isError = false,
+  action,
+  isVisible,
+}: ToastOptions & { isVisible: boolean }) {
   const styles = useStyles();
-  const marginBottom = useToastOffset() + spacing.sm;
+  const isMotionReduced = useReduceMotion();
+  const [opacity] = useState(() => new Animated.Value(0));
+  const [isMounted, setIsMounted] = useState(isVisible);
+  // Opening a sheet hides the toast and changes the offset, which must not move it mid-exit.
+  const offset = useToastOffset();
+  const lastVisibleOffset = useRef(offset);
+  if (isVisible) {
+    lastVisibleOffset.current = offset;
+  }
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+
+  useEffect(() => {
+    const slideMs = isVisible ? MOTION_MS.enter : MOTION_MS.exit;
+    const animation = Animated.timing(opacity, {
+      toValue: isVisible ? 1 : 0,
+      duration: isMotionReduced ? MOTION_MS.reduced : slideMs,
+      easing: EASING,
+      useNativeDriver: true,
+    });
+    animation.start(({ finished }) => finished && setIsMounted(isVisible));
+    return () => animation.stop();
+  }, [isMotionReduced, isVisible, opacity]);
+
+  if (!isMounted) {
+    return null;
+  }
+  const marginBottom = lastVisibleOffset.current + spacing.sm;
   return (
-    <FadeIn testID="toast" style={[styles.toast, { marginBottom }]}>
+    <Animated.View
+      testID="toast"
+      aria-hidden={!isVisible}
+      style={[
+        styles.toast,
+        !isVisible && styles.closing,
+        { marginBottom, opacity },
+      ]}
+    >
       <Icon source={isError ? CircleAlert : CircleCheck} color="accent" />
       <AppText variant="label" color="onEmphasis" style={styles.message}>
         {message}
@@ -68,13 +114,14 @@ function ToastContent({ message, isError = false, action }: ToastOptions) {
           }}
         />
       )}
-    </FadeIn>
+    </Animated.View>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  app: ({ props, isVisible }) =>
-    isVisible ? <ToastContent {...props} /> : null,
+  app: ({ props, isVisible }) => (
+    <ToastContent {...props} isVisible={isVisible} />
+  ),
 };
 
 export default function ToastHost() {
@@ -106,6 +153,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surfaceEmphasis,
     ...shadow.floating,
   },
+  closing: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: { justifyContent: 'flex-end' },
 }));
