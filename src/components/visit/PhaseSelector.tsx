@@ -9,6 +9,7 @@ import type { Visit } from '../../domain/records';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { formatTimer } from '../../utils/format';
 import { radius, spacing, TONES, useTheme } from '../../utils/theme';
+import FadeIn from '../FadeIn';
 import { PHASE_APPEARANCES } from './phaseAppearances';
 import TimerText from './TimerText';
 
@@ -27,28 +28,53 @@ interface PhaseSelectorProps {
   onAdvance(): void;
 }
 
-function PhaseFill({ phaseIndex }: { phaseIndex: number }) {
+interface PhaseFillProps {
+  phaseIndex: number;
+}
+
+function usePhaseColors(): string[] {
   const { colors } = useTheme();
-  const isMotionReduced = useReduceMotion();
+  return PHASES.map(
+    phase => colors[TONES[PHASE_APPEARANCES[phase].tone].color],
+  );
+}
+
+function SlidingFill({ phaseIndex }: PhaseFillProps) {
+  const phaseColors = usePhaseColors();
   const [position] = useState(() => new Animated.Value(phaseIndex));
   useEffect(() => {
     Animated.timing(position, {
       toValue: phaseIndex,
-      duration: isMotionReduced ? 0 : SLIDE_MS,
+      duration: SLIDE_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     }).start();
-  }, [isMotionReduced, phaseIndex, position]);
+  }, [phaseIndex, position]);
   const interpolate = (outputRange: string[]) =>
     position.interpolate({ inputRange: [0, 1, 2, 3], outputRange });
   const animatedStyle = {
     left: interpolate(SEGMENT_OFFSETS.map(offset => `${offset}%`)),
     width: interpolate(SEGMENT_WIDTHS.map(width => `${width}%`)),
-    backgroundColor: interpolate(
-      PHASES.map(phase => colors[TONES[PHASE_APPEARANCES[phase].tone].color]),
-    ),
+    backgroundColor: interpolate(phaseColors),
   };
-  return <Animated.View style={[styles.fill, animatedStyle]} />;
+  return (
+    <Animated.View testID="phase-fill" style={[styles.fill, animatedStyle]} />
+  );
+}
+
+function FadingFill({ phaseIndex }: PhaseFillProps) {
+  const phaseStyle = {
+    left: `${SEGMENT_OFFSETS[phaseIndex]}%`,
+    width: `${SEGMENT_WIDTHS[phaseIndex]}%`,
+    backgroundColor: usePhaseColors()[phaseIndex],
+  } as const;
+  return (
+    <FadeIn
+      key={phaseIndex}
+      testID="phase-fill"
+      style={[styles.fill, phaseStyle]}
+    />
+  );
 }
 
 function PhaseContent({ visit, phase }: { visit: Visit; phase: Phase }) {
@@ -97,6 +123,7 @@ export default function PhaseSelector({
   onAdvance,
 }: PhaseSelectorProps) {
   const phaseIndex = PHASES.indexOf(visit.phase);
+  const PhaseFill = useReduceMotion() ? FadingFill : SlidingFill;
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.row}>
@@ -131,5 +158,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.lg },
   segment: { alignItems: 'center', paddingVertical: spacing.md },
-  label: { marginTop: spacing.sm },
+  label: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
 });
