@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { pushRecords } from '../../dev/stack/accounts';
 import { buildRate, buildTrip } from '../support/travel';
@@ -7,6 +8,7 @@ import {
   fillField,
   findText,
   openTab,
+  setPhoneSize,
   tapButton,
   test,
 } from './support/fixtures';
@@ -79,6 +81,52 @@ test('editing a distance needs a reason and keeps the measured value', async ({
 
   await findTrip(page, /Manual Detour 7\.2 mi/).click();
   await expect(findText(page, /GPS measured 5\.8 mi/)).toBeVisible();
+});
+
+const TALL_PHONE = { width: 390, height: 844 };
+const SHORT_PHONE = { width: 320, height: 568 };
+const VISIT_TRIP = { visitId: randomUUID(), miles: 5.8 };
+
+for (const size of [TALL_PHONE, SHORT_PHONE]) {
+  for (const [sheetName, openerName, actionName] of [
+    ['Edit trip of a visit', /^Patient visit/, 'Save trip'],
+    ['Edit trip of an errand', /^Supplies/, 'Save trip'],
+    ['Add trip', /^Add trip$/, 'Save trip'],
+    ['Export', /^Export$/, 'Export PDF'],
+  ]) {
+    test(`${sheetName} shows "${actionName}" without scrolling at width ${size.width}`, async ({
+      openPhone,
+      account,
+    }) => {
+      const page = await openMileage(openPhone, account, [
+        VISIT_TRIP,
+        { purpose: 'Supplies' },
+      ]);
+      await setPhoneSize(page, size);
+
+      await page.getByRole('button', { name: openerName }).click();
+
+      await expect(
+        page.getByRole('button', { name: actionName }),
+      ).toBeInViewport({ ratio: 1 });
+    });
+  }
+}
+
+test('Edit trip keeps its input when the window shrinks', async ({
+  openPhone,
+  account,
+}) => {
+  const page = await openMileage(openPhone, account, [VISIT_TRIP]);
+  await findTrip(page, /^Patient visit/).click();
+  await fillField(page, 'Distance', '7.2');
+
+  await setPhoneSize(page, SHORT_PHONE);
+
+  await chooseOption(page, 'Detour');
+  await expect(page.getByRole('textbox', { name: 'Distance' })).toHaveValue(
+    '7.2',
+  );
 });
 
 test('marking a trip personal takes it out of the deduction', async ({

@@ -68,6 +68,22 @@ test('mileage with trips', async ({ openPhone, account }) => {
   await captureScreen(page, 'mileage-6-rates');
 });
 
+test('the export’s dates stack at 200% text', async ({
+  openPhone,
+  account,
+}) => {
+  const page = await openPhone(account);
+  await openTab(page, 'Mileage');
+  await tapButton(page, 'Export');
+  await chooseOption(page, 'Dates');
+  const getLeftEdge = async label =>
+    (await findText(page, label, { exact: true }).boundingBox()).x;
+
+  await page.evaluate(() => window.setFontScale(2));
+
+  await expect.poll(() => getLeftEdge('To')).toBe(await getLeftEdge('From'));
+});
+
 test('mileage without trips', async ({ openPhone, account }) => {
   const page = await openPhone(account);
   await openTab(page, 'Mileage');

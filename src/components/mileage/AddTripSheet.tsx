@@ -67,33 +67,38 @@ function AddTripForm({
   }
 
   return (
-    <>
-      <SegmentedControl
-        label={LABELS.mode}
-        options={MODE_OPTIONS}
-        value={mode}
-        onChange={value => setMode(value)}
-      />
-      <TripForm
-        trip={null}
-        isTracked={mode === 'tracked'}
-        defaultValues={{
-          ...defaults,
-          miles: '',
-          reason: '',
-          purpose: '',
-          destinationCity: '',
-          destinationZip: '',
-        }}
-        onSubmit={mode === 'tracked' ? trackDrive : saveTypedTrip}
-      />
-    </>
+    <TripForm
+      header={
+        <SegmentedControl
+          label={LABELS.mode}
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={value => setMode(value)}
+        />
+      }
+      trip={null}
+      isTracked={mode === 'tracked'}
+      defaultValues={{
+        ...defaults,
+        miles: '',
+        reason: '',
+        purpose: '',
+        destinationCity: '',
+        destinationZip: '',
+      }}
+      onSubmit={mode === 'tracked' ? trackDrive : saveTypedTrip}
+    />
   );
 }
 
 export default function AddTripSheet(props: AddTripSheetProps) {
   return (
-    <FormSheet isOpen={props.isOpen} onClose={props.onClose} title={LABELS.add}>
+    <FormSheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={LABELS.add}
+      isFullHeight
+    >
       <AddTripForm {...props} />
     </FormSheet>
   );

@@ -7,11 +7,14 @@ import {
 import { TEXT } from '../../constant/text';
 import type { TripEntry } from '../../database/tripRepository';
 import { formatPatientName } from '../../domain/names';
+import { getTripStatus } from '../../domain/trips';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession, useSetting } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/format';
 import { formatMilesInput } from './fieldSchemas';
 import TripForm from './TripForm';
+import { useValueAtOpening } from './useValueAtOpening';
 
 interface EditTripSheetProps {
   entry: TripEntry;
@@ -32,7 +35,11 @@ export default function EditTripSheet({
 }: EditTripSheetProps) {
   const session = useSession();
   const units = useSetting('units');
+  const isShortScreen = useIsShortScreen();
   const { trip } = entry;
+  // A visit's trip has no date, purpose or destination field.
+  const isLongForm = !trip.visitId || getTripStatus(trip) === 'needs_review';
+  const isFullHeight = useValueAtOpening(isOpen, isLongForm || isShortScreen);
   const [restore] = useAsyncAction(() => restoreTrip(session, trip));
   const [remove] = useAsyncAction(async () => {
     await removeTrip(session, trip);
@@ -48,6 +55,7 @@ export default function EditTripSheet({
       onClose={onClose}
       title={TEXT.mileage.trip.edit}
       subtitle={`${formatTripTitle(entry)} · ${formatShortDate(trip.date)}`}
+      isFullHeight={isFullHeight}
     >
       <TripForm
         key={trip.id}
@@ -65,15 +73,17 @@ export default function EditTripSheet({
           await editTrip(session, trip, input);
           onClose();
         }}
+        footer={
+          !trip.visitId && (
+            <Button
+              variant="text"
+              size="compact"
+              label={TEXT.mileage.trip.remove}
+              onPress={remove}
+            />
+          )
+        }
       />
-      {!trip.visitId && (
-        <Button
-          variant="text"
-          size="compact"
-          label={TEXT.mileage.trip.remove}
-          onPress={remove}
-        />
-      )}
     </FormSheet>
   );
 }

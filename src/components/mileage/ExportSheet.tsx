@@ -35,12 +35,17 @@ import {
 } from '../../domain/months';
 import { formatMiles } from '../../domain/trips';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession, useSetting } from '../../hooks/useSession';
 import { spacing } from '../../utils/theme';
+import SheetScroll from './SheetScroll';
+import { useValueAtOpening } from './useValueAtOpening';
 
 const LABELS = TEXT.mileage.export;
+const MIN_COLUMN_WIDTH = 150;
 const FORMAT_OPTIONS = [
   { value: 'pdf', icon: FileText, tone: 'danger', subtitle: LABELS.pdfHelp },
   { value: 'csv', icon: Table, tone: 'success', subtitle: LABELS.csvHelp },
@@ -55,12 +60,13 @@ interface ExportSheetProps {
 function ExportTotals({ totals }: { totals: MileageTotals }) {
   const units = useSetting('units');
   const isBillingEnabled = useSetting('billingEnabled');
+  const column = useColumnStyle(MIN_COLUMN_WIDTH);
   const { tripCount, centimiles, amountCents, unratedCount, reviewCount } =
     totals;
   return (
     <View style={styles.group}>
       <View accessible style={styles.row}>
-        <AppText variant="subhead" color="textSecondary" style={styles.cell}>
+        <AppText variant="subhead" color="textSecondary" style={column}>
           {`${TEXT.mileage.formatTripCount(tripCount)} · ${formatMiles(
             centimiles / 100,
             units,
@@ -99,6 +105,7 @@ function ExportTotals({ totals }: { totals: MileageTotals }) {
 function ExportForm({ month, onClose }: ExportSheetProps) {
   const session = useSession();
   const currentDate = useCurrentDate();
+  const column = useColumnStyle(MIN_COLUMN_WIDTH);
   const year = getYear(month);
   const [period, setPeriod] = useState<'month' | 'year' | 'custom'>('month');
   const [format, setFormat] = useState<ExportFormat>('pdf');
@@ -124,49 +131,51 @@ function ExportForm({ month, onClose }: ExportSheetProps) {
 
   return (
     <>
-      <SegmentedControl
-        label={LABELS.period}
-        value={period}
-        onChange={value => setPeriod(value)}
-        options={[
-          { value: 'month', label: moment(month).format('MMMM') },
-          { value: 'year', label: String(year) },
-          { value: 'custom', label: LABELS.custom },
-        ]}
-      />
-      {period === 'custom' && (
-        <View style={styles.row}>
-          <DateField
-            hasYear
-            label={LABELS.firstDate}
-            value={firstDate}
-            maxDate={lastDate}
-            onChange={date => setCustomRange({ firstDate: date, lastDate })}
-            style={styles.cell}
-          />
-          <DateField
-            hasYear
-            label={LABELS.lastDate}
-            value={lastDate}
-            minDate={firstDate}
-            maxDate={currentDate}
-            onChange={date => setCustomRange({ firstDate, lastDate: date })}
-            style={styles.cell}
-          />
+      <SheetScroll>
+        <SegmentedControl
+          label={LABELS.period}
+          value={period}
+          onChange={value => setPeriod(value)}
+          options={[
+            { value: 'month', label: moment(month).format('MMMM') },
+            { value: 'year', label: String(year) },
+            { value: 'custom', label: LABELS.custom },
+          ]}
+        />
+        {period === 'custom' && (
+          <View style={styles.row}>
+            <DateField
+              hasYear
+              label={LABELS.firstDate}
+              value={firstDate}
+              maxDate={lastDate}
+              onChange={date => setCustomRange({ firstDate: date, lastDate })}
+              style={column}
+            />
+            <DateField
+              hasYear
+              label={LABELS.lastDate}
+              value={lastDate}
+              minDate={firstDate}
+              maxDate={currentDate}
+              onChange={date => setCustomRange({ firstDate, lastDate: date })}
+              style={column}
+            />
+          </View>
+        )}
+        <View role="radiogroup" style={styles.group}>
+          {FORMAT_OPTIONS.map(({ value, ...optionProps }) => (
+            <OptionCard
+              key={value}
+              {...optionProps}
+              title={LABELS[value]}
+              isSelected={format === value}
+              onSelect={() => setFormat(value)}
+            />
+          ))}
         </View>
-      )}
-      <View role="radiogroup" style={styles.group}>
-        {FORMAT_OPTIONS.map(({ value, ...optionProps }) => (
-          <OptionCard
-            key={value}
-            {...optionProps}
-            title={LABELS[value]}
-            isSelected={format === value}
-            onSelect={() => setFormat(value)}
-          />
-        ))}
-      </View>
-      {totals && <ExportTotals totals={totals} />}
+        {totals && <ExportTotals totals={totals} />}
+      </SheetScroll>
       <Button
         icon={Share}
         label={LABELS.formatSubmit(LABELS[format])}
@@ -179,11 +188,13 @@ function ExportForm({ month, onClose }: ExportSheetProps) {
 }
 
 export default function ExportSheet(props: ExportSheetProps) {
+  const isFullHeight = useValueAtOpening(props.isOpen, useIsShortScreen());
   return (
     <BottomSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.title}
+      isFullHeight={isFullHeight}
     >
       <ExportForm {...props} />
     </BottomSheet>
@@ -193,5 +204,4 @@ export default function ExportSheet(props: ExportSheetProps) {
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '..';
 import { TEXT } from '../../constant/text';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { spacing } from '../../utils/theme';
 import SuggestedTextField from './SuggestedTextField';
 import type { TripFormControl } from './tripSchema';
@@ -13,6 +14,8 @@ export default function TripDetailFields({
 }: {
   control: TripFormControl;
 }) {
+  const cityColumn = useColumnStyle(150);
+  const zipColumn = useColumnStyle(100);
   return (
     <>
       <SuggestedTextField
@@ -28,14 +31,14 @@ export default function TripDetailFields({
           name="destinationCity"
           label={LABELS.city}
           autoCapitalize="words"
-          style={styles.city}
+          style={[cityColumn, styles.city]}
         />
         <FormTextField
           control={control}
           name="destinationZip"
           label={LABELS.zip}
           keyboardType="number-pad"
-          style={styles.zip}
+          style={zipColumn}
         />
       </View>
     </>
@@ -44,6 +47,5 @@ export default function TripDetailFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  city: { flexGrow: 3, flexBasis: 150 },
-  zip: { flexGrow: 1, flexBasis: 100 },
+  city: { flexGrow: 3 },
 });
