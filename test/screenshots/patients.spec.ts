@@ -153,6 +153,22 @@ test('chart', async ({ server, account, openPhone }) => {
   await captureScreen(page, 'chart-deleted');
 });
 
+/** Returns a 3:4 PNG of a gradient, which cannot be mistaken for a part of the screen. */
+async function drawPhoto(page) {
+  const base64 = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas, { width: 600, height: 800 });
+    const context = canvas.getContext('2d');
+    const gradient = context.createLinearGradient(0, 0, 600, 800);
+    gradient.addColorStop(0, 'wheat');
+    gradient.addColorStop(1, 'sienna');
+    context.fillStyle = gradient;
+    context.fillRect(0, 0, 600, 800);
+    return canvas.toDataURL().split(',')[1];
+  });
+  return Buffer.from(base64, 'base64');
+}
+
 test('documents and codes', async ({ account, openPhone }) => {
   await account.api.patch('/me', { body: { billingEnabled: true } });
   await addCaseload(account);
@@ -180,7 +196,7 @@ test('documents and codes', async ({ account, openPhone }) => {
   await captureScreen(page, 'codes-cpt');
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  const buffer = await page.screenshot();
+  const buffer = await drawPhoto(page);
   const photo = { name: 'Incision, day 12.png', mimeType: 'image/png', buffer };
   await attachFile(page, photo);
   await findText(page, 'Incision').click();

@@ -12,8 +12,9 @@ import { buildAppointment, buildPatient } from '../support/factories';
 import { addMember, createAdmin, removeMember } from '../support/serverTeam';
 import { captureScreen } from './capture';
 
-/** Runs in the page before the app starts: `window.queryFault` then delays or fails each read. */
-function installQueryFault() {
+/** Runs in the page before the app starts: `fault` then delays or fails each read of the lists' tables. */
+function installQueryFault(fault) {
+  const LIST_QUERY_PATTERN = /FROM (appointments|patients|threads|trips)\b/;
   let fakes;
   Object.defineProperty(window, 'fakes', {
     get: () => fakes,
@@ -25,12 +26,12 @@ function installQueryFault() {
         return {
           ...connection,
           async query(sql, parameters) {
-            if (window.queryFault === 'pending') {
-              await new Promise(() => {});
+            if (!LIST_QUERY_PATTERN.test(sql)) {
+              return connection.query(sql, parameters);
             }
-            return window.queryFault === 'rejected'
-              ? Promise.reject({ message: 'disk I/O error' })
-              : connection.query(sql, parameters);
+            return fault === 'pending'
+              ? new Promise(() => {})
+              : Promise.reject({ message: 'disk I/O error' });
           },
         };
       };
@@ -38,18 +39,18 @@ function installQueryFault() {
   });
 }
 
-for (const [fault, state] of [
-  ['pending', 'loading'],
-  ['rejected', 'error'],
+for (const [fault, state, findState] of [
+  ['pending', 'loading', page => page.getByRole('progressbar')],
+  ['rejected', 'error', page => findText(page, 'Couldn’t load this')],
 ]) {
   test(`tabs in the ${state} state`, async ({ openPhone, server }) => {
     const page = await openPhone(await createAdmin(server));
-    await page.addInitScript(installQueryFault);
-    await page.reload();
     await findText(page, 'No visits today').waitFor();
-    await page.evaluate(value => (window.queryFault = value), fault);
-    for (const tab of ['Patients', 'Messages', 'Mileage']) {
+    await page.addInitScript(installQueryFault, fault);
+    await page.reload();
+    for (const tab of ['Today', 'Patients', 'Messages', 'Mileage']) {
       await openTab(page, tab);
+      await findState(page).first().waitFor();
       await captureScreen(page, `states-${tab.toLowerCase()}-${state}`);
     }
   });

@@ -81,4 +81,6 @@ test('visit problems', async ({ openPhone, account }) => {
   await tapButton(page, 'Back');
   await openTab(page, 'Mileage');
   await captureScreen(page, 'mileage-two-trips');
+  await findText(page, 'Location was off').click();
+  await captureScreen(page, 'mileage-edit-visit-trip');
 });
