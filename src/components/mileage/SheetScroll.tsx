@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../utils/theme';
+import { ScrollView } from 'react-native';
+import { createStyles, spacing } from '../../utils/theme';
 
 /** In a full-height sheet, scrolls `children` while the button that follows stays in view. */
 export default function SheetScroll({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -16,8 +17,16 @@ export default function SheetScroll({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({
-  // Cancels the sheet's padding, so that the scroll indicator is at the screen's edge.
-  scroll: { marginHorizontal: -spacing.xl },
-  content: { paddingHorizontal: spacing.xl, gap: spacing.lg },
-});
+const useStyles = createStyles(colors => ({
+  scroll: {
+    // Cancels the sheet's padding, so that the divider and the scroll indicator reach the edge.
+    marginHorizontal: -spacing.xl,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  content: {
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
+    gap: spacing.lg,
+  },
+}));

@@ -158,5 +158,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.lg },
   segment: { alignItems: 'center', paddingVertical: spacing.md },
-  label: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  label: { marginTop: spacing.sm, paddingHorizontal: spacing.xxs },
 });
