@@ -8,6 +8,10 @@ from curbnote.drafting.model.storage import load_model
 from curbnote.geocoding.gazetteer import find_zip_area
 
 
+# Python's default of 700 makes a push or a draft collect its own live objects dozens of times.
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
 def load_reference_data() -> None:
     # The library reads its data on the first lookup.
     find_zip_area("10001")
@@ -15,6 +19,7 @@ def load_reference_data() -> None:
     load_entries()
     # These objects live as long as the process: keep them out of each full collection.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def start_preload() -> None:
