@@ -36,6 +36,16 @@ body {
 #phone textarea {
   field-sizing: content;
 }
+/*
+ * On a phone, a covered screen or an unselected tab keeps its layout and is not drawn. Without a
+ * layout, FlashList measures each cell as 0 high and mounts them all.
+ */
+#phone [aria-hidden][style*='display: none'],
+#phone [style*='z-index: -1'] > [aria-hidden] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
 #panel {
   display: none;
 }

@@ -5,6 +5,7 @@ import type { InlineConfig, Plugin } from 'vite';
 import type { ServerAddress } from './accounts';
 import { readLatestMail } from './mailbox';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { compileReactSource, REACT_SOURCE_PATTERN } from './reactCompiler';
 
 const BASE_PATH = '/preview/';
 // ".web.js" selects libraries' own browser files. The app has none.
@@ -14,6 +15,15 @@ export interface RunningPreview {
   url: string;
   stop(): Promise<void>;
 }
+
+const REACT_COMPILER_PLUGIN: Plugin = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: REACT_SOURCE_PATTERN, exclude: /node_modules/ } },
+    handler: compileReactSource,
+  },
+};
 
 function createMailPlugin(mailboxDirectory: string): Plugin {
   async function sendLatestMail(
@@ -67,7 +77,7 @@ function buildViteConfig(
       reportCompressedSize: false,
       rolldownOptions: { moduleTypes },
     },
-    plugins: [createMailPlugin(server.mailboxDirectory)],
+    plugins: [REACT_COMPILER_PLUGIN, createMailPlugin(server.mailboxDirectory)],
     server: serverOptions,
     preview: serverOptions,
   };

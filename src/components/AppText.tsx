@@ -1,9 +1,9 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   COMPACT_FONT_SCALE,
+  createStyles,
   FONTS,
   typography,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -35,15 +35,15 @@ export default function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[
-        typography[variant],
-        { color: colors[color] },
-        weight && { fontFamily: FONTS[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        weight && styles[weight],
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
@@ -52,7 +52,19 @@ export default function AppText({
   );
 }
 
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
 const styles = StyleSheet.create({
+  regular: { fontFamily: FONTS.regular },
+  medium: { fontFamily: FONTS.medium },
+  semibold: { fontFamily: FONTS.semibold },
+  bold: { fontFamily: FONTS.bold },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import Card from './Card';
 import Divider from './Divider';
 
-/** A few rows in one card, with dividers. A long list uses FlashList with ListCell. */
+/** A few rows in one card, with dividers. A long list uses VirtualList with ListCell. */
 export default function ListGroup({ children }: { children: ReactNode }) {
   return (
     <Card isPadded={false}>

@@ -1,12 +1,25 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../hooks/useLocalQuery';
 import ErrorState from './ErrorState';
 import ListSkeleton from './Skeleton';
+
+// Most local queries end sooner, and their skeleton would only flash.
+const SKELETON_DELAY_MS = 150;
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   children(data: Data): ReactNode;
+}
+
+function DelayedSkeleton({ children }: { children: ReactNode }) {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsShown(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return <View style={styles.fill}>{isShown && children}</View>;
 }
 
 /** Renders the loading and error states of a query, and `children` once it has data. */
@@ -16,7 +29,7 @@ export default function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   if (query.status === 'loading') {
-    return skeleton;
+    return skeleton && <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
   }
   return query.status === 'error' ? (
     <ErrorState onRetry={query.retry} />
@@ -24,3 +37,5 @@ export default function QueryView<Data>({
     children(query.data)
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

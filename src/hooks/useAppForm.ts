@@ -10,6 +10,8 @@ import { useServices } from './useServices';
 export function useAppForm<Values extends FieldValues, Output = Values>(
   props: UseFormProps<Values, unknown, Output>,
 ): UseFormReturn<Values, unknown, Output> {
+  // useForm returns the same object on each render, and replaces its formState.
+  'use no memo';
   const { haptics } = useServices();
   const form = useForm(props);
   return {

@@ -17,22 +17,27 @@ export function useAsyncAction<Args extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function runAction(...args: Args): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setIsRunning(true);
+  async function runAndReport(args: Args): Promise<void> {
     try {
       await action(...args);
     } catch (error) {
       reportUnexpectedError({ crashReporter }, error);
       haptics.trigger('notificationError');
       showError(error);
-    } finally {
+    }
+  }
+
+  async function runAction(...args: Args): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    // React Compiler skips a hook that has a `finally` clause.
+    await runAndReport(args).finally(() => {
       isRunningRef.current = false;
       setIsRunning(false);
-    }
+    });
   }
 
   return [runAction, isRunning];

@@ -25,6 +25,15 @@ export function useCurrentTime(intervalMs: number): number {
   return useClockValue(Number, intervalMs);
 }
 
+/**
+ * The time of the caller's current render. React Compiler would cache a direct `clock.getTime()`
+ * from the first render.
+ */
+export function useRenderTime(): number {
+  'use no memo';
+  return useServices().clock.getTime();
+}
+
 /** The local date, `YYYY-MM-DD`. Re-renders the caller only when the day changes. */
 export function useCurrentDate(): string {
   return useClockValue(toLocalDate, 30_000);

@@ -1,4 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { useCallback, useContext, useEffect, useState } from 'react';
 import type { Database } from '../database/Database';
 import { RECORD_TABLES } from '../database/tables';
@@ -13,7 +14,8 @@ export type QueryState<Data> =
 
 /**
  * Runs `load`, which must be memoized, and again when it or one of `tables` changes. The previous
- * result stays until the next arrives. A screen that is not focused reloads when it gains focus.
+ * result stays until the next arrives, and its unchanged parts keep their identity. A screen that
+ * is not focused reloads when it gains focus.
  */
 export function useLocalQuery<Data>(
   tables: readonly string[],
@@ -32,7 +34,12 @@ export function useLocalQuery<Data>(
       try {
         const data = isCurrent ? await load(database) : undefined;
         if (isCurrent) {
-          setState({ status: 'success', data: data as Data });
+          setState(previous =>
+            copyWithStructuralSharing(previous, {
+              status: 'success',
+              data: data as Data,
+            }),
+          );
         }
       } catch (error) {
         if (isCurrent) {

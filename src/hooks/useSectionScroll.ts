@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { Section } from '../domain/notes/note';
 import { spacing } from '../utils/theme';
@@ -11,7 +11,7 @@ const MAX_REVEALED_SECTION_HEIGHT = 320;
 export function useSectionScroll(editedSection: Section | undefined) {
   const isMotionReduced = useReduceMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const sectionLayouts = useRef(new Map<Section, LayoutRectangle>()).current;
+  const [sectionLayouts] = useState(() => new Map<Section, LayoutRectangle>());
 
   const scrollToSection = useCallback(
     (section: Section) => {

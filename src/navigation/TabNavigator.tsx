@@ -9,19 +9,32 @@ import TodayScreen from '../screens/schedule/TodayScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import TabBar from './TabBar';
+import { useMountedTabCount } from './useMountedTabCount';
+
+const TABS = [
+  { name: 'Today', component: TodayScreen },
+  { name: 'Patients', component: PatientsScreen },
+  { name: 'Messages', component: MessagesScreen },
+  { name: 'Mileage', component: MileageScreen },
+  { name: 'Settings', component: SettingsScreen },
+] as const;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export default function TabNavigator() {
+  const mountedCount = useMountedTabCount(TABS.length);
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Patients" component={PatientsScreen} />
-      <Tab.Screen name="Messages" component={MessagesScreen} />
-      <Tab.Screen name="Mileage" component={MileageScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      {TABS.map(({ name, component }, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ lazy: index >= mountedCount }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

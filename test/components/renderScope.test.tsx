@@ -69,9 +69,5 @@ test('a dictated word re-renders only the transcript', async () => {
 
   await speakAndSave('second');
 
-  expect(listRenderedNonTimerTexts().sort()).toEqual([
-    'Live transcript',
-    'first',
-    'second',
-  ]);
+  expect(listRenderedNonTimerTexts().sort()).toEqual(['first', 'second']);
 });

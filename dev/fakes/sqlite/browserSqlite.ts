@@ -21,13 +21,14 @@ export function createBrowserSqlite(): SqliteService {
   const sqlJs = initSqlJs({ locateFile: () => wasmUrl });
   return {
     async open(name) {
-      // The taps benchmark names a database file to download, which is never saved.
+      // The taps benchmark names a database file to download, and needs no saving or log.
       const url = localStorage.getItem('databaseUrl');
       const database = new (await sqlJs).Database(
         url
           ? new Uint8Array(await (await fetch(url)).arrayBuffer())
           : await get<Uint8Array>(name),
       );
+      const bind = url ? bindLikeAndroid : bindAndLog;
       const persist = createSerialTask(async () => {
         if (!url) {
           await set(name, database.export());
@@ -38,7 +39,7 @@ export function createBrowserSqlite(): SqliteService {
           const rows: Row[] = [];
           database.each(
             sql,
-            bindAndLog(sql, parameters),
+            bind(sql, parameters),
             row => rows.push(row as Row),
             () => {},
           );
@@ -48,7 +49,7 @@ export function createBrowserSqlite(): SqliteService {
           database.run('BEGIN');
           try {
             statements.forEach(([sql, parameters]) =>
-              database.run(sql, bindAndLog(sql, parameters)),
+              database.run(sql, bind(sql, parameters)),
             );
             database.run('COMMIT');
           } catch (error) {

@@ -8,6 +8,7 @@ import { loadDocumentUri } from '../../actions/documents/documentActions';
 import { TEXT } from '../../constant/text';
 import type { DocumentEntry } from '../../database/documentRepository';
 import { formatFileSize, isPhoto } from '../../domain/documentFiles';
+import { useRenderTime } from '../../hooks/useCurrentTime';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 import { formatRelativeDate } from '../../utils/format';
@@ -51,6 +52,7 @@ function describeStatus(
 export default function DocumentRow({ entry }: { entry: DocumentEntry }) {
   const styles = useStyles();
   const session = useSession();
+  const currentTimeMs = useRenderTime();
   const navigation = useAppNavigation();
   const { record, fileState } = entry;
   const { progress } = session.documentTransfers;
@@ -86,10 +88,7 @@ export default function DocumentRow({ entry }: { entry: DocumentEntry }) {
           <>
             {formatFileSize(record.sizeBytes)}
             {' · '}
-            {formatRelativeDate(
-              record.uploadedAt,
-              session.services.clock.getTime(),
-            )}
+            {formatRelativeDate(record.uploadedAt, currentTimeMs)}
             {status && (
               <AppText
                 variant="caption"

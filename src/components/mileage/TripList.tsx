@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Car from 'lucide-react-native/icons/car';
 import moment from 'moment';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ListCell, SectionHeader } from '..';
+import { EmptyState, ListCell, SectionHeader, VirtualList } from '..';
 import type { MonthData } from '../../actions/mileage/mileageQueries';
 import { TEXT } from '../../constant/text';
 import type { TripEntry } from '../../database/tripRepository';
@@ -67,7 +66,7 @@ export default function TripList({ data, header, onSelect }: TripListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={entry => entry.trip.id}
       renderItem={renderEntry}

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { AppText, Badge, Touchable } from '..';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Badge, TouchableRow } from '..';
 import { TEXT } from '../../constant/text';
 import type { TripEntry } from '../../database/tripRepository';
 import { formatMoney } from '../../domain/deduction';
@@ -7,7 +7,7 @@ import type { Trip } from '../../domain/records';
 import { formatMiles, getTripStatus } from '../../domain/trips';
 import { useSetting } from '../../hooks/useSession';
 import { formatTime } from '../../utils/format';
-import { createStyles, spacing } from '../../utils/theme';
+import { spacing } from '../../utils/theme';
 import { formatTripTitle } from './EditTripSheet';
 import TripStatusBadge from './TripStatusBadge';
 
@@ -29,15 +29,10 @@ function describeTrip(trip: Trip): string | null {
 }
 
 export default function TripRow({ entry, amountCents, onPress }: TripRowProps) {
-  const styles = useStyles();
   const units = useSetting('units');
   const { trip } = entry;
   return (
-    <Touchable
-      onPress={onPress}
-      style={styles.row}
-      pressedStyle={styles.pressed}
-    >
+    <TouchableRow onPress={onPress} style={styles.row}>
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {formatTripTitle(entry)}
@@ -67,20 +62,12 @@ export default function TripRow({ entry, amountCents, onPress }: TripRowProps) {
           </AppText>
         )}
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  row: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.surfaceMuted },
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
   text: { flex: 1, gap: spacing.xs },
   status: {
     flexDirection: 'row',
@@ -90,4 +77,4 @@ const useStyles = createStyles(colors => ({
   },
   detail: { flexShrink: 1 },
   values: { alignItems: 'flex-end', gap: spacing.xs },
-}));
+});

@@ -48,6 +48,8 @@ export default function EditableSection({
   onChange,
   children,
 }: EditableSectionProps) {
+  // autosave.isQueued reads mutable state.
+  'use no memo';
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [selectedSentence, setSelectedSentence] = useState<Sentence | null>(

@@ -35,6 +35,7 @@ import NoteBillingCodes from '../billing/NoteBillingCodes';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import Deferred from '../Deferred';
 import ScreenScroll from '../ScreenScroll';
 import { showToast } from '../Toast';
 import DraftSummary from './DraftSummary';
@@ -182,29 +183,32 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
             {TEXT.notes.sentenceHint}
           </AppText>
         )}
-        {storedNote && <NoteBillingCodes note={storedNote} isEditable />}
-        <ButtonRow>
-          <Button
-            label={
-              note.transcript ? TEXT.notes.addDictation : TEXT.notes.dictate
-            }
-            icon={Mic}
-            variant="outline"
-            size="small"
-            isFlexible
-            onPress={dictateMore}
-          />
-          {hasSectionText(note) && (
+        <Deferred>
+          {' '}
+          {storedNote && <NoteBillingCodes note={storedNote} isEditable />}
+          <ButtonRow>
             <Button
-              label={TEXT.notes.copyNote}
-              icon={Copy}
+              label={
+                note.transcript ? TEXT.notes.addDictation : TEXT.notes.dictate
+              }
+              icon={Mic}
               variant="outline"
               size="small"
               isFlexible
-              onPress={copyNote}
+              onPress={dictateMore}
             />
-          )}
-        </ButtonRow>
+            {hasSectionText(note) && (
+              <Button
+                label={TEXT.notes.copyNote}
+                icon={Copy}
+                variant="outline"
+                size="small"
+                isFlexible
+                onPress={copyNote}
+              />
+            )}
+          </ButtonRow>
+        </Deferred>
       </ScreenScroll>
       <ActionBar>
         <ButtonRow>

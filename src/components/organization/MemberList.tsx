@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListCell, ListGroup, SearchField } from '..';
+import { AppText, ListCell, ListGroup, SearchField, VirtualList } from '..';
 import { TEXT } from '../../constant/text';
 import { filterMembers } from '../../domain/members';
 import type { Member } from '../../domain/records';
@@ -38,7 +37,7 @@ export default function MemberList({ members, renderRow }: MemberListProps) {
         onChangeText={setSearchText}
         placeholder={TEXT.organization.members.search}
       />
-      <FlashList
+      <VirtualList
         key={searchText}
         data={matches}
         keyExtractor={member => member.id}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -7,6 +7,7 @@ import type { PatientCriteria } from '../../database/patientRepository';
 import type { Patient } from '../../domain/records';
 import EmptyState from '../EmptyState';
 import ListCell from '../ListCell';
+import VirtualList from '../VirtualList';
 
 // Otherwise the list keeps its first row in view when a new search inserts rows above it.
 const POSITION_ANCHORING = { disabled: true };
@@ -36,7 +37,7 @@ function PatientList({
     return <EmptyState icon={SearchX} {...TEXT.patients.noMatches} />;
   }
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={patients}
       keyExtractor={patient => patient.id}

@@ -1,18 +1,18 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TEXT } from '../../constant/text';
 import { formatPatientName } from '../../domain/names';
 import { getLocality } from '../../domain/patientLocality';
 import type { Patient } from '../../domain/records';
 import { foldText } from '../../domain/search';
 import { useUser } from '../../hooks/useSession';
-import { createStyles, spacing } from '../../utils/theme';
+import { spacing } from '../../utils/theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import SelectionMark from '../SelectionMark';
-import Touchable from '../Touchable';
+import TouchableRow from '../TouchableRow';
 import HighlightedText from './HighlightedText';
 
 interface PatientRowProps {
@@ -44,19 +44,16 @@ export default function PatientRow({
   badge,
   isSelected,
 }: PatientRowProps) {
-  const styles = useStyles();
   const name = formatPatientName(patient);
   const description = describePatient(patient, terms);
   const { orgId } = useUser();
   const isPrivate = Boolean(orgId) && !patient.orgId;
   const isRadio = isSelected !== undefined;
   return (
-    <Touchable
+    <TouchableRow
       role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.row}
-      pressedStyle={styles.pressed}
     >
       <Avatar name={name} />
       <View style={styles.body}>
@@ -84,20 +81,11 @@ export default function PatientRow({
         )}
       </View>
       {isRadio && <SelectionMark kind="radio" isSelected={isSelected} />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  row: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.surfaceMuted },
+const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xxs },
   titleLine: {
     flexDirection: 'row',
@@ -107,4 +95,4 @@ const useStyles = createStyles(colors => ({
     rowGap: spacing.xxs,
   },
   name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-}));
+});

@@ -35,6 +35,8 @@ interface RecorderControlsProps {
 }
 
 function RecordingTimer({ dictation }: { dictation: Dictation }) {
+  // getRecordedSec reads the clock.
+  'use no memo';
   useCurrentTime(500);
   const recordedSec = dictation.getRecordedSec();
   return (

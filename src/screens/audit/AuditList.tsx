@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   loadAuditPage,
   type AuditRowPage,
 } from '../../actions/audit/auditActions';
-import { Avatar, ListCell, ListRow } from '../../components';
+import { Avatar, ListCell, ListRow, VirtualList } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRenderTime } from '../../hooks/useCurrentTime';
 import { useSession } from '../../hooks/useSession';
 import { formatRelativeDate, formatTime } from '../../utils/format';
 import { spacing } from '../../utils/theme';
@@ -21,9 +21,9 @@ export default function AuditList({ firstPage }: { firstPage: AuditRowPage }) {
       setLoaded({ ...page, rows: [...rows, ...page.rows] });
     }
   });
-  const currentTimeMs = session.services.clock.getTime();
+  const currentTimeMs = useRenderTime();
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={row => String(row.id)}
       onEndReached={loadOlderRows}

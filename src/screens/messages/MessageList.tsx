@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import moment from 'moment';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
-import { AppText, IconButton } from '../../components';
+import { AppText, IconButton, VirtualList } from '../../components';
 import { TEXT } from '../../constant/text';
 import {
   buildMessageListItems,
@@ -64,7 +64,7 @@ export default function MessageList({
         isAtEnd && listRef.current?.scrollToEnd({ animated: false })
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.message.id}

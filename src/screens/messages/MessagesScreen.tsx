@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -17,6 +16,7 @@ import {
   QueryView,
   ScreenLayout,
   TabHeader,
+  VirtualList,
 } from '../../components';
 import SoloActions from '../../components/organization/SoloActions';
 import { TEXT } from '../../constant/text';
@@ -113,7 +113,7 @@ export default function MessagesScreen() {
             {text.formatEncryption(organization?.name)}
           </AppText>
         </View>
-        <FlashList
+        <VirtualList
           data={summaries}
           keyExtractor={summary => summary.thread.id}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import moment from 'moment';
 import { View } from 'react-native';
-import { AppText, Avatar, IconCircle, Touchable } from '../../components';
+import { AppText, Avatar, IconCircle, TouchableRow } from '../../components';
 import { TEXT } from '../../constant/text';
 import { UNREAD_COUNT_LIMIT } from '../../database/threadRepository';
 import { addDays, toLocalDate } from '../../domain/dates';
@@ -82,7 +82,7 @@ export default function ThreadRow(props: ThreadRowProps) {
       : `${UNREAD_COUNT_LIMIT - 1}+`;
   const color = isUnread ? 'textPrimary' : 'textSecondary';
   return (
-    <Touchable
+    <TouchableRow
       onPress={onPress}
       aria-label={[
         title,
@@ -93,7 +93,6 @@ export default function ThreadRow(props: ThreadRowProps) {
         .filter(Boolean)
         .join(', ')}
       style={styles.row}
-      pressedStyle={styles.pressed}
     >
       {isDirectThread(thread) ? (
         <Avatar name={title} />
@@ -137,20 +136,12 @@ export default function ThreadRow(props: ThreadRowProps) {
           )}
         </View>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  row: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-  },
-  pressed: { backgroundColor: colors.surfaceMuted },
+  row: { paddingVertical: spacing.md },
   body: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1, minWidth: 0 },

@@ -21,6 +21,7 @@ import {
 import { TEXT } from '../../constant/text';
 import { formatInviteCode } from '../../domain/invites';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRenderTime } from '../../hooks/useCurrentTime';
 import { usePageLimit } from '../../hooks/usePageLimit';
 import { useSession } from '../../hooks/useSession';
 import { createStyles, radius, spacing } from '../../utils/theme';
@@ -41,6 +42,7 @@ export default function PendingInvites({
 }: PendingInvitesProps) {
   const styles = useStyles();
   const session = useSession();
+  const currentTimeMs = useRenderTime();
   const query = useLiveServerQuery(listInvites);
   const { reload } = query;
   const [limit, extendLimit] = usePageLimit(null);
@@ -67,13 +69,7 @@ export default function PendingInvites({
   }
   const invites = query.data ?? [];
   const getDayCount = (invite: Invite) =>
-    Math.round(
-      moment(invite.expiresAt).diff(
-        session.services.clock.getTime(),
-        'days',
-        true,
-      ),
-    );
+    Math.round(moment(invite.expiresAt).diff(currentTimeMs, 'days', true));
   return (
     <>
       {invites.length > 0 && (

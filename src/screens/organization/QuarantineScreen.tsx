@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import {
   ScreenHeader,
   ScreenLayout,
   showToast,
+  VirtualList,
 } from '../../components';
 import ServerQueryView from '../../components/ServerQueryView';
 import { TEXT } from '../../constant/text';
@@ -53,7 +53,7 @@ export default function QuarantineScreen() {
           entries.length === 0 ? (
             <EmptyState icon={Inbox} {...text.empty} />
           ) : (
-            <FlashList
+            <VirtualList
               data={entries}
               keyExtractor={entry => entry.id}
               contentContainerStyle={{ ...styles.list, paddingBottom }}

@@ -16,6 +16,7 @@ import {
   type SyncOverview,
 } from '../../database/syncOverviewRepository';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRenderTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
@@ -24,14 +25,15 @@ import { formatMoment } from './describeChange';
 import SyncOverviewList from './SyncOverviewList';
 
 export default function SyncScreen() {
-  const { services, sync } = useSession();
+  const { sync } = useSession();
   const isOnline = useIsOnline();
   const status = useAppSelector(state => state.sync);
   const overviewQuery = useLocalQuery(SYNC_OVERVIEW_TABLES, loadSyncOverview);
   const [syncNow] = useAsyncAction(sync.syncNow);
+  const currentTimeMs = useRenderTime();
   const subtitle = status.lastSyncedAt
     ? TEXT.sync.formatLastSynced(
-        formatMoment(status.lastSyncedAt, services.clock.getTime()),
+        formatMoment(status.lastSyncedAt, currentTimeMs),
       )
     : TEXT.sync.neverSynced;
 

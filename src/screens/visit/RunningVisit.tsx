@@ -7,6 +7,7 @@ import {
   Button,
   ButtonRow,
   ConfirmSheet,
+  Deferred,
   hideToast,
   IconButton,
   ScreenHeader,
@@ -108,22 +109,30 @@ export default function RunningVisit({ detail, phase }: RunningVisitProps) {
           <VisitNoteCard visitId={visit.id} />
         )}
         {phase === 'on_site' && <ArrivalPinOffer patient={patient} />}
-        <ButtonRow>
-          {!isNoteSigned &&
-            renderAction(TEXT.visit.notSeen.action, () => showSheet('notSeen'))}
-          {renderAction(TEXT.visit.correction.action, () => showSheet('times'))}
-          {visit.hasTravel &&
-            renderAction(TEXT.visit.editMiles[units], () => showSheet('miles'))}
-          {previousPhase
-            ? renderAction(
-                TEXT.visit.formatBackTo(TEXT.visit.phases[previousPhase]),
-                () => undoPhase(phase),
-              )
-            : !note &&
-              renderAction(TEXT.visit.cancelStart.action, () =>
-                showSheet('cancelStart'),
+        <Deferred>
+          <ButtonRow>
+            {!isNoteSigned &&
+              renderAction(TEXT.visit.notSeen.action, () =>
+                showSheet('notSeen'),
               )}
-        </ButtonRow>
+            {renderAction(TEXT.visit.correction.action, () =>
+              showSheet('times'),
+            )}
+            {visit.hasTravel &&
+              renderAction(TEXT.visit.editMiles[units], () =>
+                showSheet('miles'),
+              )}
+            {previousPhase
+              ? renderAction(
+                  TEXT.visit.formatBackTo(TEXT.visit.phases[previousPhase]),
+                  () => undoPhase(phase),
+                )
+              : !note &&
+                renderAction(TEXT.visit.cancelStart.action, () =>
+                  showSheet('cancelStart'),
+                )}
+          </ButtonRow>
+        </Deferred>
       </ScreenScroll>
       <VisitActionBar
         phase={phase}

@@ -9,7 +9,7 @@ import {
 import { TEXT } from '../../../constant/text';
 import type { ChartVisit } from '../../../database/chartRepository';
 import type { Member } from '../../../domain/records';
-import { useServices } from '../../../hooks/useServices';
+import { useRenderTime } from '../../../hooks/useCurrentTime';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatTime } from '../../../utils/format';
@@ -68,7 +68,7 @@ export default function ChartVisitRow({ visit, members }: ChartVisitRowProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { userId } = useSession();
-  const currentTimeMs = useServices().clock.getTime();
+  const currentTimeMs = useRenderTime();
   const { appointment, visitId, phase, clinicianId, note } = visit;
   const start = moment(appointment.start);
   const isOwn = clinicianId === userId;

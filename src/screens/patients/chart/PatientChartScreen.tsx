@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {
   ActionBar,
   Button,
+  Deferred,
   IconButton,
   QueryView,
   ScreenHeader,
@@ -66,12 +67,14 @@ export default function PatientChartScreen() {
                   period="history"
                   page={history}
                 />
-                <DocumentSection patientId={patientId} />
-                {isBillingEnabled && <BillingSection patient={patient} />}
-                <PatientActions
-                  patient={patient}
-                  visitCount={upcoming.totalCount + history.totalCount}
-                />
+                <Deferred>
+                  <DocumentSection patientId={patientId} />
+                  {isBillingEnabled && <BillingSection patient={patient} />}
+                  <PatientActions
+                    patient={patient}
+                    visitCount={upcoming.totalCount + history.totalCount}
+                  />
+                </Deferred>
               </>
             )}
           </QueryView>

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   ListCell,
   QueryView,
   ScreenHeader,
   ScreenLayout,
+  VirtualList,
 } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { formatPatientName } from '../../../domain/names';
@@ -38,7 +38,7 @@ export default function PatientVisitsScreen() {
       ) : (
         <QueryView query={visitQuery}>
           {({ visits, totalCount }) => (
-            <FlashList
+            <VirtualList
               data={visits}
               keyExtractor={visit => visit.visitId ?? visit.appointment.id}
               renderItem={({ item, index }) => (

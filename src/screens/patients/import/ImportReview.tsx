@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import { useMemo, useState } from 'react';
@@ -14,6 +13,7 @@ import {
   ListRow,
   SectionHeader,
   showToast,
+  VirtualList,
 } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -68,7 +68,7 @@ export default function ImportReview({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={skippedRows}
         keyExtractor={({ row }) => String(row.rowNumber)}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import moment from 'moment';
 import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import {
   createAppointments,
@@ -45,13 +46,16 @@ export default function AppointmentForm({
   const isMotionReduced = useReduceMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [series, setSeries] = useState<Appointment[]>([]);
-  const { control, formState, getValues, handleSubmit, watch } = useAppForm({
+  const { control, formState, getValues, handleSubmit } = useAppForm({
     resolver: zodResolver(appointmentSchema),
     defaultValues,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
   const { toasts, form, series: seriesText } = TEXT.schedule;
-  const [date, recurrence] = watch(['date', 'recurrence']);
+  const [date, recurrence] = useWatch({
+    control,
+    name: ['date', 'recurrence'],
+  });
   const dates = recurrence ? listSeriesDates(date, recurrence) : [date];
 
   const [saveVisits, isSaving] = useAsyncAction(async (scope: SeriesScope) => {

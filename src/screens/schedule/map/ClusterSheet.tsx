@@ -1,5 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { BottomSheet, ListCell, ListGroup } from '../../../components';
+import {
+  BottomSheet,
+  ListCell,
+  ListGroup,
+  VirtualList,
+} from '../../../components';
 import { TEXT } from '../../../constant/text';
 import PatientAddressRow from '../PatientAddressRow';
 import { usePatientsByIds } from './usePatientsByIds';
@@ -16,7 +20,7 @@ interface ClusterSheetProps {
 function ClusterPatients({ patientIds, onChoose }: ClusterSheetProps) {
   const patients = usePatientsByIds(patientIds);
   return patientIds.length > MAX_UNVIRTUALIZED_COUNT ? (
-    <FlashList
+    <VirtualList
       data={patients}
       keyExtractor={patient => patient.id}
       renderItem={({ item, index }) => (

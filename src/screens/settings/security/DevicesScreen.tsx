@@ -19,8 +19,8 @@ import {
 import ServerQueryView from '../../../components/ServerQueryView';
 import { TEXT } from '../../../constant/text';
 import type { Schemas } from '../../../domain/records';
+import { useRenderTime } from '../../../hooks/useCurrentTime';
 import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { formatRelativeDate } from '../../../utils/format';
 
@@ -29,7 +29,7 @@ type Device = Schemas['Device'];
 const text = TEXT.security.devices;
 
 function DeviceRow({ device, onRemove }: { device: Device; onRemove(): void }) {
-  const currentTimeMs = useServices().clock.getTime();
+  const currentTimeMs = useRenderTime();
   const name = device.name || text.unnamed;
   const details = [
     text.formatSignIn(formatRelativeDate(device.signedInAt, currentTimeMs)),

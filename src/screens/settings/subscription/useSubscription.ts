@@ -3,8 +3,7 @@ import { showToast } from '../../../components';
 import { TEXT } from '../../../constant/text';
 import { countTrialDaysLeft, getAccess } from '../../../domain/subscription';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useServices } from '../../../hooks/useServices';
+import { useCurrentTime, useRenderTime } from '../../../hooks/useCurrentTime';
 import { useUser } from '../../../hooks/useSession';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 
@@ -15,7 +14,7 @@ export function useSubscription() {
   const lastCheck = useAppSelector(state => state.subscription.lastCheck);
   useCurrentTime(RENDER_INTERVAL_MS);
   // The gate reads the clock itself, and this must agree with it.
-  const currentTimeMs = useServices().clock.getTime();
+  const currentTimeMs = useRenderTime();
   return {
     subscription: lastCheck?.subscription,
     access: getAccess(user, lastCheck, currentTimeMs),
