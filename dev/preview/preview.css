@@ -32,6 +32,10 @@ body {
 :where(#phone [dir='auto']) {
   min-width: 0;
 }
+/* Yoga does not shrink an item by default. */
+#phone svg {
+  flex-shrink: 0;
+}
 /* A multiline input grows with its text on a phone. */
 #phone textarea {
   field-sizing: content;

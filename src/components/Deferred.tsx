@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 
-/** Mounts `children` in a background render, for content that starts outside the viewport. */
+/** Mounts `children` after the first frame, for content that starts outside the viewport. */
 export default function Deferred({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
+  return useIsAfterFirstFrame() ? children : null;
 }

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useTheme, type ColorName } from '../utils/theme';
 
 export type IconSource = LucideIcon;
@@ -20,13 +19,11 @@ function Icon({
 }: IconProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Source
-        color={colors[color]}
-        size={size}
-        fill={isFilled ? colors[color] : 'none'}
-      />
-    </View>
+    <Source
+      color={colors[color]}
+      size={size}
+      fill={isFilled ? colors[color] : 'none'}
+    />
   );
 }
 

@@ -3,7 +3,8 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useDeferredValue, type Ref } from 'react';
+import type { Ref } from 'react';
+import { useIsAfterFirstFrame } from '../hooks/useIsAfterFirstFrame';
 
 const DRAW_DISTANCE = 250;
 
@@ -13,6 +14,6 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 
 /** A FlashList whose first frame has only the visible rows. */
 export default function VirtualList<Item>(props: VirtualListProps<Item>) {
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useIsAfterFirstFrame() ? DRAW_DISTANCE : 0;
   return <FlashList drawDistance={drawDistance} {...props} />;
 }

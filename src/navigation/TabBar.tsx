@@ -22,6 +22,64 @@ const ICONS = {
 };
 const MAX_BADGE_COUNT = 99;
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  badgeCount: number;
+}
+
+function TabButton({
+  name,
+  isSelected,
+  badgeCount,
+  navigation,
+}: TabButtonProps) {
+  const styles = useStyles();
+  const label = TEXT.common.tabs[name];
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0 ? TEXT.common.formatUnreadTab(label, badgeCount) : label
+      }
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View
+        collapsable={false}
+        style={[styles.indicator, isSelected && styles.selected]}
+      >
+        <Icon source={ICONS[name]} color={color} size={22} />
+        {badgeCount > 0 && (
+          <View style={styles.badge}>
+            <AppText
+              variant="captionSmall"
+              color="onPrimary"
+              maxFontSizeMultiplier={1}
+            >
+              {badgeCount > MAX_BADGE_COUNT
+                ? `${MAX_BADGE_COUNT}+`
+                : badgeCount}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText
+        variant="captionSmall"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export default function TabBar({
   state,
   navigation,
@@ -40,57 +98,15 @@ export default function TabBar({
           { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
         ]}
       >
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParamList;
-          const label = TEXT.common.tabs[name];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primary' : 'textSecondary';
-          const badgeCount = name === 'Messages' ? unreadCount : 0;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              aria-label={
-                badgeCount > 0
-                  ? TEXT.common.formatUnreadTab(label, badgeCount)
-                  : label
-              }
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View
-                collapsable={false}
-                style={[styles.indicator, isSelected && styles.selected]}
-              >
-                <Icon source={ICONS[name]} color={color} size={22} />
-                {badgeCount > 0 && (
-                  <View style={styles.badge}>
-                    <AppText
-                      variant="captionSmall"
-                      color="onPrimary"
-                      maxFontSizeMultiplier={1}
-                    >
-                      {badgeCount > MAX_BADGE_COUNT
-                        ? `${MAX_BADGE_COUNT}+`
-                        : badgeCount}
-                    </AppText>
-                  </View>
-                )}
-              </View>
-              <AppText
-                variant="captionSmall"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.1}
-              >
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            badgeCount={route.name === 'Messages' ? unreadCount : 0}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

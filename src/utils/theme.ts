@@ -38,12 +38,10 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = new Map<Colors, Styles>();
+  const lightSheet = StyleSheet.create(buildStyles(LIGHT_COLORS));
+  const darkSheet = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles() {
-    const { colors } = useTheme();
-    const sheet = sheets.get(colors) ?? StyleSheet.create(buildStyles(colors));
-    sheets.set(colors, sheet);
-    return sheet;
+    return useTheme().isDark ? darkSheet : lightSheet;
   };
 }
 

@@ -61,17 +61,6 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
     editTarget?.section,
   );
 
-  const note = useMemo(
-    () => storedNote ?? buildEmptyNote(visit),
-    [storedNote, visit],
-  );
-  const openFlags = useMemo(() => listOpenFlags(note), [note]);
-  const missingValueFlags = openFlags.filter(({ location }) => !location);
-  const invalidSections = isSigningBlocked ? listEmptySections(note) : [];
-  const invalidNames = invalidSections.map(
-    section => TEXT.notes.sections[section],
-  );
-
   async function finishTyping() {
     Keyboard.dismiss();
     await autosave.flush();
@@ -104,6 +93,17 @@ export default function NoteEditor({ visitNote }: { visitNote: VisitNote }) {
       setNoteToSign(latestNote);
     }
   });
+
+  const note = useMemo(
+    () => storedNote ?? buildEmptyNote(visit),
+    [storedNote, visit],
+  );
+  const openFlags = useMemo(() => listOpenFlags(note), [note]);
+  const missingValueFlags = openFlags.filter(({ location }) => !location);
+  const invalidSections = isSigningBlocked ? listEmptySections(note) : [];
+  const invalidNames = invalidSections.map(
+    section => TEXT.notes.sections[section],
+  );
 
   function renderFlag(openFlag: OpenFlag) {
     return (

@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { Dictation } from '../../actions/notes/Dictation';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
-import { createStyles, radius, spacing } from '../../utils/theme';
+import { spacing, useTheme } from '../../utils/theme';
 
 const BAR_COUNT = 47;
 const BAR_WIDTH = 4;
+// A renderer may skip the caps of a line of length 0.
+const MIN_LINE_LENGTH = 0.01;
 const UPDATE_INTERVAL_MS = 80;
 const SILENCE: readonly number[] = Array(BAR_COUNT).fill(0);
 
@@ -15,15 +18,33 @@ interface LevelMeterProps {
   height: number;
 }
 
+/** One vertical line for each level. Its round caps add BAR_WIDTH to its length. */
+function buildBarsPath(
+  levels: readonly number[],
+  width: number,
+  height: number,
+): string {
+  const step = (width - BAR_WIDTH) / (BAR_COUNT - 1);
+  return levels
+    .map((level, index) => {
+      const length = Math.max(MIN_LINE_LENGTH, level * height - BAR_WIDTH);
+      return `M${BAR_WIDTH / 2 + index * step} ${
+        (height - length) / 2
+      }v${length}`;
+    })
+    .join('');
+}
+
 /** The recent input volume, newest at the right. */
 export default function LevelMeter({
   dictation,
   isRecording,
   height,
 }: LevelMeterProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const isMotionReduced = useReduceMotion();
   const [levels, setLevels] = useState(SILENCE);
+  const [width, setWidth] = useState(0);
 
   useEffect(() => {
     if (!isRecording || isMotionReduced) {
@@ -49,32 +70,23 @@ export default function LevelMeter({
   }, [dictation, isRecording, isMotionReduced]);
 
   return (
-    <View aria-hidden style={[styles.meter, { height }]}>
-      {levels.map((level, index) => (
-        <View
-          key={index}
-          style={[
-            styles.bar,
-            isRecording && styles.activeBar,
-            { height: Math.max(BAR_WIDTH, level * height) },
-          ]}
-        />
-      ))}
+    <View
+      aria-hidden
+      style={[styles.meter, { height }]}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          <Path
+            d={buildBarsPath(levels, width, height)}
+            stroke={isRecording ? colors.phaseDocumenting : colors.borderStrong}
+            strokeWidth={BAR_WIDTH}
+            strokeLinecap="round"
+          />
+        </Svg>
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  meter: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-  },
-  bar: {
-    width: BAR_WIDTH,
-    borderRadius: radius.full,
-    backgroundColor: colors.borderStrong,
-  },
-  activeBar: { backgroundColor: colors.phaseDocumenting },
-}));
+const styles = StyleSheet.create({ meter: { marginHorizontal: spacing.lg } });

@@ -5,9 +5,13 @@ import type {
   ChartVisitPage,
   VisitPeriod,
 } from '../../../database/chartRepository';
+import { useIsAfterFirstFrame } from '../../../hooks/useIsAfterFirstFrame';
 import { useMembers } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/routes';
 import ChartVisitRow from './ChartVisitRow';
+
+// Further rows start below the viewport.
+const FIRST_FRAME_ROW_COUNT = 2;
 
 interface VisitSectionProps {
   patientId: string;
@@ -22,6 +26,9 @@ export default function VisitSection({
 }: VisitSectionProps) {
   const navigation = useAppNavigation();
   const members = useMembers().data ?? [];
+  const mountedVisits = useIsAfterFirstFrame()
+    ? visits
+    : visits.slice(0, FIRST_FRAME_ROW_COUNT);
   const text = TEXT.patients.chart;
   return (
     <>
@@ -39,7 +46,7 @@ export default function VisitSection({
             subtitle={text.noHistoryHelp}
           />
         )}
-        {visits.map(visit => (
+        {mountedVisits.map(visit => (
           <ChartVisitRow
             key={visit.visitId ?? visit.appointment.id}
             visit={visit}

@@ -49,6 +49,63 @@ function SelectionIndicator({ index }: { index: number }) {
   );
 }
 
+interface DayButtonProps {
+  day: string;
+  isSelected: boolean;
+  isToday: boolean;
+  hasVisits: boolean;
+  onSelect(day: string): void;
+}
+
+function DayButton({
+  day,
+  isSelected,
+  isToday,
+  hasVisits,
+  onSelect,
+}: DayButtonProps) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const label = moment(day).format('dddd, MMMM D');
+  return (
+    <Touchable
+      aria-label={hasVisits ? TEXT.schedule.formatDayWithVisits(label) : label}
+      aria-selected={isSelected}
+      onPress={() => {
+        haptics.trigger('selection');
+        onSelect(day);
+      }}
+      style={styles.slot}
+    >
+      <View style={[styles.day, isToday && !isSelected && styles.today]}>
+        <AppText
+          variant="captionSmall"
+          weight="medium"
+          color={isSelected ? 'onPrimary' : 'textSecondary'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {moment(day).format('ddd')}
+        </AppText>
+        <AppText
+          variant="headline"
+          color={isSelected ? 'onPrimary' : 'textPrimary'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {moment(day).date()}
+        </AppText>
+        <View style={styles.dot}>
+          {hasVisits && (
+            <Circle
+              size={4}
+              color={isSelected ? 'onPrimary' : 'borderStrong'}
+            />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
 export default function WeekStrip({ date, onChange }: WeekStripProps) {
   const styles = useStyles();
   const { haptics } = useServices();
@@ -96,53 +153,15 @@ export default function WeekStrip({ date, onChange }: WeekStripProps) {
         <SelectionIndicator index={moment(date).weekday()} />
         {Array.from({ length: DAYS_PER_WEEK }, (_, dayOffset) => {
           const day = addDays(firstDate, dayOffset);
-          const isSelected = day === date;
-          const hasVisits = visitDates?.has(day);
-          const label = moment(day).format('dddd, MMMM D');
           return (
-            <Touchable
+            <DayButton
               key={day}
-              aria-label={
-                hasVisits ? TEXT.schedule.formatDayWithVisits(label) : label
-              }
-              aria-selected={isSelected}
-              onPress={() => {
-                haptics.trigger('selection');
-                onChange(day);
-              }}
-              style={styles.slot}
-            >
-              <View
-                style={[
-                  styles.day,
-                  day === currentDate && !isSelected && styles.today,
-                ]}
-              >
-                <AppText
-                  variant="captionSmall"
-                  weight="medium"
-                  color={isSelected ? 'onPrimary' : 'textSecondary'}
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                >
-                  {moment(day).format('ddd')}
-                </AppText>
-                <AppText
-                  variant="headline"
-                  color={isSelected ? 'onPrimary' : 'textPrimary'}
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                >
-                  {moment(day).date()}
-                </AppText>
-                <View style={styles.dot}>
-                  {hasVisits && (
-                    <Circle
-                      size={4}
-                      color={isSelected ? 'onPrimary' : 'borderStrong'}
-                    />
-                  )}
-                </View>
-              </View>
-            </Touchable>
+              day={day}
+              isSelected={day === date}
+              isToday={day === currentDate}
+              hasVisits={visitDates?.has(day) ?? false}
+              onSelect={onChange}
+            />
           );
         })}
       </Animated.View>
