@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import moment from 'moment';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { AppText, IconButton, VirtualList } from '../../components';
 import { TEXT } from '../../constant/text';
@@ -55,6 +55,20 @@ export default function MessageList({
       listRef.current?.scrollToEnd({ animated });
     }
   }, [animated, queuedId]);
+
+  // FlashList's own autoscroll skips a message that arrives just after another scroll.
+  const lastId = lastMessage?.id;
+  const [initialLastId] = useState(lastId);
+  const followLastMessage = useEffectEvent(() => {
+    if (isAtEnd) {
+      listRef.current?.scrollToEnd({ animated });
+    }
+  });
+  useEffect(() => {
+    if (lastId !== initialLastId) {
+      followLastMessage();
+    }
+  }, [initialLastId, lastId]);
 
   return (
     // The keyboard and a growing composer shorten the list, which would hide its last messages.
