@@ -56,12 +56,13 @@ export default function MessageList({
     }
   }, [animated, queuedId]);
 
-  // FlashList's own autoscroll skips a message that arrives just after another scroll.
+  // A new message pushes the oldest off the loaded page, and FlashList's offset correction for
+  // that cancels an animated scroll, including its own autoscroll.
   const lastId = lastMessage?.id;
   const [initialLastId] = useState(lastId);
   const followLastMessage = useEffectEvent(() => {
-    if (isAtEnd) {
-      listRef.current?.scrollToEnd({ animated });
+    if (isAtEnd && !queuedId) {
+      listRef.current?.scrollToEnd({ animated: false });
     }
   });
   useEffect(() => {
