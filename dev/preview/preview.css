@@ -32,9 +32,23 @@ body {
 :where(#phone [dir='auto']) {
   min-width: 0;
 }
+/* Yoga does not shrink an item by default. */
+#phone svg {
+  flex-shrink: 0;
+}
 /* A multiline input grows with its text on a phone. */
 #phone textarea {
   field-sizing: content;
+}
+/*
+ * On a phone, a covered screen or an unselected tab keeps its layout and is not drawn. Without a
+ * layout, FlashList measures each cell as 0 high and mounts them all.
+ */
+#phone [aria-hidden][style*='display: none'],
+#phone [style*='z-index: -1'] > [aria-hidden] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
 }
 #panel {
   display: none;

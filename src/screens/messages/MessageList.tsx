@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import moment from 'moment';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
-import { AppText, IconButton } from '../../components';
+import { AppText, IconButton, VirtualList } from '../../components';
 import { TEXT } from '../../constant/text';
 import {
   buildMessageListItems,
@@ -56,6 +56,21 @@ export default function MessageList({
     }
   }, [animated, queuedId]);
 
+  // A new message pushes the oldest off the loaded page, and FlashList's offset correction for
+  // that cancels an animated scroll, including its own autoscroll.
+  const lastId = lastMessage?.id;
+  const [initialLastId] = useState(lastId);
+  const followLastMessage = useEffectEvent(() => {
+    if (isAtEnd && !queuedId) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  });
+  useEffect(() => {
+    if (lastId !== initialLastId) {
+      followLastMessage();
+    }
+  }, [initialLastId, lastId]);
+
   return (
     // The keyboard and a growing composer shorten the list, which would hide its last messages.
     <View
@@ -64,7 +79,7 @@ export default function MessageList({
         isAtEnd && listRef.current?.scrollToEnd({ animated: false })
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.message.id}
