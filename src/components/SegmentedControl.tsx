@@ -16,6 +16,7 @@ import {
   spacing,
 } from '../utils/theme';
 import AppText from './AppText';
+import FadeIn from './FadeIn';
 import Icon, { type IconSource } from './Icon';
 import Touchable from './Touchable';
 
@@ -72,7 +73,11 @@ export default function SegmentedControl<Value extends string | number>({
           },
         ]}
       >
-        <View style={styles.indicator} />
+        {isMotionReduced ? (
+          <FadeIn key={selectedIndex} style={styles.indicator} />
+        ) : (
+          <View style={styles.indicator} />
+        )}
       </Animated.View>
       {options.map(option => {
         const color = option.value === value ? 'textPrimary' : 'textSecondary';

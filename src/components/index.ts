@@ -48,6 +48,7 @@ export { default as SectionHeader } from './SectionHeader';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as SelectionMark } from './SelectionMark';
 export { default as SelectionRow } from './SelectionRow';
+export { default as SheetScroll } from './SheetScroll';
 export { default as TabHeader } from './TabHeader';
 export { default as TextField } from './TextField';
 export { default as Touchable } from './Touchable';

@@ -25,7 +25,7 @@ import { SCHEDULE_SCREENS } from '../screens/schedule/routes';
 import { SETTINGS_SCREENS } from '../screens/settings/routes';
 import { SYNC_SCREENS } from '../screens/sync/routes';
 import { VISIT_SCREENS } from '../screens/visit/routes';
-import { useTheme } from '../utils/theme';
+import { MOTION_MS, useTheme } from '../utils/theme';
 import type { RootStackParamList } from './routes';
 import type { ScreenTable } from './screenTable';
 import TabNavigator from './TabNavigator';
@@ -63,7 +63,13 @@ function StackNavigator({ stage }: { stage: string }) {
             name={name}
             component={component}
             options={
-              isMotionReduced ? { ...options, animation: 'fade' } : options
+              isMotionReduced
+                ? {
+                    ...options,
+                    animation: 'fade',
+                    animationDuration: MOTION_MS.reduced,
+                  }
+                : options
             }
           />
         ),

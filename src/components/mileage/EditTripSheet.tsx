@@ -14,7 +14,6 @@ import { useSession, useSetting } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/format';
 import { formatMilesInput } from './fieldSchemas';
 import TripForm from './TripForm';
-import { useValueAtOpening } from './useValueAtOpening';
 
 interface EditTripSheetProps {
   entry: TripEntry;
@@ -39,7 +38,6 @@ export default function EditTripSheet({
   const { trip } = entry;
   // A visit's trip has no date, purpose or destination field.
   const isLongForm = !trip.visitId || getTripStatus(trip) === 'needs_review';
-  const isFullHeight = useValueAtOpening(isOpen, isLongForm || isShortScreen);
   const [restore] = useAsyncAction(() => restoreTrip(session, trip));
   const [remove] = useAsyncAction(async () => {
     await removeTrip(session, trip);
@@ -55,7 +53,7 @@ export default function EditTripSheet({
       onClose={onClose}
       title={TEXT.mileage.trip.edit}
       subtitle={`${formatTripTitle(entry)} · ${formatShortDate(trip.date)}`}
-      isFullHeight={isFullHeight}
+      isFullHeight={isLongForm || isShortScreen}
     >
       <TripForm
         key={trip.id}

@@ -12,6 +12,7 @@ import {
   FieldMessage,
   OptionCard,
   SegmentedControl,
+  SheetScroll,
 } from '..';
 import {
   exportMileage,
@@ -40,9 +41,8 @@ import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession, useSetting } from '../../hooks/useSession';
+import { useValueAtOpening } from '../../hooks/useValueAtOpening';
 import { spacing } from '../../utils/theme';
-import SheetScroll from './SheetScroll';
-import { useValueAtOpening } from './useValueAtOpening';
 
 const LABELS = TEXT.mileage.export;
 const MIN_COLUMN_WIDTH = 150;

@@ -8,6 +8,7 @@ import {
   FormSheet,
   FormTextField,
   SelectionRow,
+  SheetScroll,
   useSheetDiscardGuard,
 } from '..';
 import {
@@ -19,6 +20,7 @@ import { getRateStartDate } from '../../domain/deduction';
 import type { MileageRate } from '../../domain/records';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession } from '../../hooks/useSession';
 import { RATE_SCHEMA } from './fieldSchemas';
 
@@ -75,58 +77,62 @@ function RateForm({ year, rates, onClose }: RateSheetProps) {
   } as const;
   return (
     <>
-      <FormTextField
-        {...rateProps}
-        name="rate"
-        label={LABELS.formatLabel(year)}
-        help={LABELS.help}
-      />
-      <Controller
-        control={control}
-        name="hasChange"
-        render={({ field }) => (
-          <SelectionRow
-            kind="switch"
-            title={LABELS.hasChange}
-            isSelected={field.value}
-            onChange={field.onChange}
-            style={styles.switchRow}
-          />
+      <SheetScroll>
+        <FormTextField
+          {...rateProps}
+          name="rate"
+          label={LABELS.formatLabel(year)}
+          help={LABELS.help}
+        />
+        <Controller
+          control={control}
+          name="hasChange"
+          render={({ field }) => (
+            <SelectionRow
+              kind="switch"
+              title={LABELS.hasChange}
+              isSelected={field.value}
+              onChange={field.onChange}
+              style={styles.switchRow}
+            />
+          )}
+        />
+        {hasChange && (
+          <>
+            <Controller
+              control={control}
+              name="changeDate"
+              render={({ field }) => (
+                <DateField
+                  label={LABELS.changeDate}
+                  value={field.value}
+                  onChange={field.onChange}
+                  minDate={`${year}-01-02`}
+                  maxDate={`${year}-12-31`}
+                />
+              )}
+            />
+            <FormTextField
+              {...rateProps}
+              name="changedRate"
+              label={LABELS.changedRate}
+            />
+          </>
         )}
-      />
-      {hasChange && (
-        <>
-          <Controller
-            control={control}
-            name="changeDate"
-            render={({ field }) => (
-              <DateField
-                label={LABELS.changeDate}
-                value={field.value}
-                onChange={field.onChange}
-                minDate={`${year}-01-02`}
-                maxDate={`${year}-12-31`}
-              />
-            )}
-          />
-          <FormTextField
-            {...rateProps}
-            name="changedRate"
-            label={LABELS.changedRate}
-          />
-        </>
-      )}
+      </SheetScroll>
       <Button label={LABELS.save} isLoading={isSaving} onPress={submit} />
     </>
   );
 }
 
 export default function RateSheet(props: RateSheetProps) {
+  const isShortScreen = useIsShortScreen();
   return (
     <FormSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.title}
+      isFullHeight={isShortScreen}
     >
       <RateForm key={props.year} {...props} />
     </FormSheet>

@@ -10,6 +10,7 @@ import {
   FormTextField,
   SegmentedControl,
   useSheetDiscardGuard,
+  SheetScroll,
 } from '..';
 import type { TripInput } from '../../actions/mileage/tripActions';
 import { TEXT } from '../../constant/text';
@@ -20,7 +21,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
 import { useSetting } from '../../hooks/useSession';
 import { formatMilesInput } from './fieldSchemas';
-import SheetScroll from './SheetScroll';
 import SuggestedTextField from './SuggestedTextField';
 import TripDetailFields from './TripDetailFields';
 import { buildTripSchema, type TripFormValues } from './tripSchema';

@@ -6,6 +6,7 @@ import {
   FieldMessage,
   FormSheet,
   FormTextField,
+  SheetScroll,
   useSheetDiscardGuard,
 } from '..';
 import { correctVisitTimes } from '../../actions/visit/visitActions';
@@ -18,6 +19,7 @@ import {
 } from '../../domain/phases';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession } from '../../hooks/useSession';
 import { buildTextSchema } from '../mileage/fieldSchemas';
 import SuggestedTextField from '../mileage/SuggestedTextField';
@@ -75,36 +77,40 @@ function CorrectTimesForm({ visit, onClose }: VisitSheetProps) {
   const formError = formState.errors.root?.message;
   return (
     <>
-      {listEnteredPhases(visit).map(phase => (
-        <FormTextField
-          key={phase}
+      <SheetScroll>
+        {listEnteredPhases(visit).map(phase => (
+          <FormTextField
+            key={phase}
+            control={control}
+            name={phase}
+            label={TEXT.visit.phases[phase]}
+            suffix={LABELS.unit}
+            keyboardType="number-pad"
+            selectTextOnFocus
+          />
+        ))}
+        <SuggestedTextField
           control={control}
-          name={phase}
-          label={TEXT.visit.phases[phase]}
-          suffix={LABELS.unit}
-          keyboardType="number-pad"
-          selectTextOnFocus
+          name="reason"
+          label={TEXT.mileage.trip.reason}
+          suggestions={LABELS.reasons}
         />
-      ))}
-      <SuggestedTextField
-        control={control}
-        name="reason"
-        label={TEXT.mileage.trip.reason}
-        suggestions={LABELS.reasons}
-      />
-      {formError && <FieldMessage message={formError} />}
+        {formError && <FieldMessage message={formError} />}
+      </SheetScroll>
       <Button label={LABELS.submit} isLoading={isSaving} onPress={submit} />
     </>
   );
 }
 
 export default function CorrectTimesSheet(props: VisitSheetProps) {
+  const isShortScreen = useIsShortScreen();
   return (
     <FormSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.action}
       subtitle={LABELS.subtitle}
+      isFullHeight={isShortScreen}
     >
       <CorrectTimesForm {...props} />
     </FormSheet>

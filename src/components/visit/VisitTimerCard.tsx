@@ -11,6 +11,7 @@ import { formatMiles, getTripStatus } from '../../domain/trips';
 import { useRecording } from '../../hooks/useRecording';
 import { useSetting } from '../../hooks/useSession';
 import { formatDuration, formatTime } from '../../utils/format';
+import { COMPACT_FONT_SCALE } from '../../utils/theme';
 import { TRIP_STATUS_APPEARANCES } from '../mileage/TripStatusBadge';
 import TimerCard, { LiveDistanceStatistic, Statistic } from './TimerCard';
 import TimerText from './TimerText';
@@ -60,6 +61,7 @@ export default function VisitTimerCard({
         <TimerText
           variant="title"
           color="onEmphasis"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           getSeconds={timeMs =>
             getTotalSeconds(storeElapsedTime(visit, timeMs))
           }

@@ -73,7 +73,7 @@ export const imports = {
   },
   formatUnbalancedQuotes: (rowNumber: string) =>
     `Row ${rowNumber} has a stray quotation mark. Remove it and try again.`,
-  counts: { added: 'New', duplicates: 'Duplicates', problems: 'To fix' },
+  counts: { added: 'New', duplicates: 'Skipped', problems: 'To fix' },
   formatMissing: (labels: string[]) => ({
     title: `No column for ${labels.join(', ').toLowerCase()}`,
     message: 'Tap a column below to say what it holds.',

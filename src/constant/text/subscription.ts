@@ -25,7 +25,7 @@ export const subscription = {
   restored: 'Your subscription is restored.',
   nothingToRestore: 'We found no active subscription for this account.',
   activated: 'You’re subscribed. Thank you!',
-  readableHint: 'If your subscription ends, your records stay readable.',
+  readableHint: 'Your records stay readable without a subscription.',
   paywall: {
     title: 'Keep your evenings\u00a0free.',
     unverifiedTitle: 'Let’s check your\u00a0plan.',

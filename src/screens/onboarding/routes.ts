@@ -1,5 +1,4 @@
 import type { ScreenTable } from '../../navigation/screenTable';
-import { MOTION_MS } from '../../utils/theme';
 import AboutYouScreen from './AboutYouScreen';
 import WorkSetupScreen from './WorkSetupScreen';
 
@@ -8,10 +7,7 @@ export type OnboardingParamList = {
   WorkSetup: undefined;
 };
 
-// Applies to the fade that replaces the slide under Reduce Motion; the default slide ignores it.
-const options = { animationDuration: MOTION_MS.reduced };
-
 export const ONBOARDING_SCREENS: ScreenTable<OnboardingParamList> = {
-  AboutYou: { component: AboutYouScreen, options },
-  WorkSetup: { component: WorkSetupScreen, options },
+  AboutYou: { component: AboutYouScreen },
+  WorkSetup: { component: WorkSetupScreen },
 };

@@ -157,13 +157,14 @@ export default function PatientsScreen() {
             )
           }
         </QueryView>
-        {(!terms || query.data?.totalCount === 0) && (
-          <FloatingActionButton
-            label={TEXT.patients.add}
-            icon={Plus}
-            onPress={openForm}
-          />
-        )}
+        {query.status !== 'error' &&
+          (!terms || query.data?.totalCount === 0) && (
+            <FloatingActionButton
+              label={TEXT.patients.add}
+              icon={Plus}
+              onPress={openForm}
+            />
+          )}
       </View>
     </ScreenLayout>
   );

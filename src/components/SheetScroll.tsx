@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { createStyles, spacing } from '../../utils/theme';
+import { createStyles, spacing } from '../utils/theme';
 
 /** In a full-height sheet, scrolls `children` while the button that follows stays in view. */
 export default function SheetScroll({ children }: { children: ReactNode }) {
