@@ -98,6 +98,24 @@ test('search highlights its match', async ({ account, openPhone }) => {
   await expect(page.getByTestId('search-match')).toHaveText(['José', "O'Neil"]);
 });
 
+test('the search field keeps its focus when the results return to the top', async ({
+  account,
+  openPhone,
+}) => {
+  const names = Array.from({ length: 30 }, (_, index) => `N${100 + index}`);
+  await addPatients(account, ...names.map(lastName => ({ lastName })));
+  const page = await openPhone(account);
+  await openTab(page, 'Patients');
+  await findPatientRow(page, 'Walter N102').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(findPatientRow(page, 'Walter N129')).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('walter');
+  await expect(findPatientRow(page, 'Walter N100')).toBeInViewport();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('scrolling reaches the end of a long caseload', async ({
   account,
   openPhone,

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import { TEXT } from '../../constant/text';
 import type { PatientCriteria } from '../../database/patientRepository';
 import type { Patient } from '../../domain/records';
@@ -50,7 +50,7 @@ function PatientList({
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={POSITION_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={contentStyle}
     />
   );
