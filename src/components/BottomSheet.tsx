@@ -44,6 +44,8 @@ export interface BottomSheetProps {
   subtitle?: string;
   /** Fills the screen's height and does not scroll, for content that has its own list. */
   isFullHeight?: boolean;
+  /** Fits its content and does not scroll, for a form that has a SheetScroll above its button. */
+  hasOwnScroll?: boolean;
   /**
    * Mounted at each opening, through a portal. Keep a text input's state in a component among
    * the children: state from above the sheet reaches them one render late, which moves the caret.
@@ -88,6 +90,7 @@ function SheetFrame({
   title,
   subtitle,
   isFullHeight = false,
+  hasOwnScroll = false,
   children,
   setIsMounted,
 }: BottomSheetProps & { setIsMounted(isMounted: boolean): void }) {
@@ -180,8 +183,12 @@ function SheetFrame({
               />
             </View>
           )}
-          {isFullHeight ? (
-            <View style={[contentStyle, styles.fill]}>{children}</View>
+          {isFullHeight || hasOwnScroll ? (
+            <View
+              style={[contentStyle, isFullHeight ? styles.fill : styles.shrink]}
+            >
+              {children}
+            </View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -208,6 +215,7 @@ const useStyles = createStyles(colors => ({
     borderTopRightRadius: radius.xxl,
   },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { useValueAtOpening } from '../hooks/useValueAtOpening';
 import BottomSheet, { type BottomSheetProps } from './BottomSheet';
 import DiscardSheet from './DiscardSheet';
 
@@ -20,15 +19,10 @@ export default function FormSheet({
 }: BottomSheetProps) {
   const dirtyFlag = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isFullHeight = useValueAtOpening(
-    sheetProps.isOpen,
-    sheetProps.isFullHeight,
-  );
   return (
     <>
       <BottomSheet
         {...sheetProps}
-        isFullHeight={isFullHeight}
         onClose={() => (dirtyFlag.current ? setIsConfirming(true) : onClose())}
       >
         <DirtyFlagContext.Provider value={dirtyFlag}>

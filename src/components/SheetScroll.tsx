@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createStyles, spacing } from '../utils/theme';
 
-/** In a full-height sheet, scrolls `children` while the button that follows stays in view. */
+/** In a sheet with `hasOwnScroll` or `isFullHeight`, scrolls `children` while the button that follows stays in view. */
 export default function SheetScroll({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (

@@ -7,9 +7,7 @@ import {
 import { TEXT } from '../../constant/text';
 import type { TripEntry } from '../../database/tripRepository';
 import { formatPatientName } from '../../domain/names';
-import { getTripStatus } from '../../domain/trips';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession, useSetting } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/format';
 import { formatMilesInput } from './fieldSchemas';
@@ -34,10 +32,7 @@ export default function EditTripSheet({
 }: EditTripSheetProps) {
   const session = useSession();
   const units = useSetting('units');
-  const isShortScreen = useIsShortScreen();
   const { trip } = entry;
-  // A visit's trip has no date, purpose or destination field.
-  const isLongForm = !trip.visitId || getTripStatus(trip) === 'needs_review';
   const [restore] = useAsyncAction(() => restoreTrip(session, trip));
   const [remove] = useAsyncAction(async () => {
     await removeTrip(session, trip);
@@ -53,7 +48,7 @@ export default function EditTripSheet({
       onClose={onClose}
       title={TEXT.mileage.trip.edit}
       subtitle={`${formatTripTitle(entry)} · ${formatShortDate(trip.date)}`}
-      isFullHeight={isLongForm || isShortScreen}
+      hasOwnScroll
     >
       <TripForm
         key={trip.id}

@@ -38,10 +38,8 @@ import { formatMiles } from '../../domain/trips';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useCurrentDate } from '../../hooks/useCurrentTime';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession, useSetting } from '../../hooks/useSession';
-import { useValueAtOpening } from '../../hooks/useValueAtOpening';
 import { spacing } from '../../utils/theme';
 
 const LABELS = TEXT.mileage.export;
@@ -188,13 +186,12 @@ function ExportForm({ month, onClose }: ExportSheetProps) {
 }
 
 export default function ExportSheet(props: ExportSheetProps) {
-  const isFullHeight = useValueAtOpening(props.isOpen, useIsShortScreen());
   return (
     <BottomSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.title}
-      isFullHeight={isFullHeight}
+      hasOwnScroll
     >
       <ExportForm {...props} />
     </BottomSheet>

@@ -20,7 +20,6 @@ import { getRateStartDate } from '../../domain/deduction';
 import type { MileageRate } from '../../domain/records';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession } from '../../hooks/useSession';
 import { RATE_SCHEMA } from './fieldSchemas';
 
@@ -126,13 +125,12 @@ function RateForm({ year, rates, onClose }: RateSheetProps) {
 }
 
 export default function RateSheet(props: RateSheetProps) {
-  const isShortScreen = useIsShortScreen();
   return (
     <FormSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.title}
-      isFullHeight={isShortScreen}
+      hasOwnScroll
     >
       <RateForm key={props.year} {...props} />
     </FormSheet>

@@ -19,7 +19,6 @@ import {
 } from '../../domain/phases';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSession } from '../../hooks/useSession';
 import { buildTextSchema } from '../mileage/fieldSchemas';
 import SuggestedTextField from '../mileage/SuggestedTextField';
@@ -103,14 +102,13 @@ function CorrectTimesForm({ visit, onClose }: VisitSheetProps) {
 }
 
 export default function CorrectTimesSheet(props: VisitSheetProps) {
-  const isShortScreen = useIsShortScreen();
   return (
     <FormSheet
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={LABELS.action}
       subtitle={LABELS.subtitle}
-      isFullHeight={isShortScreen}
+      hasOwnScroll
     >
       <CorrectTimesForm {...props} />
     </FormSheet>
