@@ -29,6 +29,8 @@ async function openRunningVisit() {
   renderApp(device);
   fireEvent.press(await screen.findByLabelText(/^Open the visit/));
   await screen.findByText('Not started');
+  // Content below the viewport mounts after the first frame.
+  await screen.findByText('Started by mistake');
   return device;
 }
 
