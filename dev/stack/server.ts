@@ -55,6 +55,8 @@ export async function startApi(
       `--port=${port}`,
       '--log-level=warning',
       '--timeout-graceful-shutdown=2',
+      // Node's agent also keeps a connection for the default 5 s, and could reuse a closing one.
+      '--timeout-keep-alive=60',
     ],
     environment,
   );
