@@ -10,7 +10,6 @@ import {
 } from 'react';
 import {
   Animated,
-  Easing,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -21,10 +20,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TEXT } from '../constant/text';
 import { useBackButton } from '../hooks/useBackButton';
+import { useEnterExitProgress } from '../hooks/useEnterExitProgress';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import {
   createStyles,
-  MOTION_MS,
   PINNED_FONT_SCALE,
   radius,
   spacing,
@@ -98,18 +97,8 @@ function SheetFrame({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
   const setOpenSheetCount = useContext(SheetCountContext);
-  const [progress] = useState(() => new Animated.Value(0));
+  const progress = useEnterExitProgress(isOpen, setIsMounted);
   useBackButton(isOpen, onClose);
-
-  useEffect(() => {
-    const slideMs = isOpen ? MOTION_MS.enter : MOTION_MS.exit;
-    Animated.timing(progress, {
-      toValue: isOpen ? 1 : 0,
-      duration: isMotionReduced ? MOTION_MS.reduced : slideMs,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start(({ finished }) => finished && setIsMounted(isOpen));
-  }, [isOpen, isMotionReduced, progress, setIsMounted]);
 
   useEffect(() => {
     if (!isOpen) {

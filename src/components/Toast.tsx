@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import ToastMessage, {
   type ToastConfig,
   type ToastProps,
 } from 'react-native-toast-message';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useEnterExitProgress } from '../hooks/useEnterExitProgress';
 import { useReduceMotion } from '../hooks/useReduceMotion';
 import {
   createStyles,
@@ -60,9 +61,8 @@ function ToastContent({
   isVisible,
 }: ToastOptions & { isVisible: boolean }) {
   const styles = useStyles();
-  const isMotionReduced = useReduceMotion();
-  const [opacity] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isVisible);
+  const opacity = useEnterExitProgress(isVisible, setIsMounted);
   // Opening a sheet hides the toast and changes the offset, which must not move it mid-exit.
   const offset = useToastOffset();
   const lastVisibleOffset = useRef(offset);
@@ -72,18 +72,6 @@ function ToastContent({
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
-
-  useEffect(() => {
-    const slideMs = isVisible ? MOTION_MS.enter : MOTION_MS.exit;
-    const animation = Animated.timing(opacity, {
-      toValue: isVisible ? 1 : 0,
-      duration: isMotionReduced ? MOTION_MS.reduced : slideMs,
-      easing: EASING,
-      useNativeDriver: true,
-    });
-    animation.start(({ finished }) => finished && setIsMounted(isVisible));
-    return () => animation.stop();
-  }, [isMotionReduced, isVisible, opacity]);
 
   if (!isMounted) {
     return null;
