@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '../../src/api/client';
 import type {
@@ -28,10 +28,11 @@ export type EntityRecord = {
 export function createNodeApiClient(
   baseUrl: string,
   token: string | null,
+  adapter: AxiosAdapter = axios.getAdapter('http'),
 ): ApiClient {
   return createApiClient({
     baseUrl,
-    adapter: axios.getAdapter('http'),
+    adapter,
     getToken: () => token,
     onUnauthorized() {},
   });

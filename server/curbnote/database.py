@@ -31,16 +31,19 @@ def get_database_url() -> URL:
     return make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(*, pool_size: int, max_overflow: int, **options: Any) -> Engine:
+def create_database_engine(
+    *, pool_size: int, max_overflow: int, pool_pre_ping: bool = True, **options: Any
+) -> Engine:
     return create_engine(
         get_database_url(),
         pool_size=pool_size,
         max_overflow=max_overflow,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=pool_pre_ping,
         hide_parameters=True,
         json_serializer=orjson.dumps,
         json_deserializer=orjson.loads,
-        **{"pool_pre_ping": True, **options},
+        **options,
     )
 
 

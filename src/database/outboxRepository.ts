@@ -162,7 +162,7 @@ function executeForItems(
   }
 }
 
-export function countAttempt(
+export function incrementAttempts(
   sink: StatementSink,
   items: readonly OutboxItem[],
 ): void {

@@ -1,7 +1,7 @@
 import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../api/generated/limits';
 import {
-  countAttempt,
+  incrementAttempts,
   listSendableItems,
   setItemState,
   type OutboxItem,
@@ -49,7 +49,7 @@ function claimBatch({ database, records }: SyncContext, maxItemCount: number) {
       }
       batch.push({ item, encoded });
     }
-    countAttempt(
+    incrementAttempts(
       transaction,
       batch.map(({ item }) => item),
     );

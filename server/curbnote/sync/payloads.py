@@ -70,11 +70,9 @@ def merge_payload(
     # A shared record stays shared when a phone that has not seen the sharing edits it.
     if definition.org_field and not changes.get(definition.org_field):
         changes[definition.org_field] = stored.get(definition.org_field)
-    for key, value in (("id", item.record_id), (definition.owner_field, owner_id)):
-        if key in stored:
-            changes.pop(key, None)
-        elif key:
-            changes[key] = value
+    changes["id"] = item.record_id
+    if definition.owner_field:
+        changes[definition.owner_field] = stored.get(definition.owner_field, owner_id)
     if item.is_partial:
         payload = validate_changes(definition.schema, stored, changes)
     else:
